@@ -1,0 +1,95 @@
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_openapi3.models.info import Info
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from kairan.auth import routes as auth_routes
+from kairan.auth.authentication import authenticate_request
+from kairan.confirmations import routes as confirmation_routes
+from kairan.core.database import db, parse_database_url
+from kairan.core.encryption import TextCipher
+from kairan.core.error_handlers import handle_exception
+from kairan.core.errors import ErrorResponse
+from kairan.core.rate_limits import limiter
+from kairan.core.routing import ApiApp
+from kairan.core.services import Services
+from kairan.core.settings import Settings
+from kairan.core.tasks import create_celery
+from kairan.core.validation import raise_invalid_field
+from kairan.events.server import disable_websocket_compression, socketio
+from kairan.groups import routes as group_routes
+from kairan.health import routes as health_routes
+from kairan.invites import routes as invite_routes
+from kairan.organizations.commands import create_organization
+from kairan.posts import routes as post_routes
+from kairan.profile import routes as profile_routes
+from kairan.tags import routes as tag_routes
+from kairan.unread import routes as unread_routes
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+BLUEPRINTS = (
+    auth_routes.blueprint,
+    confirmation_routes.blueprint,
+    group_routes.blueprint,
+    health_routes.blueprint,
+    invite_routes.blueprint,
+    post_routes.blueprint,
+    profile_routes.blueprint,
+    tag_routes.blueprint,
+    unread_routes.blueprint,
+)
+
+
+def create_app(settings: Settings, services: Services) -> ApiApp:
+    app = ApiApp(
+        "kairan",
+        info=Info(title="Kairan", version="1.0.0"),
+        security_schemes={"accessToken": {"type": "http", "scheme": "bearer"}},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=raise_invalid_field,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            # Parameters hold users' text, which must not reach the logs through an exception.
+            "hide_parameters": True,
+            "pool_size": 20,
+            "max_overflow": 0,
+            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
+        },
+    )
+    initialize_extensions(app, settings, services)
+    install_middleware(app, settings)
+
+    app.before_request(authenticate_request)
+    app.register_error_handler(Exception, handle_exception)
+    app.cli.add_command(create_organization)
+    for blueprint in BLUEPRINTS:
+        app.register_api(blueprint)
+    return app
+
+
+def initialize_extensions(app: Flask, settings: Settings, services: Services) -> None:
+    app.extensions["settings"] = settings
+    app.extensions["services"] = services
+    app.extensions["text_cipher"] = TextCipher(settings.encryption_key.get_secret_value())
+    app.extensions["celery"] = create_celery(app, settings.redis_url)
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    limiter.init_app(app)
+    socketio.init_app(app, message_queue=settings.redis_url)
+
+
+def install_middleware(app: Flask, settings: Settings) -> None:
+    proxy_count = settings.trusted_proxy_count
+    wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    # Assigning to `wsgi_app` is how Flask's documentation adds middleware.
+    app.wsgi_app = disable_websocket_compression(wsgi_app)  # type: ignore[assignment]

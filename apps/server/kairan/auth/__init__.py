@@ -1,0 +1,1 @@
+"""Sign-in by e-mail code, tokens, and authentication of requests and sockets."""

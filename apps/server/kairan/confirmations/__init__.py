@@ -1,0 +1,1 @@
+"""Confirming posts and tracking who has confirmed."""

@@ -1,0 +1,66 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, and_, false, func, or_, select
+
+from kairan.confirmations.schemas import ConfirmationsResponse, ConfirmedMember, PendingMember
+from kairan.core.database import db
+from kairan.core.pagination import PageQuery, paginate_ascending
+from kairan.groups.access import select_readable_group_ids
+from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, IS_GROUP_MANAGER, Membership
+from kairan.groups.queries import GROUP_MEMBER_COLUMNS, select_member_ids
+from kairan.posts.models import Confirmation, Post
+from kairan.posts.queries import is_unconfirmed_by
+from kairan.posts.responses import build_post_page
+from kairan.posts.schemas import PostPage
+from kairan.users.models import User
+
+# Sorts posts by due time, and after them the posts without one, oldest first.
+DUE_ORDER = func.coalesce(Post.confirm_due_at, Post.created_at + timedelta(days=100 * 365))
+
+# The author's confirmation is automatic, so neither mark applies to it.
+IS_READER = Confirmation.user_id != Post.author_id
+IS_LATE = and_(IS_READER, func.coalesce(Confirmation.confirmed_at > Post.confirm_due_at, false()))
+IS_BEFORE_EDIT = and_(IS_READER, Confirmation.post_version < Post.version)
+
+
+def get_confirmations(post: Post) -> ConfirmationsResponse:
+    rows = db.session.execute(
+        select(
+            *GROUP_MEMBER_COLUMNS,
+            Confirmation.confirmed_at,
+            IS_LATE.label("is_late"),
+            IS_BEFORE_EDIT.label("is_before_edit"),
+        )
+        .join_from(Post, Membership, Membership.group_id == Post.group_id)
+        .join(User, User.id == Membership.user_id)
+        .outerjoin(
+            Confirmation, and_(Confirmation.post_id == Post.id, Confirmation.user_id == User.id)
+        )
+        .where(Post.id == post.id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(Confirmation.confirmed_at.desc(), User.display_name)
+    ).all()
+    confirmed = [ConfirmedMember.model_validate(row._asdict()) for row in rows if row.confirmed_at]
+    pending = [PendingMember.model_validate(row._asdict()) for row in rows if not row.confirmed_at]
+    return ConfirmationsResponse(
+        confirmed_count=len(confirmed),
+        member_count=len(rows),
+        confirmed_members=confirmed,
+        pending_members=pending,
+    )
+
+
+def get_unconfirmed_page(viewer: User, query: PageQuery) -> PostPage:
+    keys = select(DUE_ORDER, Post.id).where(
+        Post.group_id.in_(select_readable_group_ids(viewer.id)), is_unconfirmed_by(viewer)
+    )
+    return build_post_page(viewer, paginate_ascending(keys, query))
+
+
+def select_event_recipient_ids(post: Post, confirming_user: User) -> Select[UUID]:
+    """Select the members who may learn that `confirming_user` confirmed `post`."""
+    return (
+        select_member_ids(post.group_id)
+        .join(User, User.id == Membership.user_id)
+        .where(or_(IS_GROUP_MANAGER, User.id == post.author_id, User.id == confirming_user.id))
+    )

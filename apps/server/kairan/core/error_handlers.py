@@ -1,0 +1,47 @@
+import logging
+from http import HTTPStatus
+
+from flask_limiter import RateLimitExceeded
+from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+
+from kairan.core.errors import ApiError
+
+logger = logging.getLogger(__name__)
+
+
+def convert_exception(error: Exception) -> ApiError:
+    """Map `error` to the refusal that an HTTP or socket client receives."""
+    match error:
+        case ApiError():
+            return error
+        case RateLimitExceeded():
+            return ApiError(
+                HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", describe_rate_limit(error)
+            )
+        case RequestEntityTooLarge():
+            message = "That is too much to send at once. The limit is 1 MB."
+            return ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "too_large", message)
+        case HTTPException(code=int(status_code)):
+            status = HTTPStatus(status_code)
+            return ApiError(status, status.name.lower(), f"{status.description}.")
+        case OperationalError():
+            logger.error("Database operation failed with %s", type(error.orig).__name__)
+            message = "Kairan is briefly unavailable. Try again in a moment."
+            return ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", message)
+        case _:
+            logger.error("Unhandled exception", exc_info=error)
+            message = "Something went wrong on our side. Try again in a moment."
+            return ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", message)
+
+
+def describe_rate_limit(error: RateLimitExceeded) -> str:
+    rate = error.limit.limit
+    minutes = rate.get_expiry() / 60
+    period = "a minute" if minutes == 1 else f"{minutes:g} minutes"
+    return f"{error.description} The limit is {rate.amount} in {period}. Try again later."
+
+
+def handle_exception(error: Exception) -> tuple[dict[str, object], HTTPStatus]:
+    api_error = convert_exception(error)
+    return api_error.response.model_dump(), api_error.status

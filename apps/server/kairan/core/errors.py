@@ -1,0 +1,43 @@
+from http import HTTPStatus
+
+from pydantic import Field
+
+from kairan.core.schemas import Schema
+
+
+class ErrorResponse(Schema):
+    code: str
+    message: str = Field(description="A sentence that is fit to show to a user.")
+    field: str | None = Field(description="The request field that caused the error, if one did.")
+
+
+class ApiError(Exception):
+    """A refusal that reaches the client as an `ErrorResponse`."""
+
+    def __init__(
+        self, status: HTTPStatus, code: str, message: str, field: str | None = None
+    ) -> None:
+        super().__init__(code)
+        self.status = status
+        self.response = ErrorResponse(code=code, message=message, field=field)
+
+
+class NotFoundError(ApiError):
+    """The record does not exist, or the caller may not read it."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.NOT_FOUND, "not_found", message)
+
+
+class ForbiddenError(ApiError):
+    """The caller may read the record but may not perform the action."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.FORBIDDEN, "forbidden", message)
+
+
+class InvalidFieldError(ApiError):
+    """The value of `field`, named in camelCase, is not acceptable."""
+
+    def __init__(self, field: str | None, message: str) -> None:
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_field", message, field)

@@ -1,0 +1,71 @@
+"""Keyset pagination."""
+
+import base64
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Generic, NamedTuple, TypeVar
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Select, tuple_
+
+from kairan.core.database import db
+from kairan.core.errors import InvalidFieldError
+from kairan.core.schemas import QuerySchema, Schema, Timestamp
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+ItemT = TypeVar("ItemT")
+KeyT = TypeVar("KeyT")
+
+TIME_KEY = TypeAdapter(tuple[Timestamp, UUID])
+
+
+class PageQuery(QuerySchema):
+    cursor: str | None = None
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+class IdPage(NamedTuple):
+    ids: list[UUID]
+    next_cursor: str | None
+
+
+def encode_cursor(sort_key: Sequence[object]) -> str:
+    return base64.urlsafe_b64encode(to_json(tuple(sort_key))).decode()
+
+
+def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
+    try:
+        return key_type.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidFieldError("cursor", "This list is out of date. Refresh it.") from None
+
+
+def paginate_descending(keys: Select[datetime, UUID], query: PageQuery) -> IdPage:
+    """Return one page of the `(time, id)` rows that `keys` selects, latest first."""
+    time_column, id_column = keys.selected_columns
+    if query.cursor:
+        keys = keys.where(tuple_(time_column, id_column) < decode_cursor(query.cursor, TIME_KEY))
+    return fetch_id_page(keys.order_by(time_column.desc(), id_column.desc()), query.limit)
+
+
+def paginate_ascending(keys: Select[datetime, UUID], query: PageQuery) -> IdPage:
+    """Return one page of the `(time, id)` rows that `keys` selects, earliest first."""
+    time_column, id_column = keys.selected_columns
+    if query.cursor:
+        keys = keys.where(tuple_(time_column, id_column) > decode_cursor(query.cursor, TIME_KEY))
+    return fetch_id_page(keys.order_by(time_column, id_column), query.limit)
+
+
+def fetch_id_page(ordered_keys: Select[KeyT, UUID], limit: int) -> IdPage:
+    rows = db.session.execute(ordered_keys.limit(limit + 1)).all()
+    next_cursor = encode_cursor(rows[limit - 1]) if len(rows) > limit else None
+    return IdPage([row_id for _, row_id in rows[:limit]], next_cursor)

@@ -1,0 +1,48 @@
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from flask import Response
+from flask_openapi3.blueprint import APIBlueprint
+from flask_openapi3.models.tag import Tag
+from flask_openapi3.openapi import OpenAPI
+from pydantic import BaseModel
+
+from kairan.core.errors import ErrorResponse
+
+ViewT = TypeVar("ViewT", bound=Callable[..., object])
+
+
+class ApiApp(OpenAPI):
+    """A Flask app whose views return a pydantic model, `(model, status)`, or None for 204."""
+
+    # `Any`, because Flask's `ResponseReturnValue` admits neither models nor None.
+    def make_response(self, return_value: Any) -> Response:
+        match return_value:
+            case None:
+                return Response(status=204)
+            case BaseModel() as model:
+                return Response(model.model_dump_json(), mimetype="application/json")
+            case (BaseModel() as model, int(status)):
+                return Response(model.model_dump_json(), status, mimetype="application/json")
+            case _:
+                return super().make_response(return_value)
+
+
+def create_blueprint(name: str) -> APIBlueprint:
+    return APIBlueprint(
+        name,
+        __name__,
+        abp_tags=[Tag(name=name)],
+        abp_responses={422: ErrorResponse, "default": ErrorResponse},
+        operation_id_callback=lambda name, path, method: name,
+    )
+
+
+def mark_public(view: ViewT) -> ViewT:
+    """Exempt `view` from the access token that every other route requires."""
+    vars(view)["is_public"] = True
+    return view
+
+
+def is_public(view: Callable[..., object]) -> bool:
+    return "is_public" in vars(view)

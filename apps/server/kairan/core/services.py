@@ -1,0 +1,17 @@
+from dataclasses import dataclass
+
+from flask import current_app
+
+from kairan.core.mail import Mailer
+
+
+@dataclass(frozen=True)
+class Services:
+    """The external systems that an entry point passes to `create_app`."""
+
+    mailer: Mailer
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services

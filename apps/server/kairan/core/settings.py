@@ -1,0 +1,52 @@
+import base64
+from pathlib import Path
+from typing import Literal
+
+from flask import current_app
+from pydantic import Field, SecretBytes, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+ENCRYPTION_KEY_BYTES = 32
+
+
+class Settings(BaseSettings):
+    """Server configuration. Each field reads the environment variable of the same name."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    # Required in the environment. Only code can pass None, which runs everything in one process.
+    redis_url: str | None
+    secret_key: SecretStr = Field(min_length=32)
+    encryption_key: SecretBytes
+    media_directory: Path
+    trusted_proxy_count: int = Field(default=0, ge=0)
+
+    code_rate_limit_per_address: str = "5 per 15 minutes"
+    code_rate_limit_per_ip: str = "300 per hour"
+    wrong_code_rate_limit: str = "10 per 15 minutes"
+    write_rate_limit: str = "300 per minute"
+
+    @field_validator("encryption_key", mode="before")
+    @classmethod
+    def decode_encryption_key(cls, encoded_key: str) -> bytes:
+        key = base64.b64decode(encoded_key)
+        if len(key) != ENCRYPTION_KEY_BYTES:
+            raise ValueError(f"must decode to {ENCRYPTION_KEY_BYTES} bytes, got {len(key)}")
+        return key
+
+
+class SmtpSettings(BaseSettings):
+    model_config = Settings.model_config
+
+    smtp_host: str
+    smtp_port: int
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

@@ -1,0 +1,1 @@
+"""Socket.IO events from the server to signed-in devices."""

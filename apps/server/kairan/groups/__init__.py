@@ -1,0 +1,1 @@
+"""Stores, free groups, the HQ group and their memberships."""

@@ -1,0 +1,70 @@
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import aliased
+
+from kairan.core.database import IdExpression, db
+from kairan.groups.access import select_readable_group_ids
+from kairan.groups.models import (
+    IS_ACTIVE_MEMBERSHIP,
+    IS_GROUP_MANAGER,
+    Group,
+    Membership,
+    MembershipKind,
+)
+from kairan.groups.schemas import JoinedGroup
+from kairan.users.models import User
+from kairan.users.queries import USER_SUMMARY_COLUMNS
+
+HomeMembership = aliased(Membership)
+HomeStore = aliased(Group)
+
+# The name of the home store of the enclosing query's `User`.
+HOME_STORE_NAME = (
+    select(HomeStore.name)
+    .join(HomeMembership, HomeMembership.group_id == HomeStore.id)
+    .where(HomeMembership.user_id == User.id, HomeMembership.kind == MembershipKind.HOME)
+    .label("home_store_name")
+)
+
+# The fields of `GroupMember`, from a `Membership` joined to its `User`.
+GROUP_MEMBER_COLUMNS = (
+    *USER_SUMMARY_COLUMNS,
+    Membership.kind.label("membership_kind"),
+    Membership.joined_at,
+    HOME_STORE_NAME,
+)
+
+
+def select_member_ids(group_id: IdExpression) -> Select[UUID]:
+    """Select the users who are active members of `group_id`."""
+    return (
+        select(Membership.user_id)
+        .where(Membership.group_id == group_id, IS_ACTIVE_MEMBERSHIP)
+        .correlate_except(Membership)
+    )
+
+
+def select_member_count(group_id: IdExpression) -> Select[int]:
+    return select_member_ids(group_id).with_only_columns(func.count(Membership.user_id))
+
+
+def list_joined_groups(user: User) -> list[JoinedGroup]:
+    rows = db.session.execute(
+        select(
+            Group.id,
+            Group.org_id,
+            Group.type,
+            Group.name,
+            Group.archived,
+            select_member_count(Group.id).label("member_count"),
+            Membership.kind.label("membership_kind"),
+            Membership.expires_at.label("membership_expires_at"),
+            IS_GROUP_MANAGER.label("is_manager"),
+        )
+        .join_from(Membership, Group)
+        .join(User, User.id == Membership.user_id)
+        .where(User.id == user.id, Group.id.in_(select_readable_group_ids(user.id)))
+        .order_by(Membership.kind != MembershipKind.HOME, Group.name)
+    )
+    return [JoinedGroup.model_validate(row._asdict()) for row in rows]

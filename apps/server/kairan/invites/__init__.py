@@ -1,0 +1,1 @@
+"""Invite codes, which place a new user in an organization and a store."""

@@ -1,0 +1,1 @@
+"""Creation and delivery of notices."""

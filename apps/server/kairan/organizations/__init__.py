@@ -1,0 +1,1 @@
+"""Creation of an organization from the command line."""

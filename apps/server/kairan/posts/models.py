@@ -1,0 +1,78 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kairan.core.database import CreationTime, Model, PrimaryKey
+from kairan.core.encryption import EncryptedText
+
+
+class TagColor(StrEnum):
+    BLUE = "blue"
+    ORANGE = "orange"
+    TEAL = "teal"
+    PINK = "pink"
+    RED = "red"
+    VIOLET = "violet"
+    GREEN = "green"
+    SLATE = "slate"
+
+
+class Post(Model):
+    __tablename__ = "posts"
+    __table_args__ = (
+        UniqueConstraint("author_id", "client_id"),
+        Index(None, "group_id", "created_at", "id"),
+        Index(
+            "ix_posts_requiring_confirmation",
+            "group_id",
+            postgresql_where=text("requires_confirm"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    client_id: Mapped[str]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    title: Mapped[str] = mapped_column(EncryptedText)
+    body: Mapped[str] = mapped_column(EncryptedText)
+    # Increases with each change to what readers confirm.
+    version: Mapped[int] = mapped_column(default=1)
+    requires_confirm: Mapped[bool] = mapped_column(default=False)
+    confirm_due_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+    edited_at: Mapped[datetime | None]
+    # Deletion also clears the content and `requires_confirm`, so readers need no extra filter.
+    deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class Tag(Model):
+    __tablename__ = "tags"
+    __table_args__ = (UniqueConstraint("group_id", "folded_name"),)
+
+    id: Mapped[PrimaryKey]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"))
+    name: Mapped[str]
+    folded_name: Mapped[str]
+    color: Mapped[TagColor]
+
+
+class PostTag(Model):
+    __tablename__ = "post_tags"
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
+    tag_id: Mapped[UUID] = mapped_column(
+        ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    position: Mapped[int]
+
+
+class Confirmation(Model):
+    __tablename__ = "confirmations"
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    post_version: Mapped[int]
+    confirmed_at: Mapped[CreationTime]

@@ -1,0 +1,87 @@
+"""Assembly of `PostResponse`. Every list selects a page of ids and passes it here."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, case, func, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from kairan.core.bundles import DictBundle
+from kairan.core.database import db
+from kairan.core.pagination import IdPage
+from kairan.groups.models import Group, Membership
+from kairan.groups.queries import select_member_count
+from kairan.posts.access import VIEWER_CAN_MANAGE_POST
+from kairan.posts.models import Confirmation, Post, PostTag, Tag
+from kairan.posts.schemas import PostPage, PostResponse
+from kairan.users.access import VIEWER_ID
+from kairan.users.models import User
+from kairan.users.queries import USER_SUMMARY_COLUMNS
+
+TAG_OBJECT = func.json_build_object("id", Tag.id, "name", Tag.name, "color", Tag.color)
+TAG_ARRAY = func.json_agg(aggregate_order_by(TAG_OBJECT, PostTag.position))
+TAGS = (
+    select(func.coalesce(TAG_ARRAY, func.json_build_array()))
+    .join_from(PostTag, Tag)
+    .where(PostTag.post_id == Post.id)
+)
+
+VIEWER_CONFIRMED_AT = select(Confirmation.confirmed_at).where(
+    Confirmation.post_id == Post.id, Confirmation.user_id == VIEWER_ID
+)
+
+MEMBER_COUNT = select_member_count(Post.group_id).scalar_subquery()
+CONFIRMED_COUNT = (
+    select_member_count(Post.group_id)
+    .join(Confirmation, Confirmation.user_id == Membership.user_id)
+    .where(Confirmation.post_id == Post.id)
+    .scalar_subquery()
+)
+PROGRESS = case(
+    (
+        and_(Post.requires_confirm, or_(Post.author_id == VIEWER_ID, VIEWER_CAN_MANAGE_POST)),
+        func.json_build_object("confirmed_count", CONFIRMED_COUNT, "member_count", MEMBER_COUNT),
+    )
+)
+
+# Built once, because constructing a statement of this size costs more than executing it.
+POST_ROWS = (
+    select(
+        Post.id,
+        Post.client_id,
+        Post.group_id,
+        Group.name.label("group_name"),
+        Post.author_id,
+        DictBundle("author", *USER_SUMMARY_COLUMNS),
+        Post.title,
+        Post.body,
+        TAGS.label("tags"),
+        Post.version,
+        Post.requires_confirm,
+        Post.confirm_due_at,
+        VIEWER_CONFIRMED_AT.label("confirmed_at"),
+        PROGRESS.label("progress"),
+        VIEWER_CAN_MANAGE_POST.label("can_manage"),
+        Post.created_at,
+        Post.edited_at,
+        Post.deleted,
+    )
+    .join(User, User.id == Post.author_id)
+    .join(Group, Group.id == Post.group_id)
+    .where(Post.id == any_(bindparam("post_ids", type_=ARRAY(Uuid))))
+)
+
+
+def list_post_responses(viewer: User, post_ids: Sequence[UUID]) -> list[PostResponse]:
+    """Return the posts in the order of `post_ids`. The caller has checked read access."""
+    rows = db.session.execute(POST_ROWS, {"viewer_id": viewer.id, "post_ids": post_ids})
+    posts_by_id = {row.id: PostResponse.model_validate(row._asdict()) for row in rows}
+    return [posts_by_id[post_id] for post_id in post_ids]
+
+
+def get_post_response(viewer: User, post_id: UUID) -> PostResponse:
+    return list_post_responses(viewer, [post_id])[0]
+
+
+def build_post_page(viewer: User, id_page: IdPage) -> PostPage:
+    return PostPage(items=list_post_responses(viewer, id_page.ids), next_cursor=id_page.next_cursor)

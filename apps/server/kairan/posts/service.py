@@ -1,0 +1,110 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from kairan.core.clock import get_current_time
+from kairan.core.database import db
+from kairan.core.errors import ForbiddenError
+from kairan.events.service import publish_event
+from kairan.groups.access import is_group_manager
+from kairan.groups.models import Group
+from kairan.groups.queries import select_member_ids
+from kairan.notices.models import NoticeType
+from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
+from kairan.posts.access import require_author, require_author_or_manager, require_not_deleted
+from kairan.posts.models import Confirmation, Post
+from kairan.posts.schemas import CreatePostRequest, PostChangedEvent, UpdatePostRequest
+from kairan.posts.tagging import add_post_tags, remove_post_tags
+from kairan.users.models import User
+
+
+def create_post(author: User, group: Group, request: CreatePostRequest) -> UUID:
+    """Publish a post and return its id. A repeated `client_id` returns the first post's id."""
+    if request.requires_confirm and not is_group_manager(author, group.id):
+        raise ForbiddenError("Only this group's managers can ask for confirmation.")
+
+    post = insert_post(author, request)
+    if post is None:
+        original = select(Post.id).filter_by(author_id=author.id, client_id=request.client_id)
+        return db.session.scalars(original).one()
+
+    add_post_tags(post, request.tag_names)
+    notice_batches = []
+    if post.requires_confirm:
+        notice_batches.append(request_confirmations(post))
+    db.session.commit()
+
+    publish_post_change(post)
+    deliver_notices(*notice_batches)
+    return post.id
+
+
+def insert_post(author: User, request: CreatePostRequest) -> Post | None:
+    """Insert the post, or return None if `author` has already used `request.client_id`."""
+    return db.session.scalar(
+        insert(Post)
+        .values(
+            client_id=request.client_id,
+            group_id=request.group_id,
+            author_id=author.id,
+            title=request.title,
+            body=request.body,
+            requires_confirm=request.requires_confirm,
+            confirm_due_at=request.confirm_due_at if request.requires_confirm else None,
+        )
+        .on_conflict_do_nothing()
+        .returning(Post)
+    )
+
+
+def request_confirmations(post: Post) -> NoticeBatch:
+    # The author counts as a member, so without their confirmation 100% would be unreachable.
+    db.session.add(Confirmation(post_id=post.id, user_id=post.author_id, post_version=post.version))
+    member_ids = select_member_ids(post.group_id)
+    return add_notices(NoticeType.CONFIRM_REQUEST, post.id, post.author_id, member_ids)
+
+
+def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
+    require_author(user, post)
+    lock_post(post)
+    require_not_deleted(post)
+
+    title, body = request.title or post.title, request.body or post.body
+    if (title, body) != (post.title, post.body):
+        post.title, post.body = title, body
+        post.version += 1
+        post.edited_at = get_current_time()
+    if request.tag_names is not None:
+        remove_post_tags(post)
+        add_post_tags(post, request.tag_names)
+    if post.requires_confirm and "confirm_due_at" in request.model_fields_set:
+        post.confirm_due_at = request.confirm_due_at
+    db.session.commit()
+
+    publish_post_change(post)
+
+
+def delete_post(user: User, post: Post) -> None:
+    """Erase the content of `post` and keep its row as a placeholder. Idempotent."""
+    require_author_or_manager(user, post)
+    lock_post(post)
+
+    post.deleted = True
+    post.title = post.body = ""
+    post.requires_confirm = False
+    post.confirm_due_at = None
+    remove_post_tags(post)
+    db.session.commit()
+
+    publish_post_change(post)
+
+
+def lock_post(post: Post) -> None:
+    """Reload `post` under a row lock, so that a concurrent edit cannot undo its deletion."""
+    db.session.refresh(post, with_for_update=True)
+
+
+def publish_post_change(post: Post) -> None:
+    event = PostChangedEvent(post_id=post.id, group_id=post.group_id)
+    publish_event(event, select_member_ids(post.group_id))

@@ -1,0 +1,21 @@
+from pydantic import ValidationError
+
+from kairan.app import create_app
+from kairan.core.mail import SmtpMailer
+from kairan.core.routing import ApiApp
+from kairan.core.services import Services
+from kairan.core.settings import Settings, SmtpSettings
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    """Every setting, so that one validation reports all that are missing."""
+
+
+def create_production_app() -> ApiApp:
+    """Create the app from the environment, or exit with the names of the invalid settings."""
+    try:
+        settings = ProductionSettings()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+    return create_app(settings, Services(mailer=SmtpMailer(settings)))

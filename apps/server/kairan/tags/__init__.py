@@ -1,0 +1,1 @@
+"""A group's tag list. `kairan.posts` owns the tables and creates tags."""

@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from kairan.core.pagination import Page
+from kairan.posts.schemas import TagSummary
+
+
+class TagResponse(TagSummary):
+    group_id: UUID
+    post_count: int
+
+
+class TagPage(Page[TagResponse]):
+    pass

@@ -1,0 +1,1 @@
+"""Organizations, users and their signed-in devices."""

@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from flask import g
+from sqlalchemy import BindParameter, Uuid, bindparam
+
+from kairan.core.errors import ForbiddenError
+from kairan.users.models import Role, User
+
+# The caller in a module-level statement, which is executed with `{"viewer_id": user.id}`.
+VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid())
+
+
+def get_current_user() -> User:
+    """Return the user whom the current request or socket event authenticated."""
+    user: User = g.user
+    return user
+
+
+def require_hq_admin(user: User) -> None:
+    if user.role is not Role.HQ_ADMIN:
+        raise ForbiddenError("Only headquarters can do this.")

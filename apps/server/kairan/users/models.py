@@ -1,0 +1,67 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, and_, or_
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kairan.core.clock import CURRENT_TIME
+from kairan.core.database import CreationTime, Model, PrimaryKey
+from kairan.core.encryption import EncryptedText
+
+
+class Role(StrEnum):
+    EMPLOYEE = "employee"
+    MANAGER = "manager"
+    HQ_ADMIN = "hq_admin"
+
+
+class UserStatus(StrEnum):
+    WORKING = "working"
+    PRIVATE = "private"
+
+
+class Organization(Model):
+    __tablename__ = "organizations"
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+
+class User(Model):
+    """A person. The home store is the group of their `home` membership."""
+
+    __tablename__ = "users"
+
+    id: Mapped[PrimaryKey]
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    display_name: Mapped[str]
+    email: Mapped[str] = mapped_column(EncryptedText, deferred=True)
+    email_hash: Mapped[bytes] = mapped_column(unique=True, deferred=True)
+    role: Mapped[Role]
+    # The status that the user last set. `IS_ON_PRIVATE_TIME` also applies `status_until`.
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.WORKING)
+    status_until: Mapped[datetime | None]
+    avatar_key: Mapped[str | None]
+    created_at: Mapped[CreationTime]
+    deactivated_at: Mapped[datetime | None]
+
+
+class AuthSession(Model):
+    """One signed-in device. Deleting the row revokes the device's tokens."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    refresh_token_hash: Mapped[bytes]
+    previous_refresh_token_hash: Mapped[bytes | None]
+    socket_id: Mapped[str | None]
+    expires_at: Mapped[datetime]
+
+
+IS_ON_PRIVATE_TIME = and_(
+    User.status == UserStatus.PRIVATE,
+    or_(User.status_until.is_(None), User.status_until > CURRENT_TIME),
+)
