@@ -1,0 +1,1 @@
+"""Development tooling. The production server runs with this directory deleted."""

@@ -1,0 +1,1 @@
+"""An invented café chain, dated relative to the time of seeding."""

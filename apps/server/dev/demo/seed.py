@@ -1,0 +1,9 @@
+from dev.demo.people import seed_people
+from dev.demo.posts import seed_posts
+from kairan.core.database import db
+
+
+def seed_demo_data() -> None:
+    chain = seed_people()
+    seed_posts(chain)
+    db.session.commit()
