@@ -1,0 +1,90 @@
+import flask_migrate
+import pytest
+from sqlalchemy import delete
+
+from dev.databases import create_temporary_database
+from dev.mailer import ConsoleMailer
+from kairan.app import create_app
+from kairan.core.database import db
+from kairan.core.rate_limits import limiter
+from kairan.core.services import Services
+from kairan.core.settings import Settings
+from tests.support.clients import IsolatedClient
+from tests.support.environment import ENCRYPTION_KEY, SECRET_KEY
+from tests.support.factories import (
+    create_employee,
+    create_hq_admin,
+    create_hq_group,
+    create_manager,
+    create_store,
+)
+
+
+@pytest.fixture(scope="session")
+def app(tmp_path_factory):
+    """The app with production rate limits, on a migrated temporary database."""
+    with create_temporary_database("test") as database_url:
+        settings = Settings(
+            database_url=database_url,
+            redis_url=None,
+            secret_key=SECRET_KEY,
+            encryption_key=ENCRYPTION_KEY,
+            media_directory=tmp_path_factory.mktemp("media"),
+        )
+        app = create_app(settings, Services(mailer=ConsoleMailer()))
+        app.test_client_class = IsolatedClient
+        with app.app_context():
+            flask_migrate.upgrade()
+        yield app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    """Give each test an app context, empty tables and unused rate limits."""
+    with app.app_context():
+        yield
+        db.session.rollback()
+        for table in reversed(db.metadata.sorted_tables):
+            db.session.execute(delete(table))
+        db.session.commit()
+        limiter.reset()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def mailer(app):
+    return app.extensions["services"].mailer
+
+
+@pytest.fixture
+def hq_group():
+    return create_hq_group()
+
+
+@pytest.fixture
+def hq_admin(hq_group):
+    return create_hq_admin(hq_group)
+
+
+@pytest.fixture
+def store(hq_group):
+    return create_store(hq_group)
+
+
+@pytest.fixture
+def other_store(hq_group):
+    return create_store(hq_group, name="Old Town")
+
+
+@pytest.fixture
+def manager(store):
+    return create_manager(store)
+
+
+@pytest.fixture
+def employee(store):
+    return create_employee(store)
