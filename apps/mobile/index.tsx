@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { App } from "./src/App";
+import { nativeDeviceServices } from "./src/device/nativeDeviceServices";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address at build time");
+}
+
+void SplashScreen.preventAutoHideAsync();
+
+registerRootComponent(() => (
+  <SafeAreaProvider>
+    <App apiUrl={apiUrl} deviceServices={nativeDeviceServices} />
+  </SafeAreaProvider>
+));

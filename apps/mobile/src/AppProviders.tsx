@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Provider as ReduxProvider } from "react-redux";
+
+import { CrashScreen } from "./components/CrashScreen";
+import { ToastProvider } from "./components/toast";
+import { type AppServices, AppServicesContext } from "./device/appServices";
+import type { AppStore } from "./redux/createAppStore";
+import { ThemeProvider } from "./theme/ThemeProvider";
+
+interface AppProvidersProps extends PropsWithChildren {
+  store: AppStore;
+  services: AppServices;
+}
+
+export function AppProviders({ store, services, children }: AppProvidersProps) {
+  return (
+    <ReduxProvider store={store}>
+      <AppServicesContext value={services}>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <ToastProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              </ToastProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </AppServicesContext>
+    </ReduxProvider>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMemo } from "react";
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Null requests the first page. */
+export type Cursor = string | null;
+
+/** The `infiniteQueryOptions` of every paginated endpoint. */
+export const cursorPagination = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor,
+};
+
+/** Flattens the loaded pages of an infinite query. Undefined until the first page arrives. */
+export function usePageItems<Item>(query: {
+  currentData?: { pages: Page<Item>[] };
+}): Item[] | undefined {
+  const pages = query.currentData?.pages;
+  return useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+}

@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles } from "../theme/createStyles";
+import { MIN_TOUCH_SIZE, spacing } from "../theme/tokens";
+
+interface HeaderBarProps extends PropsWithChildren {
+  /** A second row, such as a search field. */
+  below?: ReactNode;
+}
+
+/** The dark band at the top of every screen. `children` form its first row. */
+export function HeaderBar({ children, below }: HeaderBarProps) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + spacing.xs;
+
+  return (
+    <View style={[styles.bar, { paddingTop }]}>
+      <View style={styles.row}>{children}</View>
+      {below && <View style={styles.below}>{below}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, backgroundColor: colors.header },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  below: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+}));

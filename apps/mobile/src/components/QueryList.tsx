@@ -1,0 +1,83 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { RefreshControl, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { useTheme } from "../theme/useTheme";
+import { Button } from "./Button";
+import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
+import { QueryFallback, type QueryStatus } from "./QueryFallback";
+
+// Within this distance of the top, a row inserted above scrolls into view instead of staying hidden.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
+
+export interface ListQuery extends QueryStatus {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
+  query: ListQuery;
+  /** Undefined until `query` has data. */
+  items: readonly Item[] | undefined;
+  emptyView: ReactElement;
+}
+
+/** A virtualized list with loading, error and empty states, pagination and pull to refresh. */
+export function QueryList<Item extends { id: string }>({
+  query,
+  items,
+  emptyView,
+  ...listProps
+}: QueryListProps<Item>) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
+
+  if (!items) return <QueryFallback query={query} />;
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={loadNextPage}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          colors={[colors.primary]}
+          tintColor={colors.primary}
+        />
+      }
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={emptyView}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
+          {query.isFetchNextPageError && (
+            <Button label="Load more" variant="secondary" size="small" onPress={loadNextPage} />
+          )}
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  footer: { height: FLOATING_BUTTON_CLEARANCE, alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,66 @@
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+
+import { createStyles } from "../theme/createStyles";
+import { type ColorName, radius, spacing } from "../theme/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface SegmentedControlProps<Value> {
+  segments: { value: Value; label: string; icon?: LucideIcon; selectedColor?: ColorName }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" style={styles.track}>
+      {segments.map(({ value, label, icon, selectedColor = "onSurface" }) => {
+        const isSelected = value === selectedValue;
+        const color = isSelected ? selectedColor : "onSurfaceMuted";
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            hitSlop={spacing.xs}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            {icon && <Icon icon={icon} size={16} color={color} />}
+            <Text weight="semibold" color={color} align="center" style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: "row",
+    padding: 3,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  segment: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs + 2,
+    minHeight: 36,
+    borderRadius: radius.avatar,
+  },
+  selectedSegment: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  label: { flexShrink: 1, fontSize: 14 },
+}));

@@ -1,0 +1,93 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type PropsWithChildren, useEffect, useRef } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles } from "../theme/createStyles";
+import { radius, spacing } from "../theme/tokens";
+import { Text } from "./Text";
+
+const ANIMATION = { duration: 220 };
+
+interface SheetProps extends PropsWithChildren {
+  title?: string;
+  onClose: () => void;
+}
+
+/** A bottom sheet that is open while it is mounted. Text entry belongs on a screen instead. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleDismiss(): void {
+    // The modal also reports the end of the closing animation that follows an unmount.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      stackBehavior="push"
+      topInset={insets.top}
+      animationConfigs={ANIMATION}
+      onDismiss={handleDismiss}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={{ paddingBottom: insets.bottom + spacing.md }}
+        >
+          {!!title && (
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+  handle: { width: 36, backgroundColor: colors.outline },
+  title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,39 @@
+import { type DimensionValue, View } from "react-native";
+
+import { createStyles } from "../theme/createStyles";
+import { radius, spacing } from "../theme/tokens";
+import { Tile } from "./Tile";
+
+const ROW_OPACITIES = [1, 0.9, 0.75, 0.6, 0.45, 0.3];
+
+export function SkeletonLine({ width }: { width: DimensionValue }) {
+  const styles = useStyles();
+  return <View style={[styles.line, { width }]} />;
+}
+
+/** Stands in for a list during its first load. */
+export function SkeletonRows() {
+  const styles = useStyles();
+
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
+      {ROW_OPACITIES.map((opacity) => (
+        <View key={opacity} style={[styles.row, { opacity }]}>
+          <Tile tone="slate" size={40} />
+          <View style={styles.lines}>
+            <SkeletonLine width="40%" />
+            <SkeletonLine width="95%" />
+            <SkeletonLine width="70%" />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  line: { height: 8, borderRadius: radius.pill, backgroundColor: tones.slate.background },
+  rows: { flexShrink: 1, overflow: "hidden" },
+  row: { flexDirection: "row", gap: spacing.md, padding: spacing.lg },
+  lines: { flex: 1, gap: spacing.md, paddingTop: spacing.xxs },
+}));

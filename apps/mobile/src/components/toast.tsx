@@ -1,0 +1,57 @@
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import type { PropsWithChildren } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toast, ToastProvider as LibraryToastProvider } from "react-native-toast-notifications";
+
+import { createStyles } from "../theme/createStyles";
+import { radius, spacing } from "../theme/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+// Below the header, a toast is clear of the keyboard, the tab bar and the main action.
+const HEADER_CLEARANCE = 60;
+
+export function showToast(type: "success" | "error", message: string): void {
+  Toast.hideAll();
+  Toast.show(message, { type });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <LibraryToastProvider
+      placement="top"
+      duration={4000}
+      offsetTop={insets.top + HEADER_CLEARANCE}
+      renderToast={({ type, message }) => (
+        <View role="alert" style={styles.toast}>
+          <Icon icon={type === "error" ? CircleAlertIcon : CircleCheckIcon} color="surface" />
+          <Text weight="medium" color="surface" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </LibraryToastProvider>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    maxWidth: "92%",
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.onSurface,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,37 @@
+import type { SessionEndReason } from "../../api/apiClient";
+import { baseApi } from "../../api/baseApi";
+import type { TokenResponse } from "../../api/schema";
+import type { AppThunk } from "../../device/appServices";
+import { authApi } from "./authApi";
+import { selectTokens, sessionEnded, sessionRestored, tokensReceived } from "./authSlice";
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { device }) => {
+    // An unreadable secure store leads to the sign-in screen, not to an endless splash screen.
+    dispatch(sessionRestored(await device.tokenStorage.loadTokens().catch(() => null)));
+  };
+}
+
+export function saveTokens(tokens: TokenResponse): AppThunk<Promise<void>> {
+  return async (dispatch, _, { device }) => {
+    dispatch(tokensReceived(tokens));
+    await device.tokenStorage.saveTokens(tokens);
+  };
+}
+
+export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
+  return async (dispatch, _, { device }) => {
+    dispatch(sessionEnded(reason));
+    dispatch(baseApi.util.resetApiState());
+    await device.tokenStorage.deleteTokens();
+  };
+}
+
+/** Signs out on this phone, whether or not the server can be reached. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const refreshToken = selectTokens(getState())?.refreshToken;
+    if (refreshToken) await dispatch(authApi.endpoints.revokeSession.initiate({ refreshToken }));
+    await dispatch(endSession("revoked"));
+  };
+}

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildTokens } from "../../testing/builders";
+import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
+import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
+import { buildDeviceServices, InMemoryTokenStorage } from "../../testing/testDeviceServices";
+
+const EMAIL = "ren@shop.example";
+const EMPTY_FEED_TEXT = "No posts yet – share the first update";
+
+async function requestCode() {
+  const tokenStorage = new InMemoryTokenStorage(null);
+  await renderApp(buildDeviceServices({ tokenStorage }));
+  await fillField("E-mail address", EMAIL);
+  await pressButton("Send me a code");
+  return { tokenStorage };
+}
+
+async function openJoinScreen() {
+  mockEndpoint("post", "/auth/verify", buildErrorResponse(403, "invite_required"));
+  await requestCode();
+  await fillField("6-digit code", "048217");
+  await fillField("Invite code", "K7QM4XPD");
+  await fillField("Your name", "Ren Sato");
+}
+
+beforeEach(() => {
+  mockEndpoint("post", "/auth/code");
+});
+
+it("opens Home and stores the tokens after a correct code", async () => {
+  mockEndpoint("post", "/auth/verify", buildTokens());
+  const { tokenStorage } = await requestCode();
+
+  await fillField("6-digit code", "048217");
+
+  expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  expect(tokenStorage.tokens).toEqual(buildTokens());
+});
+
+it("normalizes a pasted full-width code", async () => {
+  const requests = mockEndpoint("post", "/auth/verify", buildTokens());
+  await requestCode();
+
+  await fillField("6-digit code", "０４８２１７\n");
+  await screen.findByText(EMPTY_FEED_TEXT);
+
+  expect(requests[0].body).toEqual({ email: EMAIL, code: "048217" });
+});
+
+it("shows the server's message for a wrong code", async () => {
+  mockEndpoint(
+    "post",
+    "/auth/verify",
+    buildErrorResponse(401, "invalid_code", "That code is wrong."),
+  );
+  await requestCode();
+
+  await fillField("6-digit code", "111111");
+
+  expect(await screen.findByText("That code is wrong.")).toBeOnTheScreen();
+});
+
+it("keeps the address and asks to retry when the server is unreachable", async () => {
+  mockEndpoint("post", "/auth/code", buildNetworkError);
+
+  await requestCode();
+
+  expect(await screen.findByText(/Check your connection and try again/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
+});
+
+it("signs a new user up with an invite code and a name", async () => {
+  await openJoinScreen();
+  const requests = mockEndpoint("post", "/auth/verify", buildTokens());
+
+  await pressButton("Join");
+  await screen.findByText(EMPTY_FEED_TEXT);
+
+  expect(requests[0].body).toMatchObject({
+    code: "048217",
+    inviteCode: "K7QM4XPD",
+    displayName: "Ren Sato",
+  });
+});
+
+it("shows why an invite code is refused", async () => {
+  await openJoinScreen();
+  mockEndpoint(
+    "post",
+    "/auth/verify",
+    buildErrorResponse(410, "invite_expired", "It has expired.", "inviteCode"),
+  );
+
+  await pressButton("Join");
+
+  expect(await screen.findByText("It has expired.")).toBeOnTheScreen();
+});
+
+it("returns to sign-in when the server revokes the session", async () => {
+  const { emitServerEvent } = await renderApp();
+  await screen.findByText(EMPTY_FEED_TEXT);
+
+  await emitServerEvent("session:revoked", {});
+
+  expect(await screen.findByRole("button", { name: "Send me a code" })).toBeOnTheScreen();
+});

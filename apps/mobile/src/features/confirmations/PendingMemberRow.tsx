@@ -1,0 +1,20 @@
+import { isAfter } from "date-fns/isAfter";
+
+import type { PendingMember, PostResponse } from "../../api/schema";
+import { formatDay } from "../../lib/dates";
+import { UserRow } from "../users/UserRow";
+
+interface PendingMemberRowProps {
+  member: PendingMember;
+  post: PostResponse;
+}
+
+export function PendingMemberRow({ member, post }: PendingMemberRowProps) {
+  return <UserRow user={member} subtitle={explainPendingState(member, post)} />;
+}
+
+function explainPendingState(member: PendingMember, post: PostResponse): string | undefined {
+  if (member.membershipKind === "help") return `Helping from ${member.homeStoreName}`;
+  if (isAfter(member.joinedAt, post.createdAt)) return `Joined ${formatDay(member.joinedAt)}`;
+  return undefined;
+}

@@ -1,0 +1,62 @@
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { fieldLimits } from "../../api/fieldLimits";
+import { FieldError } from "../../components/FieldError";
+import { GrowingTextInput } from "../../components/GrowingTextInput";
+import { Text } from "../../components/Text";
+import { countCharacters, formatNumber } from "../../lib/text";
+import { validateRequiredText } from "../../lib/validation";
+import { spacing } from "../../theme/tokens";
+import type { PostFormValues } from "./postForm";
+
+const LIMITS = fieldLimits.CreatePostRequest;
+
+export function PostTextFields() {
+  const title = useController<PostFormValues, "title">({
+    name: "title",
+    rules: {
+      validate: (text) => validateRequiredText(text, LIMITS.title, "Give your post a title."),
+    },
+  });
+  const body = useController<PostFormValues, "body">({
+    name: "body",
+    rules: { validate: (text) => validateRequiredText(text, LIMITS.body, "Write a few words.") },
+  });
+  const bodyLength = countCharacters(body.field.value);
+
+  return (
+    <View style={styles.fields}>
+      <GrowingTextInput
+        ref={title.field.ref}
+        aria-label="Title"
+        placeholder="Title"
+        variant="headline"
+        value={title.field.value}
+        onChangeText={(text) => title.field.onChange(text.replace(/[\r\n]+/g, " "))}
+      />
+      <FieldError message={title.fieldState.error?.message} />
+      <GrowingTextInput
+        ref={body.field.ref}
+        aria-label="Post text"
+        placeholder="What should the team know?"
+        value={body.field.value}
+        onChangeText={body.field.onChange}
+        style={styles.body}
+      />
+      <FieldError message={body.fieldState.error?.message} />
+      <Text
+        variant="caption"
+        align="right"
+        color={bodyLength > LIMITS.body.maxLength ? "error" : "onSurfaceMuted"}
+      >
+        {formatNumber(bodyLength)} / {formatNumber(LIMITS.body.maxLength)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  body: { minHeight: 120 },
+});

@@ -1,0 +1,98 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildGroup, buildPage, buildPost, HOME_STORE_ID } from "../../testing/builders";
+import { buildNetworkError, mockEndpoint } from "../../testing/mockServer";
+import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
+
+const renderEditor = () => renderScreen("NewPost", { groupId: HOME_STORE_ID });
+
+async function fillPost() {
+  await fillField("Title", "Low on lids");
+  await fillField("Post text", "Two sleeves left.");
+}
+
+async function createTag(name: string) {
+  await pressButton("Add tag");
+  await fillField("Find or create a tag", name);
+  await pressButton(/^Create/);
+}
+
+it("publishes a manager's post with its tags, confirmation and due time", async () => {
+  mockEndpoint("get", "/groups", buildPage([buildGroup({ isManager: true })]));
+  const requests = mockEndpoint("post", "/posts", buildPost());
+  await renderEditor();
+  await fillPost();
+  await createTag("Deliveries");
+  await userEvent.press(screen.getByRole("switch", { name: "Require confirmation" }));
+  await pressButton(/Confirm by/);
+  await fillField("Date and time", "2099-01-01T17:00:00Z");
+  await pressButton("Done");
+
+  await pressButton("Post");
+
+  await waitFor(() => expect(screen.queryByText("New post")).toBeNull());
+  expect(requests[0].body).toMatchObject({
+    groupId: HOME_STORE_ID,
+    title: "Low on lids",
+    tagNames: ["Deliveries"],
+    requiresConfirm: true,
+    confirmDueAt: "2099-01-01T17:00:00.000Z",
+  });
+});
+
+it("does not offer confirmation to an employee", async () => {
+  await renderEditor();
+  await screen.findByRole("button", { name: "Post to: Harbor Street" });
+
+  expect(screen.queryByRole("switch")).toBeNull();
+});
+
+it("refuses a title of spaces beside the field", async () => {
+  await renderEditor();
+  await fillField("Title", "   ");
+
+  await pressButton("Post");
+
+  expect(await screen.findByText("Give your post a title.")).toBeOnTheScreen();
+});
+
+it("accepts a tag of 20 emoji", async () => {
+  await renderEditor();
+
+  await createTag("🍙".repeat(20));
+
+  expect(await screen.findByText("1 of 5")).toBeOnTheScreen();
+});
+
+it("refuses a tag of 21 emoji", async () => {
+  await renderEditor();
+
+  await createTag("🍙".repeat(21));
+
+  expect(await screen.findByText("Use at most 20 characters.")).toBeOnTheScreen();
+});
+
+describe("editing", () => {
+  const post = buildPost();
+
+  beforeEach(async () => {
+    mockEndpoint("get", `/posts/${post.id}`, post);
+    await renderScreen("EditPost", { postId: post.id });
+    await fillPost();
+  });
+
+  it("keeps the text and shows a toast when saving fails", async () => {
+    mockEndpoint("patch", `/posts/${post.id}`, buildNetworkError);
+
+    await pressButton("Save");
+
+    expect(await screen.findByText(/can't reach Kairan/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Low on lids");
+  });
+
+  it("asks before discarding changes", async () => {
+    await pressButton("Close");
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});

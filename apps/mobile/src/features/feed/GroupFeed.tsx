@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import PencilLineIcon from "lucide-react-native/icons/pencil-line";
+import type { ReactElement } from "react";
+
+import type { JoinedGroup } from "../../api/schema";
+import { EmptyView } from "../../components/EmptyView";
+import { FloatingButton } from "../../components/FloatingButton";
+import { QueryList } from "../../components/QueryList";
+import { ShowMoreButton } from "../../components/ShowMoreButton";
+import { formatNumber } from "../../lib/text";
+import { PinnedPostCard } from "../posts/PinnedPostCard";
+import { PostRow } from "../posts/PostRow";
+import { ShortcutCards } from "./ShortcutCards";
+import { type FeedItem, useFeed } from "./useFeed";
+
+export function GroupFeed({ group }: { group: JoinedGroup }) {
+  const navigation = useNavigation();
+  const { query, items, showMorePinnedPosts } = useFeed(group.id);
+  const writeAction = {
+    label: "Write a post",
+    onPress: () => navigation.navigate("NewPost", { groupId: group.id }),
+  };
+
+  function renderItem({ item }: { item: FeedItem }): ReactElement {
+    switch (item.type) {
+      case "pinnedPost":
+        return <PinnedPostCard post={item.post} />;
+      case "hiddenPinnedPosts":
+        return (
+          <ShowMoreButton
+            label={`${formatNumber(item.count)} more to confirm`}
+            color="warning"
+            onPress={showMorePinnedPosts}
+          />
+        );
+      case "post":
+        return <PostRow post={item.post} />;
+    }
+  }
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        ListHeaderComponent={<ShortcutCards />}
+        emptyView={
+          <EmptyView
+            icon={PencilLineIcon}
+            title="No posts yet – share the first update"
+            message="Posts stay here, so the next shift can catch up in their own time."
+            action={writeAction}
+          />
+        }
+      />
+      {items?.length !== 0 && <FloatingButton icon={PencilLineIcon} {...writeAction} />}
+    </>
+  );
+}

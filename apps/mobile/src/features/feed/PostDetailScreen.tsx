@@ -1,0 +1,28 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+
+import { isNotFoundError } from "../../api/apiError";
+import { QueryFallback } from "../../components/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { useGetPostQuery } from "../posts/postsApi";
+import { PostDetail } from "./PostDetail";
+import { PostMenuButton } from "./PostMenuButton";
+
+export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }>) {
+  const postQuery = useGetPostQuery({ postId: route.params.postId });
+  const post = isNotFoundError(postQuery.error) ? undefined : postQuery.currentData;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Post"
+          subtitle={post?.groupName}
+          action={post && <PostMenuButton post={post} />}
+        />
+      }
+    >
+      {post ? <PostDetail post={post} /> : <QueryFallback query={postQuery} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { LucideIcon } from "lucide-react-native";
+
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { createStyles } from "../../theme/createStyles";
+import { type ColorName, radius, spacing } from "../../theme/tokens";
+
+interface ShortcutCardProps {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  /** Colors the icon and the detail when something awaits the user. */
+  highlightColor?: ColorName;
+  onPress: () => void;
+}
+
+export function ShortcutCard({ icon, title, detail, highlightColor, onPress }: ShortcutCardProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable aria-label={`${title}, ${detail}`} onPress={onPress} style={styles.card}>
+      <Icon icon={icon} color={highlightColor ?? "onSurface"} />
+      <Text variant="label" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" color={highlightColor ?? "onSurfaceMuted"}>
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    minWidth: 83,
+    padding: spacing.sm + 2,
+    paddingRight: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  title: { marginTop: spacing.xs + 2, letterSpacing: -0.2 },
+}));

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleCheckBigIcon from "lucide-react-native/icons/circle-check-big";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { formatCount } from "../../lib/text";
+import { spacing } from "../../theme/tokens";
+import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
+import { ShortcutCard } from "./ShortcutCard";
+
+export function ShortcutCards() {
+  const navigation = useNavigation();
+  const unconfirmedCount = useTotalUnconfirmedCount();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      <ShortcutCard
+        icon={CircleCheckBigIcon}
+        title="To confirm"
+        detail={unconfirmedCount > 0 ? formatCount(unconfirmedCount, "post") : "All done"}
+        highlightColor={unconfirmedCount > 0 ? "warning" : undefined}
+        onPress={() => navigation.navigate("ToConfirm")}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

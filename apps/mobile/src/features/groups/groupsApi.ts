@@ -1,0 +1,19 @@
+import { baseApi } from "../../api/baseApi";
+import type { GroupCounts, GroupCountsPage, JoinedGroup, JoinedGroupPage } from "../../api/schema";
+
+const groupsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listGroups: build.query<JoinedGroup[], void>({
+      query: () => ({ url: "/groups" }),
+      transformResponse: (page: JoinedGroupPage) => page.items,
+      providesTags: ["Groups"],
+    }),
+    listGroupCounts: build.query<GroupCounts[], void>({
+      query: () => ({ url: "/me/group-counts" }),
+      transformResponse: (page: GroupCountsPage) => page.items,
+      providesTags: ["GroupCounts"],
+    }),
+  }),
+});
+
+export const { useListGroupsQuery, useListGroupCountsQuery } = groupsApi;

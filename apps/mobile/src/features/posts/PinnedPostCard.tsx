@@ -1,0 +1,54 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import type { PostResponse } from "../../api/schema";
+import { SplitRow } from "../../components/SplitRow";
+import { Text } from "../../components/Text";
+import { formatTimestamp } from "../../lib/dates";
+import { createStyles } from "../../theme/createStyles";
+import { radius, spacing } from "../../theme/tokens";
+import { UserAvatar } from "../users/UserAvatar";
+import { ConfirmRequestLine } from "./ConfirmRequestLine";
+import { PostPreview } from "./PostPreview";
+import { TagLabels } from "./TagLabels";
+
+interface PinnedPostCardProps {
+  post: PostResponse;
+  /** Follows the author's name. Defaults to the time of the post. */
+  detail?: string;
+}
+
+export const PinnedPostCard = memo(function PinnedPostCard({
+  post,
+  detail = formatTimestamp(post.createdAt),
+}: PinnedPostCardProps) {
+  const styles = useStyles();
+
+  return (
+    <PostPreview post={post} header={<ConfirmRequestLine post={post} />} style={styles.card}>
+      <SplitRow>
+        <View style={styles.author}>
+          <UserAvatar user={post.author} size={22} />
+          <Text variant="caption" color="onSurfaceVariant" style={styles.authorText}>
+            {post.author.displayName} · {detail}
+          </Text>
+        </View>
+        <TagLabels post={post} />
+      </SplitRow>
+    </PostPreview>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    padding: spacing.md + 2,
+    borderWidth: 1,
+    borderColor: colors.warningOutline,
+    borderRadius: radius.card,
+    backgroundColor: colors.warningContainer,
+  },
+  author: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: spacing.xs + 2 },
+  authorText: { flexShrink: 1 },
+}));

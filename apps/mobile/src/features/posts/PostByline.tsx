@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import type { PostResponse } from "../../api/schema";
+import { Text } from "../../components/Text";
+import { formatDayAndTime } from "../../lib/dates";
+import { capitalizeText } from "../../lib/text";
+import { spacing } from "../../theme/tokens";
+import { UserAvatar } from "../users/UserAvatar";
+import { UserName } from "../users/UserName";
+
+export function PostByline({ post }: { post: PostResponse }) {
+  return (
+    <View style={styles.row}>
+      <UserAvatar user={post.author} />
+      <View style={styles.texts}>
+        <UserName user={post.author} />
+        <Text variant="caption" color="onSurfaceMuted">
+          {capitalizeText(formatDayAndTime(post.createdAt))}
+          {post.editedAt && " · edited"}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm + 2 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import type { PostResponse } from "../../api/schema";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing } from "../../theme/tokens";
+
+interface PostPreviewProps extends PropsWithChildren {
+  post: PostResponse;
+  header: ReactNode;
+  style: StyleProp<ViewStyle>;
+}
+
+/**
+ * The title and first lines of a post, which a press anywhere opens. For a screen reader the title
+ * is the link, which keeps the controls in `header` and `children` reachable.
+ */
+export function PostPreview({ post, header, style, children }: PostPreviewProps) {
+  const navigation = useNavigation();
+  const openPost = () => navigation.navigate("PostDetail", { postId: post.id });
+
+  return (
+    <Touchable accessible={false} role="article" onPress={openPost} style={[styles.preview, style]}>
+      {header}
+      <View style={styles.texts}>
+        <Text role="link" variant="title" suppressHighlighting onPress={openPost}>
+          {post.title}
+        </Text>
+        <Text color="onSurfaceVariant" numberOfLines={2}>
+          {post.body}
+        </Text>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.sm },
+  texts: { gap: spacing.xs },
+});

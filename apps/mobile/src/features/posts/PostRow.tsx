@@ -1,0 +1,67 @@
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import PinIcon from "lucide-react-native/icons/pin";
+import TrashIcon from "lucide-react-native/icons/trash";
+import { memo } from "react";
+import { View } from "react-native";
+
+import type { ConfirmationProgress, PostResponse } from "../../api/schema";
+import { IconText } from "../../components/IconText";
+import { ProgressBar } from "../../components/ProgressBar";
+import { SplitRow } from "../../components/SplitRow";
+import { Text } from "../../components/Text";
+import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
+import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
+import { PostByline } from "./PostByline";
+import { PostPreview } from "./PostPreview";
+import { TagLabels } from "./TagLabels";
+
+export const PostRow = memo(function PostRow({ post }: { post: PostResponse }) {
+  const styles = useStyles();
+
+  if (post.deleted) {
+    return (
+      <View style={styles.row}>
+        <IconText icon={TrashIcon} text="This post was removed" />
+      </View>
+    );
+  }
+
+  return (
+    <PostPreview post={post} header={<PostByline post={post} />} style={styles.row}>
+      <SplitRow>
+        <TagLabels post={post} />
+        <View style={styles.marks}>
+          {needsConfirmation(post) && (
+            <IconText icon={PinIcon} text="Please confirm" color="warning" />
+          )}
+          {post.confirmedAt && !post.progress && (
+            <IconText icon={CircleCheckIcon} text="Confirmed" color="primary" />
+          )}
+        </View>
+      </SplitRow>
+      {post.progress && <ProgressLine progress={post.progress} />}
+    </PostPreview>
+  );
+});
+
+function ProgressLine({ progress }: { progress: ConfirmationProgress }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.progressLine}>
+      <View style={styles.progressBar}>
+        <ProgressBar percent={getConfirmedPercent(progress)} />
+      </View>
+      <Text variant="caption" color="onSurfaceVariant">
+        {describeProgress(progress)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { padding: spacing.lg, borderBottomWidth: 1, borderColor: colors.outline },
+  marks: { flexDirection: "row", gap: spacing.md, marginLeft: "auto" },
+  progressLine: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  progressBar: { flex: 1 },
+}));

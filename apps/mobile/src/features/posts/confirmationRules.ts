@@ -1,0 +1,18 @@
+import type { ConfirmationProgress, PostResponse } from "../../api/schema";
+import { formatNumber } from "../../lib/text";
+
+export function needsConfirmation(post: PostResponse): boolean {
+  return post.requiresConfirm && post.confirmedAt === null;
+}
+
+/** Rounds to a whole percent, but reaches 100 only when nobody is pending. */
+export function getConfirmedPercent({ confirmedCount, memberCount }: ConfirmationProgress): number {
+  if (memberCount === 0) return 0;
+  if (confirmedCount === memberCount) return 100;
+  return Math.min(99, Math.round((100 * confirmedCount) / memberCount));
+}
+
+export function describeProgress({ confirmedCount, memberCount }: ConfirmationProgress): string {
+  if (memberCount === 0) return "No members";
+  return `${formatNumber(confirmedCount)} of ${formatNumber(memberCount)} confirmed`;
+}

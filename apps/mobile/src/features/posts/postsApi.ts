@@ -1,0 +1,72 @@
+import { baseApi, type CacheTag } from "../../api/baseApi";
+import { type Cursor, cursorPagination } from "../../api/pagination";
+import type {
+  CreatePostRequest,
+  operations,
+  PostChangedEvent,
+  PostPage,
+  PostResponse,
+  UpdatePostRequest,
+} from "../../api/schema";
+
+export type FeedFilter = { groupId: string } & operations["list_posts"]["parameters"]["query"];
+
+export function getPostPageTags(pages: PostPage[] = []): CacheTag[] {
+  return pages.flatMap((page) => page.items.map((post) => ({ type: "Post", id: post.id })));
+}
+
+/** The cache entries that publishing, editing or deleting a post makes stale. */
+export function getPostChangeTags({ postId, groupId }: PostChangedEvent): CacheTag[] {
+  return [
+    { type: "Post", id: postId },
+    { type: "Confirmations", id: postId },
+    { type: "Feed", id: groupId },
+    { type: "Tags", id: groupId },
+    "GroupCounts",
+    "UnconfirmedPosts",
+  ];
+}
+
+function getSavedPostTags(post: PostResponse | undefined): CacheTag[] {
+  return post ? getPostChangeTags({ postId: post.id, groupId: post.groupId }) : [];
+}
+
+export const postsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listPosts: build.infiniteQuery<PostPage, FeedFilter, Cursor>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg: { groupId, ...filter }, pageParam }) => ({
+        url: `/groups/${groupId}/posts`,
+        params: { ...filter, cursor: pageParam },
+      }),
+      providesTags: (data, _, { groupId }) => [
+        { type: "Feed", id: groupId },
+        ...getPostPageTags(data?.pages),
+      ],
+    }),
+    getPost: build.query<PostResponse, { postId: string }>({
+      query: ({ postId }) => ({ url: `/posts/${postId}` }),
+      providesTags: (_post, _error, { postId }) => [{ type: "Post", id: postId }],
+    }),
+    createPost: build.mutation<PostResponse, CreatePostRequest>({
+      query: (data) => ({ method: "POST", url: "/posts", data }),
+      invalidatesTags: getSavedPostTags,
+    }),
+    updatePost: build.mutation<PostResponse, { postId: string } & UpdatePostRequest>({
+      query: ({ postId, ...data }) => ({ method: "PATCH", url: `/posts/${postId}`, data }),
+      invalidatesTags: getSavedPostTags,
+    }),
+    deletePost: build.mutation<void, PostResponse>({
+      query: (post) => ({ method: "DELETE", url: `/posts/${post.id}` }),
+      invalidatesTags: (_, error, post) => (error ? [] : getSavedPostTags(post)),
+    }),
+  }),
+});
+
+export const {
+  useListPostsInfiniteQuery,
+  useGetPostQuery,
+  useCreatePostMutation,
+  useUpdatePostMutation,
+  useDeletePostMutation,
+} = postsApi;

@@ -1,0 +1,22 @@
+import type { UserSummary } from "../../api/schema";
+import { ListRow, type ListRowProps } from "../../components/ListRow";
+import { UserAvatar } from "./UserAvatar";
+import { describePrivateTime, ROLE_NAMES } from "./userTexts";
+
+interface UserRowProps extends Omit<ListRowProps, "title" | "leading"> {
+  user: UserSummary;
+}
+
+/** A person in a list. Private time replaces `subtitle`, which defaults to their role. */
+export function UserRow({ user, subtitle = ROLE_NAMES[user.role], ...rowProps }: UserRowProps) {
+  const isPrivate = user.status === "private";
+  return (
+    <ListRow
+      {...rowProps}
+      title={user.displayName}
+      subtitle={isPrivate ? describePrivateTime(user) : subtitle}
+      subtitleColor={isPrivate ? "privateTime" : rowProps.subtitleColor}
+      leading={<UserAvatar user={user} size={40} />}
+    />
+  );
+}

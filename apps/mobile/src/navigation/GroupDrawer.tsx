@@ -1,0 +1,20 @@
+import { createDrawerNavigator } from "@react-navigation/drawer";
+
+import { GroupSwitcher } from "../features/groups/GroupSwitcher";
+import { radius } from "../theme/tokens";
+import { MainTabs } from "./MainTabs";
+
+export const GroupDrawer = createDrawerNavigator({
+  drawerContent: ({ navigation }) => <GroupSwitcher onClose={() => navigation.closeDrawer()} />,
+  screenOptions: {
+    headerShown: false,
+    drawerType: "front",
+    overlayAccessibilityLabel: "Close the group list",
+    drawerStyle: {
+      width: "82%",
+      borderTopRightRadius: radius.sheet,
+      borderBottomRightRadius: radius.sheet,
+    },
+  },
+  screens: { Tabs: MainTabs },
+});

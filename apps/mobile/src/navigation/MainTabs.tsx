@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import HouseIcon from "lucide-react-native/icons/house";
+import UserRoundIcon from "lucide-react-native/icons/user-round";
+
+import { HomeScreen } from "../features/feed/HomeScreen";
+import { HomeTabBadge } from "../features/feed/HomeTabBadge";
+import { MeScreen } from "../features/profile/MeScreen";
+import { TabBar, TabIcon, TabLabel } from "./TabBar";
+
+export const MainTabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false, tabBarLabel: (props) => <TabLabel {...props} /> },
+  screens: {
+    Home: {
+      screen: HomeScreen,
+      options: {
+        tabBarIcon: ({ focused }) => (
+          <TabIcon icon={HouseIcon} focused={focused} badge={<HomeTabBadge />} />
+        ),
+      },
+    },
+    Me: {
+      screen: MeScreen,
+      options: { tabBarIcon: ({ focused }) => <TabIcon icon={UserRoundIcon} focused={focused} /> },
+    },
+  },
+});

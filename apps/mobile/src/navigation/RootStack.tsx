@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useSelector } from "react-redux";
+
+import { selectIsSignedIn } from "../features/auth/authSlice";
+import { CodeScreen } from "../features/auth/CodeScreen";
+import { JoinScreen } from "../features/auth/JoinScreen";
+import { SignInScreen } from "../features/auth/SignInScreen";
+import { ToConfirmScreen } from "../features/confirmations/ToConfirmScreen";
+import { EditPostScreen } from "../features/editor/EditPostScreen";
+import { NewPostScreen } from "../features/editor/NewPostScreen";
+import { PostDetailScreen } from "../features/feed/PostDetailScreen";
+import { GroupDrawer } from "./GroupDrawer";
+
+const useIsSignedIn = () => useSelector(selectIsSignedIn);
+const useIsSignedOut = () => !useIsSignedIn();
+
+// A native modal would cover the sheets and toasts, so a form only borrows its animation.
+const FORM_OPTIONS = { animation: "slide_from_bottom" } as const;
+
+export const RootStack = createNativeStackNavigator({
+  // Inside the navigator, so that the content of a sheet can navigate.
+  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: SignInScreen,
+        Code: CodeScreen,
+        Join: JoinScreen,
+      },
+    },
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Main: GroupDrawer,
+        EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
+        NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
+        PostDetail: PostDetailScreen,
+        ToConfirm: ToConfirmScreen,
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Types `useNavigation` in every feature, without an import from this directory.
+declare module "@react-navigation/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+  interface RootNavigator extends RootStackType {}
+}

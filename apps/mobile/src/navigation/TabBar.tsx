@@ -1,0 +1,48 @@
+import { BottomTabBar, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "../components/Icon";
+import { Text } from "../components/Text";
+
+const TAB_BAR_HEIGHT = 54;
+
+export function TabBar(props: BottomTabBarProps) {
+  return <BottomTabBar {...props} style={{ height: TAB_BAR_HEIGHT + props.insets.bottom }} />;
+}
+
+interface TabIconProps {
+  icon: LucideIcon;
+  focused: boolean;
+  badge?: ReactNode;
+}
+
+export function TabIcon({ icon, focused, badge }: TabIconProps) {
+  return (
+    <View>
+      <Icon icon={icon} size={24} color={focused ? "primary" : "onSurfaceMuted"} />
+      <View style={styles.badge}>{badge}</View>
+    </View>
+  );
+}
+
+export function TabLabel({ focused, children }: { focused: boolean; children: string }) {
+  return (
+    <Text
+      variant="caption"
+      weight={focused ? "semibold" : "medium"}
+      color={focused ? "primary" : "onSurfaceMuted"}
+      maxFontSizeMultiplier={1}
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { position: "absolute", top: -5, left: 14, width: 40, flexDirection: "row" },
+  // The negative margin lets the longest label use its tab's padding on a narrow phone.
+  label: { fontSize: 11, lineHeight: 14, marginHorizontal: -10 },
+});

@@ -1,0 +1,17 @@
+import { baseApi, CACHE_TAGS } from "../api/baseApi";
+import type { AppSocket } from "../api/socket";
+import type { AppDispatch } from "../device/appServices";
+import { subscribeToAuthEvents } from "../features/auth/authEvents";
+import { subscribeToConfirmationEvents } from "../features/confirmations/confirmationEvents";
+import { subscribeToGroupEvents } from "../features/groups/groupEvents";
+import { subscribeToPostEvents } from "../features/posts/postEvents";
+
+export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch): void {
+  // The server does not replay the events that a disconnected socket missed.
+  socket.on("connect", () => dispatch(baseApi.util.invalidateTags([...CACHE_TAGS])));
+
+  subscribeToAuthEvents(socket, dispatch);
+  subscribeToConfirmationEvents(socket, dispatch);
+  subscribeToGroupEvents(socket, dispatch);
+  subscribeToPostEvents(socket, dispatch);
+}

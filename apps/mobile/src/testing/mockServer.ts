@@ -1,0 +1,71 @@
+import { http, HttpResponse, type JsonBodyType } from "msw";
+import { setupServer } from "msw/native";
+
+import { buildCurrentUser, buildGroup, buildPage } from "./builders";
+
+export const API_URL = "http://127.0.0.1:9";
+
+type Method = "get" | "post" | "put" | "patch" | "delete";
+type MockResponse = JsonBodyType | Response;
+
+export interface RecordedRequest {
+  body: unknown;
+  query: Record<string, string>;
+  authorization: string | null;
+}
+
+// What the tabs request on every start, for an employee in an empty store.
+const DEFAULT_RESPONSES = {
+  "/me": buildCurrentUser(),
+  "/me/group-counts": buildPage([]),
+  "/groups": buildPage([buildGroup()]),
+  "/groups/:groupId/posts": buildPage([]),
+  "/groups/:groupId/tags": buildPage([]),
+};
+
+export const mockServer = setupServer(
+  ...Object.entries(DEFAULT_RESPONSES).map(([path, body]) =>
+    http.get(API_URL + path, () => HttpResponse.json(body)),
+  ),
+);
+
+/** Answers `method path` for the current test, and returns a list that collects its requests. */
+export function mockEndpoint(
+  method: Method,
+  path: string,
+  response:
+    MockResponse | ((request: RecordedRequest) => MockResponse | Promise<MockResponse>) = null,
+): RecordedRequest[] {
+  const requests: RecordedRequest[] = [];
+
+  mockServer.use(
+    http[method](API_URL + path, async ({ request }) => {
+      const recordedRequest = {
+        body: await request.json().catch(() => undefined),
+        query: Object.fromEntries(new URL(request.url).searchParams),
+        authorization: request.headers.get("Authorization"),
+      };
+      requests.push(recordedRequest);
+      const result = typeof response === "function" ? await response(recordedRequest) : response;
+      return result instanceof Response ? result.clone() : HttpResponse.json(result);
+    }),
+  );
+  return requests;
+}
+
+export function buildErrorResponse(
+  status: number,
+  code: string,
+  message = code,
+  field: string | null = null,
+): Response {
+  return HttpResponse.json({ code, message, field }, { status });
+}
+
+export function buildNetworkError(): Response {
+  return HttpResponse.error();
+}
+
+export function buildPendingResponse(): Promise<never> {
+  return new Promise(() => {});
+}

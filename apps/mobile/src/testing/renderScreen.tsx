@@ -1,0 +1,60 @@
+import type { InitialState } from "@react-navigation/native";
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+
+import { baseApi } from "../api/baseApi";
+import type { ServerEvents } from "../api/schema";
+import { AppProviders } from "../AppProviders";
+import { restoreSession } from "../features/auth/sessionThunks";
+import { RootNavigation } from "../navigation/RootNavigation";
+import { type AppStore, createAppStore } from "../redux/createAppStore";
+import { API_URL } from "./mockServer";
+import { buildDeviceServices } from "./testDeviceServices";
+
+const createdStores: AppStore[] = [];
+
+afterEach(() => {
+  // Resetting the cache clears its expiry timers, which would keep Jest running.
+  createdStores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState()));
+});
+
+/** Renders the whole app with the real store. Its socket never connects. */
+export async function renderApp(device = buildDeviceServices(), initialState?: InitialState) {
+  const { store, services } = createAppStore(API_URL, device);
+  createdStores.push(store);
+  await store.dispatch(restoreSession());
+
+  render(
+    <AppProviders store={store} services={services}>
+      <RootNavigation initialState={initialState} />
+    </AppProviders>,
+  );
+
+  function emitServerEvent<Name extends keyof ServerEvents>(
+    name: Name,
+    payload: ServerEvents[Name],
+  ) {
+    return act(async () =>
+      services.apiClient.socket.listeners(name).forEach((listener) => listener(payload)),
+    );
+  }
+
+  return { store, services, emitServerEvent };
+}
+
+/** Renders the app with the screen `name` open over the tabs. */
+export function renderScreen<Name extends keyof ReactNavigation.RootParamList>(
+  name: Name,
+  params?: ReactNavigation.RootParamList[Name],
+  device = buildDeviceServices(),
+) {
+  return renderApp(device, { routes: [{ name: "Main" }, { name, params }] });
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

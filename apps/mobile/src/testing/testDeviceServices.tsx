@@ -1,0 +1,34 @@
+import { TextInput } from "react-native";
+
+import type { TokenResponse } from "../api/schema";
+import type { DateTimeInputProps, DeviceServices, TokenStorage } from "../device/DeviceServices";
+import { buildTokens } from "./builders";
+
+export class InMemoryTokenStorage implements TokenStorage {
+  constructor(public tokens: TokenResponse | null) {}
+
+  async loadTokens() {
+    return this.tokens;
+  }
+
+  async saveTokens(tokens: TokenResponse) {
+    this.tokens = tokens;
+  }
+
+  async deleteTokens() {
+    this.tokens = null;
+  }
+}
+
+function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
+  return <TextInput aria-label="Date and time" onChangeText={(text) => onChange(new Date(text))} />;
+}
+
+/** A phone on which the current user is signed in. */
+export function buildDeviceServices(services?: Partial<DeviceServices>): DeviceServices {
+  return {
+    tokenStorage: new InMemoryTokenStorage(buildTokens()),
+    DateTimeInput: FakeDateTimeInput,
+    ...services,
+  };
+}

@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+
+import { darkTheme, lightTheme, type Theme } from "./themes";
+import { useTheme } from "./useTheme";
+
+/** Builds a style sheet for each theme, and returns a hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+
+  return function useStyles() {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+}
