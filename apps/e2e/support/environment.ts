@@ -1,0 +1,14 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+export function findChromiumPath() {
+  const candidates = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((directory) => [join(directory, "chromium"), join(directory, "chromium-browser")]);
+  return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+}

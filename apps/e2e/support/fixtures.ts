@@ -1,0 +1,50 @@
+import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
+
+import type { GroupResponse } from "../../mobile/src/api/schema";
+import { type Account, createHqAdmin, createMember, createStore } from "./api";
+import { API_URL, PREVIEW_URL } from "./environment";
+
+interface Fixtures {
+  hqAdmin: Account;
+  store: GroupResponse;
+  manager: Account;
+  employee: Account;
+  /** Opens the app in a new browser context, signed in as `account` if one is given. */
+  openApp: (account?: Account) => Promise<Page>;
+}
+
+/** Each test has its own organization, and fails on any uncaught error in the app. */
+export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+  hqAdmin: async ({}, use) => use(await createHqAdmin()),
+  store: async ({ hqAdmin }, use) => use(await createStore(hqAdmin, "Harbor Street")),
+  manager: async ({ hqAdmin, store }, use) =>
+    use(await createMember(hqAdmin, store, "manager", "Maya Okafor")),
+  employee: async ({ hqAdmin, store }, use) =>
+    use(await createMember(hqAdmin, store, "employee", "Ren Sato")),
+
+  openApp: async ({ browser }, use) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+
+    await use(async (account) => {
+      const localStorage = [
+        { name: "preview.apiUrl", value: API_URL },
+        { name: "preview.tokens", value: JSON.stringify(account?.tokens ?? null) },
+      ];
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] },
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on("pageerror", (error) => uncaughtErrors.push(error));
+      await page.goto("/");
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

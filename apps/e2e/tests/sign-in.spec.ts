@@ -1,0 +1,36 @@
+import { createInviteCode, generateEmail, readSignInCode } from "../support/api";
+import { expect, test } from "../support/fixtures";
+import { getButton, getField, getText, openTab } from "../support/locators";
+
+test("check 1: a new user with an invite code reaches the store's empty feed", async ({
+  openApp,
+  hqAdmin,
+  store,
+}) => {
+  const inviteCode = await createInviteCode(hqAdmin, store, "employee");
+  const email = generateEmail();
+  const page = await openApp();
+
+  await getField(page, "E-mail address").fill(email);
+  await getButton(page, "Send me a code").click();
+  await getText(page, "Check your e-mail").waitFor();
+  await getField(page, "6-digit code").fill(await readSignInCode(email));
+  await getField(page, "Invite code").fill(inviteCode);
+  await getField(page, "Your name").fill("Hana Mori");
+  await getButton(page, "Join").click();
+
+  await expect(getButton(page, "Harbor Street, switch group")).toBeVisible();
+  await expect(getText(page, "No posts yet – share the first update")).toBeVisible();
+});
+
+test("a user who signs out stays signed out after a restart", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+
+  await openTab(page, "Me");
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Sign out of this phone").click();
+  await getButton(page, "Send me a code").waitFor();
+  await page.reload();
+
+  await expect(getButton(page, "Send me a code")).toBeVisible();
+});
