@@ -39,6 +39,7 @@ export function buildMember(fields?: Partial<GroupMember>): GroupMember {
     membershipKind: "home",
     joinedAt: "2020-01-01T00:00:00Z",
     homeStoreName: "Harbor Street",
+    isManager: false,
     ...fields,
   };
 }

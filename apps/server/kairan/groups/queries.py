@@ -12,7 +12,7 @@ from kairan.groups.models import (
     Membership,
     MembershipKind,
 )
-from kairan.groups.schemas import JoinedGroup
+from kairan.groups.schemas import GroupMember, JoinedGroup
 from kairan.users.models import User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 
@@ -33,6 +33,7 @@ GROUP_MEMBER_COLUMNS = (
     Membership.kind.label("membership_kind"),
     Membership.joined_at,
     HOME_STORE_NAME,
+    IS_GROUP_MANAGER.label("is_manager"),
 )
 
 
@@ -68,3 +69,13 @@ def list_joined_groups(user: User) -> list[JoinedGroup]:
         .order_by(Membership.kind != MembershipKind.HOME, Group.name)
     )
     return [JoinedGroup.model_validate(row._asdict()) for row in rows]
+
+
+def list_members(group: Group) -> list[GroupMember]:
+    rows = db.session.execute(
+        select(*GROUP_MEMBER_COLUMNS)
+        .join_from(Membership, User, User.id == Membership.user_id)
+        .where(Membership.group_id == group.id, IS_ACTIVE_MEMBERSHIP)
+        .order_by(IS_GROUP_MANAGER.desc(), func.lower(User.display_name), User.id)
+    )
+    return [GroupMember.model_validate(row._asdict()) for row in rows]

@@ -2,7 +2,14 @@ from http import HTTPStatus
 
 from kairan.core.routing import create_blueprint
 from kairan.groups import queries, service
-from kairan.groups.schemas import CreateGroupRequest, GroupResponse, JoinedGroupPage
+from kairan.groups.access import get_readable_group
+from kairan.groups.schemas import (
+    CreateGroupRequest,
+    GroupMemberPage,
+    GroupPath,
+    GroupResponse,
+    JoinedGroupPage,
+)
 from kairan.users.access import get_current_user
 
 blueprint = create_blueprint("groups")
@@ -19,3 +26,10 @@ def create_group(body: CreateGroupRequest) -> tuple[GroupResponse, HTTPStatus]:
     """Create a store. For HQ admins."""
     store = service.create_store(get_current_user(), body.name)
     return GroupResponse.model_validate(store, from_attributes=True), HTTPStatus.CREATED
+
+
+@blueprint.get("/groups/<uuid:group_id>/members", responses={200: GroupMemberPage})
+def list_members(path: GroupPath) -> GroupMemberPage:
+    """List the group's active members: managers first, then by name."""
+    group = get_readable_group(get_current_user(), path.group_id)
+    return GroupMemberPage(items=queries.list_members(group))

@@ -47,6 +47,11 @@ class GroupMember(UserSummary):
     membership_kind: MembershipKind
     joined_at: datetime
     home_store_name: str
+    is_manager: bool
+
+
+class GroupMemberPage(Page[GroupMember]):
+    pass
 
 
 class GroupChangedEvent(Event):

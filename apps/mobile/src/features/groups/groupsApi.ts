@@ -1,11 +1,23 @@
 import { baseApi } from "../../api/baseApi";
-import type { GroupCounts, GroupCountsPage, JoinedGroup, JoinedGroupPage } from "../../api/schema";
+import type {
+  GroupCounts,
+  GroupCountsPage,
+  GroupMember,
+  GroupMemberPage,
+  JoinedGroup,
+  JoinedGroupPage,
+} from "../../api/schema";
 
 const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listGroups: build.query<JoinedGroup[], void>({
       query: () => ({ url: "/groups" }),
       transformResponse: (page: JoinedGroupPage) => page.items,
+      providesTags: ["Groups"],
+    }),
+    listMembers: build.query<GroupMember[], string>({
+      query: (groupId) => ({ url: `/groups/${groupId}/members` }),
+      transformResponse: (page: GroupMemberPage) => page.items,
       providesTags: ["Groups"],
     }),
     listGroupCounts: build.query<GroupCounts[], void>({
@@ -16,4 +28,4 @@ const groupsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListGroupsQuery, useListGroupCountsQuery } = groupsApi;
+export const { useListGroupsQuery, useListMembersQuery, useListGroupCountsQuery } = groupsApi;
