@@ -15,6 +15,7 @@ const FEATURES = [
   "attachments",
   "users",
   "groups",
+  "people",
   "mentions",
   "rooms",
   "posts",

@@ -23,6 +23,7 @@ from kairan.groups import routes as group_routes
 from kairan.health import routes as health_routes
 from kairan.invites import routes as invite_routes
 from kairan.organizations.commands import create_organization
+from kairan.people import routes as people_routes
 from kairan.posts import routes as post_routes
 from kairan.profile import routes as profile_routes
 from kairan.tags import routes as tag_routes
@@ -37,6 +38,7 @@ BLUEPRINTS = (
     group_routes.blueprint,
     health_routes.blueprint,
     invite_routes.blueprint,
+    people_routes.blueprint,
     post_routes.blueprint,
     profile_routes.blueprint,
     tag_routes.blueprint,

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useSelector } from "react-redux";
 
+import { AdminScreen } from "../features/admin/AdminScreen";
 import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
 import { JoinScreen } from "../features/auth/JoinScreen";
@@ -35,6 +36,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Main: GroupDrawer,
+        Admin: AdminScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         PostDetail: PostDetailScreen,

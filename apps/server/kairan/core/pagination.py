@@ -12,7 +12,7 @@ from sqlalchemy import Select, tuple_
 
 from kairan.core.database import db
 from kairan.core.errors import InvalidFieldError
-from kairan.core.schemas import QuerySchema, Schema, Timestamp
+from kairan.core.schemas import QuerySchema, Schema, Timestamp, UserText
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -21,6 +21,7 @@ ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
 
 TIME_KEY = TypeAdapter(tuple[Timestamp, UUID])
+TEXT_KEY = TypeAdapter(tuple[UserText, UUID])
 
 
 class PageQuery(QuerySchema):
@@ -63,6 +64,14 @@ def paginate_ascending(keys: Select[datetime, UUID], query: PageQuery) -> IdPage
     if query.cursor:
         keys = keys.where(tuple_(time_column, id_column) > decode_cursor(query.cursor, TIME_KEY))
     return fetch_id_page(keys.order_by(time_column, id_column), query.limit)
+
+
+def paginate_by_text(keys: Select[str, UUID], query: PageQuery) -> IdPage:
+    """Return one page of the `(text, id)` rows that `keys` selects, in ascending order."""
+    text_column, id_column = keys.selected_columns
+    if query.cursor:
+        keys = keys.where(tuple_(text_column, id_column) > decode_cursor(query.cursor, TEXT_KEY))
+    return fetch_id_page(keys.order_by(text_column, id_column), query.limit)
 
 
 def fetch_id_page(ordered_keys: Select[KeyT, UUID], limit: int) -> IdPage:

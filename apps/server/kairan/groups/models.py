@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, and_, or_
+from sqlalchemy import ForeignKey, UniqueConstraint, and_, false, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import CreationTime, Model, PrimaryKey
+from kairan.core.name_search import create_search_column
+from kairan.core.text import generate_code
 from kairan.users.models import Role, User
 
 
@@ -35,6 +37,9 @@ class Group(Model):
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
     type: Mapped[GroupType]
     name: Mapped[str]
+    search_name: Mapped[str] = create_search_column("name")
+    # Only a store's code is shown and accepted.
+    help_code: Mapped[str] = mapped_column(unique=True, default=generate_code)
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
 
@@ -50,6 +55,8 @@ class Membership(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[MembershipKind]
     state: Mapped[MembershipState] = mapped_column(default=MembershipState.ACTIVE)
+    # True for the creator of a free group, or for the member who took over from them.
+    is_owner: Mapped[bool] = mapped_column(server_default=false())
     joined_at: Mapped[CreationTime]
     expires_at: Mapped[datetime | None]
 

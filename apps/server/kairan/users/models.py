@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import CreationTime, Model, PrimaryKey
 from kairan.core.encryption import EncryptedText
+from kairan.core.name_search import create_search_column
 
 
 class Role(StrEnum):
@@ -37,6 +38,7 @@ class User(Model):
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
     display_name: Mapped[str]
+    search_name: Mapped[str] = create_search_column("display_name")
     email: Mapped[str] = mapped_column(EncryptedText, deferred=True)
     email_hash: Mapped[bytes] = mapped_column(unique=True, deferred=True)
     role: Mapped[Role]

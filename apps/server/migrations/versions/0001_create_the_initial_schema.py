@@ -34,10 +34,21 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "upper(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g') COLLATE \"und-x-icu\") COLLATE \"C\"",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("help_code", sa.Text(), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_groups_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("help_code", name=op.f("uq_groups_help_code")),
     )
     op.create_index(op.f("ix_groups_org_id"), "groups", ["org_id"], unique=False)
     op.create_table(
@@ -45,6 +56,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "upper(regexp_replace(normalize(display_name, NFKD), '[\\u0300-\\u036f]', '', 'g') COLLATE \"und-x-icu\") COLLATE \"C\"",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("email", sa.LargeBinary(), nullable=False),
         sa.Column("email_hash", sa.LargeBinary(), nullable=False),
         sa.Column(
@@ -117,6 +137,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_owner", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id")),

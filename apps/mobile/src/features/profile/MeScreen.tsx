@@ -1,6 +1,7 @@
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
+import { AdminCard } from "../admin/AdminCard";
 import { ProfileHeader } from "./ProfileHeader";
 import { SignOutRow } from "./SignOutRow";
 
@@ -8,6 +9,7 @@ export function MeScreen() {
   return (
     <Screen header={<ProfileHeader />} background="background">
       <ScrollContent>
+        <AdminCard />
         <Card title="Account">
           <SignOutRow />
         </Card>
