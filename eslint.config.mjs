@@ -10,9 +10,10 @@ import tseslint from "typescript-eslint";
 // A directory may import only from the directories before it, which also rules out cycles.
 const LAYERS = ["lib", "theme", "api", "components", "device", "features", "redux", "navigation"];
 const FEATURES = [
+  "connectivity",
   "auth",
-  "sendQueue",
   "attachments",
+  "sendQueue",
   "users",
   "groups",
   "people",
@@ -25,6 +26,7 @@ const FEATURES = [
   "search",
   "broadcasts",
   "editor",
+  "outbox",
   "team",
   "feed",
   "push",

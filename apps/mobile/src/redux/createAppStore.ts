@@ -6,8 +6,10 @@ import type { AppDispatch, AppServices } from "../device/appServices";
 import type { DeviceServices } from "../device/DeviceServices";
 import { selectTokens } from "../features/auth/authSlice";
 import { endSession, saveTokens } from "../features/auth/sessionThunks";
+import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
 import { errorToastMiddleware } from "./errorToastMiddleware";
 import { rootReducer } from "./rootReducer";
+import { SENDERS } from "./senders";
 import { subscribeToServerEvents } from "./subscribeToServerEvents";
 
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
@@ -31,7 +33,7 @@ export function createAppStore(
         // Both development checks walk the whole cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, errorToastMiddleware),
+      }).concat(baseApi.middleware, errorToastMiddleware, createSendQueueMiddleware(SENDERS)),
   });
 
   subscribeToServerEvents(apiClient.socket, store.dispatch);

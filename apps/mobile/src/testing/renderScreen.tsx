@@ -5,6 +5,7 @@ import { baseApi } from "../api/baseApi";
 import type { ServerEvents } from "../api/schema";
 import { AppProviders } from "../AppProviders";
 import { restoreSession } from "../features/auth/sessionThunks";
+import { connectivityChanged } from "../features/connectivity/connectivitySlice";
 import { RootNavigation } from "../navigation/RootNavigation";
 import { type AppStore, createAppStore } from "../redux/createAppStore";
 import { API_URL } from "./mockServer";
@@ -13,8 +14,11 @@ import { buildDeviceServices } from "./testDeviceServices";
 const createdStores: AppStore[] = [];
 
 afterEach(() => {
-  // Resetting the cache clears its expiry timers, which would keep Jest running.
-  createdStores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState()));
+  // The queue's retries and the cache's expiry timers would keep Jest running.
+  for (const store of createdStores.splice(0)) {
+    store.dispatch(connectivityChanged({ isOnline: false }));
+    store.dispatch(baseApi.util.resetApiState());
+  }
 });
 
 /** Renders the whole app with the real store. Its socket never connects. */

@@ -1,20 +1,34 @@
 import * as Haptics from "expo-haptics";
 import CheckIcon from "lucide-react-native/icons/check";
+import { useSelector } from "react-redux";
 
 import type { PostResponse } from "../../api/schema";
 import { BottomBar } from "../../components/BottomBar";
 import { Button } from "../../components/Button";
 import { Text } from "../../components/Text";
+import { useAppDispatch } from "../../device/appServices";
 import { formatDayAndTime } from "../../lib/dates";
 import { getFirstName } from "../../lib/text";
-import { useConfirmPostMutation } from "./confirmationsApi";
+import { selectIsOnline } from "../connectivity/connectivitySlice";
+import { useQueueItems } from "../sendQueue/useQueueItems";
+import { queueConfirmation } from "./confirmationSender";
 
 export function ConfirmBar({ post }: { post: PostResponse }) {
-  const [confirmPost] = useConfirmPostMutation();
+  const dispatch = useAppDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const [queuedItem] = useQueueItems("confirmation", post.id);
 
   function submitConfirmation(): void {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    void confirmPost({ postId: post.id, postVersion: post.version });
+    dispatch(queueConfirmation(post));
+  }
+
+  function describeConfirmation(): string {
+    if (queuedItem?.errorMessage) return queuedItem.errorMessage;
+    if (queuedItem && !isOnline) return "Saved. Will send when you're back online.";
+    if (queuedItem) return "Sending…";
+    if (post.confirmedAt) return `Confirmed ${formatDayAndTime(post.confirmedAt)}`;
+    return `${getFirstName(post.author.displayName)} will see that this reached you.`;
   }
 
   return (
@@ -26,10 +40,13 @@ export function ConfirmBar({ post }: { post: PostResponse }) {
         disabled={post.confirmedAt !== null}
         onPress={submitConfirmation}
       />
-      <Text variant="caption" color="onSurfaceMuted" align="center" aria-live="polite">
-        {post.confirmedAt
-          ? `Confirmed ${formatDayAndTime(post.confirmedAt)}`
-          : `${getFirstName(post.author.displayName)} will see that this reached you.`}
+      <Text
+        variant="caption"
+        color={queuedItem?.errorMessage ? "error" : "onSurfaceMuted"}
+        align="center"
+        aria-live="polite"
+      >
+        {describeConfirmation()}
       </Text>
     </BottomBar>
   );

@@ -6,18 +6,21 @@ import { EmptyView } from "../../components/EmptyView";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { OfflineBanner } from "../connectivity/OfflineBanner";
+import { useUnconfirmedPosts } from "../posts/localConfirmations";
 import { PinnedPostCard } from "../posts/PinnedPostCard";
 import { useListUnconfirmedPostsInfiniteQuery } from "./confirmationsApi";
 
 export function ToConfirmScreen() {
   const navigation = useNavigation();
   const postsQuery = useListUnconfirmedPostsInfiniteQuery();
-  const posts = usePageItems(postsQuery);
+  const posts = useUnconfirmedPosts(usePageItems(postsQuery));
 
   return (
     <Screen
       header={<ScreenHeader title="To confirm" subtitle="All your groups, soonest due first" />}
     >
+      <OfflineBanner />
       <QueryList
         query={postsQuery}
         items={posts}

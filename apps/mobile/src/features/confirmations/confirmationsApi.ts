@@ -6,9 +6,9 @@ import type {
   PostPage,
   PostResponse,
 } from "../../api/schema";
-import { getPostPageTags, postsApi } from "../posts/postsApi";
+import { getPostPageTags } from "../posts/postsApi";
 
-const confirmationsApi = baseApi.injectEndpoints({
+export const confirmationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getConfirmations: build.query<ConfirmationsResponse, { postId: string }>({
       query: ({ postId }) => ({ url: `/posts/${postId}/confirmations` }),
@@ -21,21 +21,10 @@ const confirmationsApi = baseApi.injectEndpoints({
     }),
     confirmPost: build.mutation<PostResponse, { postId: string } & ConfirmPostRequest>({
       query: ({ postId, ...data }) => ({ method: "POST", url: `/posts/${postId}/confirm`, data }),
-      onQueryStarted({ postId }, { dispatch, queryFulfilled }) {
-        const optimisticUpdate = dispatch(
-          postsApi.util.updateQueryData("getPost", { postId }, (post) => {
-            post.confirmedAt = new Date().toISOString();
-          }),
-        );
-        queryFulfilled.catch(optimisticUpdate.undo);
-      },
+      extraOptions: { showsErrorInline: true },
       invalidatesTags: (post) => (post ? [{ type: "Post", id: post.id }, "GroupCounts"] : []),
     }),
   }),
 });
 
-export const {
-  useGetConfirmationsQuery,
-  useListUnconfirmedPostsInfiniteQuery,
-  useConfirmPostMutation,
-} = confirmationsApi;
+export const { useGetConfirmationsQuery, useListUnconfirmedPostsInfiniteQuery } = confirmationsApi;

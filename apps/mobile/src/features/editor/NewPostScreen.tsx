@@ -12,7 +12,7 @@ import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
 import { groupSelected } from "../groups/currentGroupSlice";
 import { useListGroupsQuery } from "../groups/groupsApi";
-import { useCreatePostMutation } from "../posts/postsApi";
+import { itemQueued } from "../sendQueue/sendQueueSlice";
 import { DueTimeField } from "./DueTimeField";
 import type { PostFormValues } from "./postForm";
 import { PostTextFields } from "./PostTextFields";
@@ -32,7 +32,6 @@ export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>)
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [clientId] = useState(randomUUID);
-  const [createPost] = useCreatePostMutation();
   const form = useForm<PostFormValues>({
     defaultValues: { ...EMPTY_POST, groupId: route.params.groupId },
   });
@@ -41,17 +40,22 @@ export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>)
     name: ["groupId", "requiresConfirm"],
   });
   const { data: groups = [] } = useListGroupsQuery();
-  const isManager = groups.some((group) => group.id === groupId && group.isManager);
+  const group = groups.find(({ id }) => id === groupId);
+  const isManager = group?.isManager ?? false;
   const { isDirty, isSubmitting } = form.formState;
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const { error } = await createPost({
-      ...values,
-      clientId,
-      requiresConfirm: isManager && values.requiresConfirm,
-    });
-    if (error) return;
-    dispatch(groupSelected(values.groupId));
+  const submitForm = form.handleSubmit(({ groupId, body, ...payload }) => {
+    dispatch(
+      itemQueued({
+        id: clientId,
+        kind: "post",
+        targetId: groupId,
+        label: `Post to ${group?.name ?? "your group"}`,
+        text: body,
+        payload: { ...payload, requiresConfirm: isManager && payload.requiresConfirm },
+      }),
+    );
+    dispatch(groupSelected(groupId));
     navigation.goBack();
   });
 

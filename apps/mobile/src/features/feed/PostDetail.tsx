@@ -8,9 +8,11 @@ import { ScrollContent } from "../../components/ScrollContent";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { ConfirmationSection } from "../confirmations/ConfirmationSection";
 import { ConfirmBar } from "../confirmations/ConfirmBar";
+import { useLocallyConfirmedPost } from "../posts/localConfirmations";
 import { PostContent } from "./PostContent";
 
-export function PostDetail({ post }: { post: PostResponse }) {
+export function PostDetail(props: { post: PostResponse }) {
+  const post = useLocallyConfirmedPost(props.post);
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
 
   if (post.deleted)

@@ -5,6 +5,7 @@ import type { PostResponse } from "../../api/schema";
 import type { ListQuery } from "../../components/QueryList";
 import { useListGroupCountsQuery } from "../groups/groupsApi";
 import { useGroupCounts } from "../groups/useGroupCounts";
+import { useUnconfirmedPosts } from "../posts/localConfirmations";
 import { useListPostsInfiniteQuery } from "../posts/postsApi";
 
 const COLLAPSED_PIN_COUNT = 3;
@@ -25,7 +26,7 @@ export function useFeed(groupId: string): Feed {
   const pinnedQuery = useListPostsInfiniteQuery({ groupId, needsConfirmation: true });
   const countsQuery = useListGroupCountsQuery();
   const posts = usePageItems(postsQuery);
-  const pinnedPosts = usePageItems(pinnedQuery) ?? [];
+  const pinnedPosts = useUnconfirmedPosts(usePageItems(pinnedQuery)) ?? [];
   const unconfirmedCount = useGroupCounts(groupId)?.unconfirmedCount ?? 0;
   const [isExpanded, setIsExpanded] = useState(false);
 

@@ -8,7 +8,7 @@ import type {
   JoinedGroupPage,
 } from "../../api/schema";
 
-const groupsApi = baseApi.injectEndpoints({
+export const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listGroups: build.query<JoinedGroup[], void>({
       query: () => ({ url: "/groups" }),

@@ -12,12 +12,14 @@ import { Text } from "../../components/Text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
+import { useLocallyConfirmedPost } from "./localConfirmations";
 import { PostByline } from "./PostByline";
 import { PostPreview } from "./PostPreview";
 import { TagLabels } from "./TagLabels";
 
-export const PostRow = memo(function PostRow({ post }: { post: PostResponse }) {
+export const PostRow = memo(function PostRow(props: { post: PostResponse }) {
   const styles = useStyles();
+  const post = useLocallyConfirmedPost(props.post);
 
   if (post.deleted) {
     return (

@@ -50,6 +50,7 @@ export const postsApi = baseApi.injectEndpoints({
     }),
     createPost: build.mutation<PostResponse, CreatePostRequest>({
       query: (data) => ({ method: "POST", url: "/posts", data }),
+      extraOptions: { showsErrorInline: true },
       invalidatesTags: getSavedPostTags,
     }),
     updatePost: build.mutation<PostResponse, { postId: string } & UpdatePostRequest>({
@@ -66,7 +67,6 @@ export const postsApi = baseApi.injectEndpoints({
 export const {
   useListPostsInfiniteQuery,
   useGetPostQuery,
-  useCreatePostMutation,
   useUpdatePostMutation,
   useDeletePostMutation,
 } = postsApi;

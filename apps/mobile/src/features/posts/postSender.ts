@@ -1,0 +1,30 @@
+import type { CreatePostRequest } from "../../api/schema";
+import type { Sender } from "../sendQueue/queueItem";
+import { postsApi } from "./postsApi";
+
+declare global {
+  interface QueuePayloads {
+    /** The item's `id`, `targetId` and `text` supply the other fields. */
+    post: Omit<CreatePostRequest, "clientId" | "groupId" | "body">;
+  }
+}
+
+export const postSender: Sender<"post"> = {
+  kind: "post",
+  send:
+    ({ id: clientId, targetId: groupId, text: body, payload }) =>
+    async (dispatch) => {
+      const request = { ...payload, clientId, groupId, body };
+      const post = await dispatch(
+        postsApi.endpoints.createPost.initiate(request, { track: false }),
+      ).unwrap();
+
+      // Replaces the queued row at once, without waiting for the feed's refetch.
+      dispatch(
+        postsApi.util.updateQueryData("listPosts", { groupId }, ({ pages }) => {
+          const isListed = pages.some((page) => page.items.some(({ id }) => id === post.id));
+          if (!isListed) pages[0]?.items.unshift(post);
+        }),
+      );
+    },
+};

@@ -1,0 +1,6 @@
+import { confirmationSender } from "../features/confirmations/confirmationSender";
+import { postSender } from "../features/posts/postSender";
+import type { Sender } from "../features/sendQueue/queueItem";
+
+/** One sender for each kind of item in the send queue. */
+export const SENDERS: Sender[] = [confirmationSender, postSender];
