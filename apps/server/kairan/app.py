@@ -7,6 +7,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kairan.auth import routes as auth_routes
 from kairan.auth.authentication import authenticate_request
+from kairan.comments import routes as comment_routes
 from kairan.confirmations import routes as confirmation_routes
 from kairan.core.database import db, parse_database_url
 from kairan.core.encryption import TextCipher
@@ -26,6 +27,7 @@ from kairan.organizations.commands import create_organization
 from kairan.people import routes as people_routes
 from kairan.posts import routes as post_routes
 from kairan.profile import routes as profile_routes
+from kairan.reminders import routes as reminder_routes
 from kairan.tags import routes as tag_routes
 from kairan.unread import routes as unread_routes
 
@@ -34,6 +36,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = (
     auth_routes.blueprint,
+    comment_routes.blueprint,
     confirmation_routes.blueprint,
     group_routes.blueprint,
     health_routes.blueprint,
@@ -41,6 +44,7 @@ BLUEPRINTS = (
     people_routes.blueprint,
     post_routes.blueprint,
     profile_routes.blueprint,
+    reminder_routes.blueprint,
     tag_routes.blueprint,
     unread_routes.blueprint,
 )

@@ -82,6 +82,8 @@ export function buildPost(fields?: Partial<PostResponse>): PostResponse {
     author,
     title: "New allergen sheet",
     body: "Read it before your next shift.",
+    mentions: [],
+    commentCount: 0,
     tags: [],
     tagIds: [],
     version: 1,

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kairan.core.schemas import OptionalBodySchema
+from kairan.core.schemas import OptionalBodySchema, QuerySchema
+from kairan.core.time_zones import TimeZoneName
 from kairan.events.schemas import Event
 from kairan.groups.schemas import GroupMember
 from kairan.posts.schemas import ConfirmationProgress
@@ -15,8 +16,13 @@ class ConfirmPostRequest(OptionalBodySchema):
     )
 
 
+class ExportQuery(QuerySchema):
+    time_zone: TimeZoneName = "UTC"
+
+
 class PendingMember(GroupMember):
-    pass
+    reminded_at: datetime | None
+    next_reminder_at: datetime | None = Field(description="When another reminder is allowed.")
 
 
 class ConfirmedMember(GroupMember):
@@ -28,6 +34,7 @@ class ConfirmedMember(GroupMember):
 class ConfirmationsResponse(ConfirmationProgress):
     confirmed_members: list[ConfirmedMember]
     pending_members: list[PendingMember]
+    last_reminded_at: datetime | None
 
 
 class NewConfirmationEvent(Event):

@@ -1,11 +1,12 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from kairan.core.database import db
 from kairan.core.errors import ApiError, ForbiddenError, NotFoundError
 from kairan.groups.access import select_managed_group_ids, select_readable_group_ids
+from kairan.groups.queries import select_member_ids
 from kairan.posts.models import Post
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
@@ -24,9 +25,19 @@ def get_readable_post(user: User, post_id: UUID) -> Post:
     return post
 
 
+def select_reader_ids(post: Post) -> Select[UUID]:
+    """Select the users who can read `post`."""
+    return select_member_ids(post.group_id)
+
+
 def can_manage_post(user: User, post: Post) -> bool:
     statement = select(VIEWER_CAN_MANAGE_POST).where(Post.id == post.id)
     return db.session.scalars(statement, {"viewer_id": user.id}).one()
+
+
+def require_post_manager(user: User, post: Post) -> None:
+    if not can_manage_post(user, post):
+        raise ForbiddenError("Only this group's managers can do this.")
 
 
 def require_author(user: User, post: Post) -> None:

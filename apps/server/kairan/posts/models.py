@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.database import CreationTime, Model, PrimaryKey
 from kairan.core.encryption import EncryptedText
+from kairan.mentions.models import MentionedUserIdsColumn
 
 
 class TagColor(StrEnum):
@@ -38,6 +39,7 @@ class Post(Model):
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str] = mapped_column(EncryptedText)
     body: Mapped[str] = mapped_column(EncryptedText)
+    mentioned_user_ids: Mapped[MentionedUserIdsColumn]
     # Increases with each change to what readers confirm.
     version: Mapped[int] = mapped_column(default=1)
     requires_confirm: Mapped[bool] = mapped_column(default=False)
@@ -76,3 +78,21 @@ class Confirmation(Model):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     post_version: Mapped[int]
     confirmed_at: Mapped[CreationTime]
+
+
+class Comment(Model):
+    __tablename__ = "comments"
+    __table_args__ = (
+        UniqueConstraint("author_id", "client_id"),
+        Index(None, "post_id", "created_at", "id", postgresql_where=text("NOT deleted")),
+    )
+
+    id: Mapped[PrimaryKey]
+    client_id: Mapped[str]
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    text: Mapped[str] = mapped_column(EncryptedText)
+    mentioned_user_ids: Mapped[MentionedUserIdsColumn]
+    created_at: Mapped[CreationTime]
+    # The emptied row stays, so that a resend of its `client_id` cannot restore the comment.
+    deleted: Mapped[bool] = mapped_column(default=False)

@@ -11,8 +11,9 @@ from kairan.core.database import db
 from kairan.core.pagination import IdPage
 from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
+from kairan.mentions.queries import build_mentions_column
 from kairan.posts.access import VIEWER_CAN_MANAGE_POST
-from kairan.posts.models import Confirmation, Post, PostTag, Tag
+from kairan.posts.models import Comment, Confirmation, Post, PostTag, Tag
 from kairan.posts.schemas import PostPage, PostResponse
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
@@ -25,6 +26,8 @@ TAGS = (
     .join_from(PostTag, Tag)
     .where(PostTag.post_id == Post.id)
 )
+
+COMMENT_COUNT = select(func.count()).where(Comment.post_id == Post.id, ~Comment.deleted)
 
 VIEWER_CONFIRMED_AT = select(Confirmation.confirmed_at).where(
     Confirmation.post_id == Post.id, Confirmation.user_id == VIEWER_ID
@@ -55,7 +58,9 @@ POST_ROWS = (
         DictBundle("author", *USER_SUMMARY_COLUMNS),
         Post.title,
         Post.body,
+        build_mentions_column(Post.mentioned_user_ids),
         TAGS.label("tags"),
+        COMMENT_COUNT.label("comment_count"),
         Post.version,
         Post.requires_confirm,
         Post.confirm_due_at,

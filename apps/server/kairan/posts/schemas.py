@@ -7,6 +7,7 @@ from pydantic import BaseModel, Field, computed_field
 from kairan.core.pagination import Page, PageQuery
 from kairan.core.schemas import ClientId, RequiredText, Schema, Timestamp
 from kairan.events.schemas import Event
+from kairan.mentions.schemas import Mention, MentionedUserIds
 from kairan.posts.models import TagColor
 from kairan.users.schemas import UserSummary
 
@@ -33,6 +34,7 @@ class CreatePostRequest(Schema):
     title: PostTitle
     body: PostBody
     tag_names: TagNames = Field(default_factory=list)
+    mentioned_user_ids: MentionedUserIds = Field(default_factory=list)
     requires_confirm: bool = False
     confirm_due_at: Timestamp | None = Field(
         default=None,
@@ -46,6 +48,7 @@ class UpdatePostRequest(Schema):
     title: PostTitle | None = None
     body: PostBody | None = None
     tag_names: TagNames | None = None
+    mentioned_user_ids: MentionedUserIds | None = None
     confirm_due_at: Timestamp | None = Field(default=None, description="Null removes the due time.")
 
 
@@ -71,7 +74,9 @@ class PostResponse(Schema):
     author: UserSummary
     title: str
     body: str
+    mentions: list[Mention]
     tags: list[TagSummary]
+    comment_count: int
     version: int
     requires_confirm: bool
     confirm_due_at: datetime | None

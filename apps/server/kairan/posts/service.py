@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from kairan.core.clock import get_current_time
@@ -13,7 +13,8 @@ from kairan.groups.queries import select_member_ids
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
 from kairan.posts.access import require_author, require_author_or_manager, require_not_deleted
-from kairan.posts.models import Confirmation, Post
+from kairan.posts.mentioning import set_post_mentions
+from kairan.posts.models import Comment, Confirmation, Post
 from kairan.posts.schemas import CreatePostRequest, PostChangedEvent, UpdatePostRequest
 from kairan.posts.tagging import add_post_tags, remove_post_tags
 from kairan.users.models import User
@@ -33,6 +34,8 @@ def create_post(author: User, group: Group, request: CreatePostRequest) -> UUID:
     notice_batches = []
     if post.requires_confirm:
         notice_batches.append(request_confirmations(post))
+    if request.mentioned_user_ids:
+        notice_batches.append(set_post_mentions(post, request.mentioned_user_ids))
     db.session.commit()
 
     publish_post_change(post)
@@ -80,9 +83,13 @@ def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
         add_post_tags(post, request.tag_names)
     if post.requires_confirm and "confirm_due_at" in request.model_fields_set:
         post.confirm_due_at = request.confirm_due_at
+    notice_batches = []
+    if request.mentioned_user_ids is not None:
+        notice_batches.append(set_post_mentions(post, request.mentioned_user_ids))
     db.session.commit()
 
     publish_post_change(post)
+    deliver_notices(*notice_batches)
 
 
 def delete_post(user: User, post: Post) -> None:
@@ -94,10 +101,21 @@ def delete_post(user: User, post: Post) -> None:
     post.title = post.body = ""
     post.requires_confirm = False
     post.confirm_due_at = None
+    post.mentioned_user_ids = []
+    erase_comments(Comment.post_id == post.id)
     remove_post_tags(post)
     db.session.commit()
 
     publish_post_change(post)
+
+
+def erase_comments(condition: ColumnElement[bool]) -> None:
+    """Delete the content of the comments that match `condition`, in the caller's transaction."""
+    db.session.execute(
+        update(Comment)
+        .where(condition, ~Comment.deleted)
+        .values(deleted=True, text="", mentioned_user_ids=[])
+    )
 
 
 def lock_post(post: Post) -> None:

@@ -192,6 +192,7 @@ def upgrade() -> None:
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.LargeBinary(), nullable=False),
         sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("mentioned_user_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("requires_confirm", sa.Boolean(), nullable=False),
         sa.Column("confirm_due_at", sa.DateTime(timezone=True), nullable=True),
@@ -244,6 +245,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("group_id", "folded_name", name=op.f("uq_tags_group_id_folded_name")),
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("mentioned_user_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT deleted"),
+    )
+    op.create_table(
         "confirmations",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -266,13 +289,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "tag_id", name=op.f("pk_post_tags")),
     )
     op.create_index(op.f("ix_post_tags_tag_id"), "post_tags", ["tag_id"], unique=False)
+    op.create_table(
+        "reminders",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_reminders_post_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reminders_user_id")),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_reminders")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("reminders")
     op.drop_index(op.f("ix_post_tags_tag_id"), table_name="post_tags")
     op.drop_table("post_tags")
     op.drop_index(op.f("ix_confirmations_user_id"), table_name="confirmations")
     op.drop_table("confirmations")
+    op.drop_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        table_name="comments",
+        postgresql_where=sa.text("NOT deleted"),
+    )
+    op.drop_table("comments")
     op.drop_table("tags")
     op.drop_index(
         "ix_posts_requiring_confirmation",

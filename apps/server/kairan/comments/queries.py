@@ -1,0 +1,55 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, or_, select
+
+from kairan.comments.schemas import CommentPage, CommentResponse
+from kairan.core.bundles import DictBundle
+from kairan.core.database import db
+from kairan.core.pagination import PageQuery, paginate_descending
+from kairan.mentions.queries import build_mentions_column
+from kairan.posts.access import select_reader_ids
+from kairan.posts.models import Comment, Post
+from kairan.users.models import User
+from kairan.users.queries import USER_SUMMARY_COLUMNS
+
+COMMENT_ROWS = (
+    select(
+        Comment.id,
+        Comment.client_id,
+        Comment.post_id,
+        DictBundle("author", *USER_SUMMARY_COLUMNS),
+        Comment.text,
+        build_mentions_column(Comment.mentioned_user_ids),
+        Comment.created_at,
+    )
+    .join(User, User.id == Comment.author_id)
+    .where(Comment.id == any_(bindparam("comment_ids", type_=ARRAY(Uuid))))
+    .order_by(Comment.created_at.desc(), Comment.id.desc())
+)
+
+
+def get_comment_page(post: Post, query: PageQuery) -> CommentPage:
+    keys = select(Comment.created_at, Comment.id).where(
+        Comment.post_id == post.id, ~Comment.deleted
+    )
+    id_page = paginate_descending(keys, query)
+    return CommentPage(items=list_comment_responses(id_page.ids), next_cursor=id_page.next_cursor)
+
+
+def get_comment_response(comment_id: UUID) -> CommentResponse:
+    return list_comment_responses([comment_id])[0]
+
+
+def list_comment_responses(comment_ids: Sequence[UUID]) -> list[CommentResponse]:
+    rows = db.session.execute(COMMENT_ROWS, {"comment_ids": comment_ids})
+    return [CommentResponse.model_validate(row._asdict()) for row in rows]
+
+
+def select_participant_ids(post: Post) -> Select[UUID]:
+    """Select the author and the commenters of `post` who can still read it."""
+    commenter_ids = select(Comment.author_id).where(Comment.post_id == post.id, ~Comment.deleted)
+    return select(User.id).where(
+        User.id.in_(select_reader_ids(post)),
+        or_(User.id == post.author_id, User.id.in_(commenter_ids)),
+    )

@@ -1,0 +1,1 @@
+"""Mentions of people in the text of a post, comment or message."""

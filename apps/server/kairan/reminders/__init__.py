@@ -1,0 +1,1 @@
+"""Following up with the members who have not confirmed a post."""
