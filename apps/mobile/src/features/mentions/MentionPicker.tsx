@@ -1,0 +1,65 @@
+import { FlatList } from "react-native";
+import { useSelector } from "react-redux";
+
+import type { UserSummary } from "../../api/schema";
+import { createStyles } from "../../theme/createStyles";
+import { selectCurrentUserId } from "../auth/authSlice";
+import { UserRow } from "../users/UserRow";
+import { ROLE_NAMES } from "../users/userTexts";
+import { filterByName } from "./mentionEditing";
+import type { MentionController } from "./useMentionInput";
+
+// Two and a half rows, which shows that the list scrolls and fits above a small phone's keyboard.
+const MAX_HEIGHT = 152;
+
+type Candidate = UserSummary & { homeStoreName?: string };
+
+interface MentionPickerProps {
+  controller: MentionController;
+  /** The people who can read the text. */
+  candidates: readonly Candidate[] | undefined;
+}
+
+/** Suggests people while an `@` is being typed. Belongs directly above the keyboard or composer. */
+export function MentionPicker({ controller, candidates = [] }: MentionPickerProps) {
+  const styles = useStyles();
+  const currentUserId = useSelector(selectCurrentUserId);
+  if (!controller.query) return null;
+
+  const otherPeople = candidates.filter((person) => person.id !== currentUserId);
+  const suggestions = filterByName(otherPeople, controller.query.searchText);
+  if (suggestions.length === 0) return null;
+
+  return (
+    <FlatList
+      aria-label="People to mention"
+      data={suggestions}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+      renderItem={({ item }) => (
+        <UserRow
+          user={item}
+          subtitle={describeCandidate(item)}
+          aria-label={`Mention ${item.displayName}`}
+          accessibilityHint={describeCandidate(item)}
+          onPress={() => controller.completeMention(item)}
+        />
+      )}
+    />
+  );
+}
+
+function describeCandidate({ role, homeStoreName }: Candidate): string {
+  return homeStoreName ? `${ROLE_NAMES[role]} · ${homeStoreName}` : ROLE_NAMES[role];
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: MAX_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));
