@@ -12,6 +12,7 @@ const LAYERS = ["lib", "theme", "api", "components", "device", "features", "redu
 const FEATURES = [
   "connectivity",
   "auth",
+  "offlineCache",
   "attachments",
   "sendQueue",
   "users",

@@ -2,10 +2,11 @@ import { useEffect, useState } from "react";
 
 import { AppProviders } from "./AppProviders";
 import type { DeviceServices } from "./device/DeviceServices";
-import { restoreSession } from "./features/auth/sessionThunks";
 import { RootNavigation } from "./navigation/RootNavigation";
 import { createAppStore } from "./redux/createAppStore";
+import { keepDataFresh } from "./redux/keepDataFresh";
 import { keepSocketConnected } from "./redux/keepSocketConnected";
+import { watchConnectivity } from "./redux/watchConnectivity";
 import { useAppFonts } from "./theme/useAppFonts";
 
 interface AppProps {
@@ -14,13 +15,15 @@ interface AppProps {
 }
 
 export function App({ apiUrl, deviceServices }: AppProps) {
-  const [{ store, services }] = useState(() => createAppStore(apiUrl, deviceServices));
+  const [{ store, services, restoreState }] = useState(() =>
+    createAppStore(apiUrl, deviceServices),
+  );
   const areFontsReady = useAppFonts();
 
-  useEffect(() => {
-    void store.dispatch(restoreSession());
-    return keepSocketConnected(store, services.apiClient.socket);
-  }, [store, services]);
+  useEffect(() => void restoreState(), [restoreState]);
+  useEffect(() => watchConnectivity(store, services.apiClient), [store, services]);
+  useEffect(() => keepSocketConnected(store, services.apiClient.socket), [store, services]);
+  useEffect(() => keepDataFresh(store), [store]);
 
   return (
     <AppProviders store={store} services={services}>

@@ -8,6 +8,13 @@ export interface TokenStorage {
   deleteTokens(): Promise<void>;
 }
 
+/** Where redux-persist keeps the state that survives a restart. */
+export interface StateStorage {
+  getItem(name: string): Promise<string | null>;
+  setItem(name: string, text: string): Promise<void>;
+  removeItem(name: string): Promise<void>;
+}
+
 export interface DateTimeInputProps {
   mode: "date" | "datetime";
   value: Date;
@@ -19,5 +26,6 @@ export interface DateTimeInputProps {
 /** What neither a browser nor a test can run. Each entry point passes its own to `App`. */
 export interface DeviceServices {
   tokenStorage: TokenStorage;
+  stateStorage: StateStorage;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -2,10 +2,13 @@ import { Platform } from "react-native";
 
 import { AndroidDateTimeInput } from "./AndroidDateTimeInput";
 import type { DeviceServices } from "./DeviceServices";
+import { createEncryptedStorage } from "./encryptedStorage";
 import { IosDateTimeInput } from "./IosDateTimeInput";
+import { secureKeyStorage } from "./secureKeyStorage";
 import { secureTokenStorage } from "./secureTokenStorage";
 
 export const nativeDeviceServices: DeviceServices = {
   tokenStorage: secureTokenStorage,
+  stateStorage: createEncryptedStorage(secureKeyStorage),
   DateTimeInput: Platform.OS === "ios" ? IosDateTimeInput : AndroidDateTimeInput,
 };

@@ -1,22 +1,33 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import type { StateStorage } from "../device/DeviceServices";
 import { authSlice } from "../features/auth/authSlice";
+import { pendingSignOutsSlice } from "../features/auth/pendingSignOutsSlice";
 import { connectivitySlice } from "../features/connectivity/connectivitySlice";
 import { currentGroupSlice } from "../features/groups/currentGroupSlice";
+import { offlineCacheSlice } from "../features/offlineCache/offlineCacheSlice";
 import { recentConfirmationsSlice } from "../features/posts/recentConfirmationsSlice";
 import { sendQueueSlice } from "../features/sendQueue/sendQueueSlice";
+import { persistSlice, persistUserSlice } from "./persistSlice";
 
-export const rootReducer = combineSlices(
-  baseApi,
-  authSlice,
-  connectivitySlice,
-  currentGroupSlice,
-  recentConfirmationsSlice,
-  sendQueueSlice,
-);
+// The cache is large and changes with every response.
+const CACHE_THROTTLE_MS = 500;
+
+export function createRootReducer(storage: StateStorage) {
+  return combineSlices(
+    baseApi,
+    authSlice,
+    connectivitySlice,
+    persistSlice(storage, pendingSignOutsSlice),
+    persistUserSlice(storage, currentGroupSlice),
+    persistUserSlice(storage, offlineCacheSlice, CACHE_THROTTLE_MS),
+    persistUserSlice(storage, recentConfirmationsSlice),
+    persistUserSlice(storage, sendQueueSlice),
+  );
+}
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
-  interface RootState extends ReturnType<typeof rootReducer> {}
+  interface RootState extends ReturnType<ReturnType<typeof createRootReducer>> {}
 }

@@ -4,7 +4,6 @@ import { act, fireEvent, render, screen, userEvent } from "@testing-library/reac
 import { baseApi } from "../api/baseApi";
 import type { ServerEvents } from "../api/schema";
 import { AppProviders } from "../AppProviders";
-import { restoreSession } from "../features/auth/sessionThunks";
 import { connectivityChanged } from "../features/connectivity/connectivitySlice";
 import { RootNavigation } from "../navigation/RootNavigation";
 import { type AppStore, createAppStore } from "../redux/createAppStore";
@@ -13,19 +12,19 @@ import { buildDeviceServices } from "./testDeviceServices";
 
 const createdStores: AppStore[] = [];
 
-afterEach(() => {
-  // The queue's retries and the cache's expiry timers would keep Jest running.
-  for (const store of createdStores.splice(0)) {
-    store.dispatch(connectivityChanged({ isOnline: false }));
-    store.dispatch(baseApi.util.resetApiState());
-  }
-});
+/** Cancels the queue's retries and the cache's expiry timers, which would keep Jest running. */
+function stopStore(store: AppStore) {
+  store.dispatch(connectivityChanged({ isOnline: false }));
+  store.dispatch(baseApi.util.resetApiState());
+}
+
+afterEach(() => createdStores.splice(0).forEach(stopStore));
 
 /** Renders the whole app with the real store. Its socket never connects. */
 export async function renderApp(device = buildDeviceServices(), initialState?: InitialState) {
-  const { store, services } = createAppStore(API_URL, device);
+  const { store, services, persistor, restoreState } = createAppStore(API_URL, device);
   createdStores.push(store);
-  await store.dispatch(restoreSession());
+  await restoreState();
 
   render(
     <AppProviders store={store} services={services}>
@@ -42,7 +41,19 @@ export async function renderApp(device = buildDeviceServices(), initialState?: I
     );
   }
 
-  return { store, services, emitServerEvent };
+  function setOnline(isOnline: boolean) {
+    return act(async () => store.dispatch(connectivityChanged({ isOnline })));
+  }
+
+  /** Stops the app. Rendering it again with the same `device` is a restart. */
+  async function closeApp() {
+    screen.unmount();
+    await persistor.flush();
+    persistor.pause();
+    stopStore(store);
+  }
+
+  return { store, services, emitServerEvent, setOnline, closeApp };
 }
 
 /** Renders the app with the screen `name` open over the tabs. */

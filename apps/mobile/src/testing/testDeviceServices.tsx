@@ -3,6 +3,7 @@ import { TextInput } from "react-native";
 import type { TokenResponse } from "../api/schema";
 import type { DateTimeInputProps, DeviceServices, TokenStorage } from "../device/DeviceServices";
 import { buildTokens } from "./builders";
+import { InMemoryStateStorage } from "./InMemoryStateStorage";
 
 export class InMemoryTokenStorage implements TokenStorage {
   constructor(public tokens: TokenResponse | null) {}
@@ -28,6 +29,7 @@ function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
 export function buildDeviceServices(services?: Partial<DeviceServices>): DeviceServices {
   return {
     tokenStorage: new InMemoryTokenStorage(buildTokens()),
+    stateStorage: new InMemoryStateStorage(),
     DateTimeInput: FakeDateTimeInput,
     ...services,
   };

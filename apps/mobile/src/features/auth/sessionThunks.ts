@@ -1,9 +1,15 @@
 import type { SessionEndReason } from "../../api/apiClient";
+import { isApiError } from "../../api/apiError";
 import { baseApi } from "../../api/baseApi";
 import type { TokenResponse } from "../../api/schema";
 import type { AppThunk } from "../../device/appServices";
 import { authApi } from "./authApi";
 import { selectTokens, sessionEnded, sessionRestored, tokensReceived } from "./authSlice";
+import {
+  selectPendingSignOuts,
+  signOutAcknowledged,
+  signOutRequested,
+} from "./pendingSignOutsSlice";
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { device }) => {
@@ -31,7 +37,21 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const refreshToken = selectTokens(getState())?.refreshToken;
-    if (refreshToken) await dispatch(authApi.endpoints.revokeSession.initiate({ refreshToken }));
+    if (refreshToken) dispatch(signOutRequested(refreshToken));
+    await dispatch(sendPendingSignOuts());
     await dispatch(endSession("revoked"));
+  };
+}
+
+/** Revokes the signed-out sessions on the server. One that fails stays pending. */
+export function sendPendingSignOuts(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const refreshToken of selectPendingSignOuts(getState())) {
+      const { error } = await dispatch(
+        authApi.endpoints.revokeSession.initiate({ refreshToken }, { track: false }),
+      );
+      const isInvalidToken = isApiError(error) && error.code === "invalid_token";
+      if (!error || isInvalidToken) dispatch(signOutAcknowledged(refreshToken));
+    }
   };
 }

@@ -1,7 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { sessionEnded } from "../auth/authSlice";
-
 const MAX_CONFIRMATION_COUNT = 200;
 
 interface RecentConfirmation {
@@ -19,9 +17,6 @@ export const recentConfirmationsSlice = createSlice({
     confirmationAcknowledged(state, action: PayloadAction<RecentConfirmation>) {
       state.confirmations = [...state.confirmations, action.payload].slice(-MAX_CONFIRMATION_COUNT);
     },
-  },
-  extraReducers: (builder) => {
-    builder.addCase(sessionEnded, () => initialState);
   },
   selectors: { selectRecentConfirmations: (state) => state.confirmations },
 });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { sessionEnded } from "../auth/authSlice";
+import { sessionRestored } from "../auth/authSlice";
 import { connectivityChanged } from "../connectivity/connectivitySlice";
 import type { NewQueueItem, QueueItem, QueueItemKind, QueueItemStatus } from "./queueItem";
 
@@ -83,7 +83,12 @@ export const sendQueueSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, () => initialState);
+    builder.addCase(sessionRestored, (state) => {
+      // No request, timer or editor has survived the restart.
+      for (const item of state.items) {
+        if (item.status !== "failed") item.status = "waiting";
+      }
+    });
     builder.addCase(connectivityChanged, (state) => {
       // A lost connection is detected late, so it may have caused the failures that preceded it.
       for (const item of state.items) {

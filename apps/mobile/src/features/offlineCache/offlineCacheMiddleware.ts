@@ -1,0 +1,90 @@
+import { createListenerMiddleware, type Middleware } from "@reduxjs/toolkit";
+import { QueryStatus } from "@reduxjs/toolkit/query";
+
+import { isNotFoundError } from "../../api/apiError";
+import { baseApi } from "../../api/baseApi";
+import type { AppDispatch, AppThunk } from "../../device/appServices";
+import { addEntry, removeEntry, removeRecords } from "./cacheEntries";
+import type { CachePolicies, CachePolicy } from "./cachePolicy";
+import { findCachedData } from "./findCachedData";
+import { cacheEntriesChanged, selectCacheEntries } from "./offlineCacheSlice";
+import { getRecords, isPagedData, takePages } from "./queryData";
+
+interface CachedQuery {
+  key: string;
+  endpointName: string;
+  argument: unknown;
+  policy: CachePolicy;
+}
+
+/** Copies query results into the cache, and fills a query from it until its response arrives. */
+export function createOfflineCacheMiddleware(policies: CachePolicies): Middleware {
+  const listener = createListenerMiddleware<RootState, AppDispatch>();
+
+  listener.startListening({
+    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
+    effect(_action, { dispatch, getState, getOriginalState }) {
+      const previousResults = getOriginalState().api.queries;
+
+      for (const [key, result] of Object.entries(getState().api.queries)) {
+        const policy = policies[result?.endpointName ?? ""];
+        if (!result?.endpointName || !policy || result === previousResults[key]) continue;
+        const query = {
+          key,
+          endpointName: result.endpointName,
+          argument: result.originalArgs,
+          policy,
+        };
+        const hasNewStatus = result.status !== previousResults[key]?.status;
+
+        if (isNotFoundError(result.error)) {
+          dispatch(cacheEntriesChanged(removeEntry(selectCacheEntries(getState()), key)));
+        } else if (result.fulfilledTimeStamp) {
+          dispatch(saveResult(query, result.data, result.fulfilledTimeStamp));
+        } else if (hasNewStatus && result.status === QueryStatus.rejected) {
+          dispatch(fillFromCache(query, Infinity));
+        } else if (hasNewStatus && result.data === undefined) {
+          // The pending request fetches as many pages as the query holds, one after another.
+          dispatch(fillFromCache(query, 1));
+        }
+      }
+    },
+  });
+  return listener.middleware;
+}
+
+function saveResult(query: CachedQuery, data: unknown, fetchedAt: number): AppThunk {
+  return (dispatch, getState) => {
+    const { key, endpointName, argument, policy } = query;
+    let entries = selectCacheEntries(getState());
+    const previousData = entries.find((entry) => entry.key === key)?.data;
+    if (data === previousData) return;
+
+    const lostIds = policy.definesAccess ? findMissingIds(previousData, data) : [];
+    if (lostIds.length > 0) entries = removeRecords(entries, lostIds);
+
+    // A policy is looked up by endpoint name, so its argument type is unknown here.
+    const priority =
+      typeof policy.priority === "function" ? policy.priority(argument as never) : policy.priority;
+    dispatch(
+      cacheEntriesChanged(addEntry(entries, { key, endpointName, data, priority, fetchedAt })),
+    );
+  };
+}
+
+function findMissingIds(previousData: unknown, data: unknown): string[] {
+  const ids = new Set(getRecords(data).map((record) => record.id));
+  return getRecords(previousData).flatMap(({ id }) => (id && !ids.has(id) ? id : []));
+}
+
+function fillFromCache(query: CachedQuery, maxPageCount: number): AppThunk {
+  return (dispatch, getState) => {
+    const data = findCachedData(getState(), query.key, query.policy);
+    if (data === undefined) return;
+
+    const value = isPagedData(data) ? takePages(data, maxPageCount) : data;
+    // The type of `baseApi` lists none of the endpoints that features inject.
+    const entry = { endpointName: query.endpointName, arg: query.argument, value } as never;
+    dispatch(baseApi.util.upsertQueryEntries([entry], { keepRequestState: true }));
+  };
+}

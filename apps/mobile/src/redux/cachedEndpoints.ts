@@ -1,0 +1,23 @@
+import type { CachePolicies } from "../features/offlineCache/cachePolicy";
+import type { FeedFilter } from "../features/posts/postsApi";
+
+/** The queries that are available offline and drawn before their response, by endpoint name. */
+export const CACHED_ENDPOINTS: CachePolicies = {
+  getCurrentUser: { priority: "account" },
+  listGroupCounts: { priority: "account" },
+  listGroups: { priority: "account", definesAccess: true },
+
+  listUnconfirmedPosts: { priority: "unconfirmed" },
+  listPosts: { priority: getFeedPriority },
+
+  listMembers: { priority: "list" },
+  listTags: { priority: "list" },
+
+  getConfirmations: { priority: "detail" },
+  getPost: { priority: "detail", listedBy: ["listPosts", "listUnconfirmedPosts"] },
+};
+
+function getFeedPriority(filter: FeedFilter) {
+  if (filter.tagId) return "detail";
+  return filter.needsConfirmation ? "unconfirmed" : "list";
+}

@@ -1,0 +1,43 @@
+import { AppState } from "react-native";
+
+import { baseApi, CACHE_TAGS, type CacheTag } from "../api/baseApi";
+import { sendPendingSignOuts } from "../features/auth/sessionThunks";
+import { selectIsOnline } from "../features/connectivity/connectivitySlice";
+import { removeExpiredGroups } from "../features/groups/removeExpiredGroups";
+import type { AppStore } from "./createAppStore";
+
+const POLL_INTERVAL_MS = 60_000;
+// An event can be lost without a disconnect, for example while Redis restarts.
+const POLLED_TAGS: CacheTag[] = ["GroupCounts"];
+
+/**
+ * Refetches what is on screen after a reconnect and on a return to the foreground, and polls the
+ * counts. Returns a function that stops doing so.
+ */
+export function keepDataFresh(store: AppStore): () => void {
+  let isOnline = selectIsOnline(store.getState());
+
+  function refreshData(tags: readonly CacheTag[]): void {
+    if (AppState.currentState !== "active") return;
+    if (isOnline) {
+      store.dispatch(baseApi.util.invalidateTags([...tags]));
+      void store.dispatch(sendPendingSignOuts());
+    } else {
+      store.dispatch(removeExpiredGroups());
+    }
+  }
+
+  const unsubscribe = store.subscribe(() => {
+    if (isOnline === selectIsOnline(store.getState())) return;
+    isOnline = !isOnline;
+    refreshData(CACHE_TAGS);
+  });
+  const appStateSubscription = AppState.addEventListener("change", () => refreshData(CACHE_TAGS));
+  const pollTimer = setInterval(() => refreshData(POLLED_TAGS), POLL_INTERVAL_MS);
+
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+    clearInterval(pollTimer);
+  };
+}
