@@ -5,6 +5,7 @@ from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from kairan.attachments import routes as attachment_routes
 from kairan.auth import routes as auth_routes
 from kairan.auth.authentication import authenticate_request
 from kairan.comments import routes as comment_routes
@@ -19,6 +20,7 @@ from kairan.core.services import Services
 from kairan.core.settings import Settings
 from kairan.core.tasks import create_celery
 from kairan.core.validation import raise_invalid_field
+from kairan.downloads import routes as download_routes
 from kairan.events.server import disable_websocket_compression, socketio
 from kairan.groups import routes as group_routes
 from kairan.health import routes as health_routes
@@ -35,9 +37,11 @@ MAX_JSON_BODY_BYTES = 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = (
+    attachment_routes.blueprint,
     auth_routes.blueprint,
     comment_routes.blueprint,
     confirmation_routes.blueprint,
+    download_routes.blueprint,
     group_routes.blueprint,
     health_routes.blueprint,
     invite_routes.blueprint,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "../api/pagination";
 import type {
+  AttachmentResponse,
   CurrentUser,
   GroupMember,
   JoinedGroup,
@@ -71,6 +72,20 @@ export function buildGroup(fields?: Partial<JoinedGroup>): JoinedGroup {
   };
 }
 
+export function buildAttachment(fields?: Partial<AttachmentResponse>): AttachmentResponse {
+  return {
+    id: randomUUID(),
+    ownerId: CURRENT_USER_ID,
+    kind: "document",
+    mime: "application/pdf",
+    sizeBytes: 286 * 1024,
+    fileName: "Allergen sheet.pdf",
+    width: null,
+    height: null,
+    ...fields,
+  };
+}
+
 export function buildPost(fields?: Partial<PostResponse>): PostResponse {
   const author = fields?.author ?? buildUser({ displayName: "Maya Okafor", role: "manager" });
   return {
@@ -86,6 +101,8 @@ export function buildPost(fields?: Partial<PostResponse>): PostResponse {
     commentCount: 0,
     tags: [],
     tagIds: [],
+    attachments: [],
+    attachmentIds: [],
     version: 1,
     requiresConfirm: false,
     confirmDueAt: null,

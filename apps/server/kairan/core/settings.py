@@ -26,6 +26,7 @@ class Settings(BaseSettings):
     code_rate_limit_per_ip: str = "300 per hour"
     wrong_code_rate_limit: str = "10 per 15 minutes"
     write_rate_limit: str = "300 per minute"
+    upload_rate_limit: str = "60 per minute"
 
     @field_validator("encryption_key", mode="before")
     @classmethod

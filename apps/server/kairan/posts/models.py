@@ -71,6 +71,16 @@ class PostTag(Model):
     position: Mapped[int]
 
 
+class PostAttachment(Model):
+    __tablename__ = "post_attachments"
+
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
+    attachment_id: Mapped[UUID] = mapped_column(
+        ForeignKey("attachments.id"), primary_key=True, index=True
+    )
+    position: Mapped[int]
+
+
 class Confirmation(Model):
     __tablename__ = "confirmations"
 

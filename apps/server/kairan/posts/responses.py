@@ -13,6 +13,7 @@ from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
 from kairan.mentions.queries import build_mentions_column
 from kairan.posts.access import VIEWER_CAN_MANAGE_POST
+from kairan.posts.attaching import get_attachments_by_post_id
 from kairan.posts.models import Comment, Confirmation, Post, PostTag, Tag
 from kairan.posts.schemas import PostPage, PostResponse
 from kairan.users.access import VIEWER_ID
@@ -80,7 +81,10 @@ POST_ROWS = (
 def list_post_responses(viewer: User, post_ids: Sequence[UUID]) -> list[PostResponse]:
     """Return the posts in the order of `post_ids`. The caller has checked read access."""
     rows = db.session.execute(POST_ROWS, {"viewer_id": viewer.id, "post_ids": post_ids})
-    posts_by_id = {row.id: PostResponse.model_validate(row._asdict()) for row in rows}
+    attachments = get_attachments_by_post_id(post_ids)
+    posts_by_id = {
+        row.id: PostResponse(**row._asdict(), attachments=attachments[row.id]) for row in rows
+    }
     return [posts_by_id[post_id] for post_id in post_ids]
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, computed_field
 
+from kairan.attachments.schemas import AttachmentIds, AttachmentResponse
 from kairan.core.pagination import Page, PageQuery
 from kairan.core.schemas import ClientId, RequiredText, Schema, Timestamp
 from kairan.events.schemas import Event
@@ -34,6 +35,7 @@ class CreatePostRequest(Schema):
     title: PostTitle
     body: PostBody
     tag_names: TagNames = Field(default_factory=list)
+    attachment_ids: AttachmentIds = Field(default_factory=list)
     mentioned_user_ids: MentionedUserIds = Field(default_factory=list)
     requires_confirm: bool = False
     confirm_due_at: Timestamp | None = Field(
@@ -48,6 +50,7 @@ class UpdatePostRequest(Schema):
     title: PostTitle | None = None
     body: PostBody | None = None
     tag_names: TagNames | None = None
+    attachment_ids: AttachmentIds | None = None
     mentioned_user_ids: MentionedUserIds | None = None
     confirm_due_at: Timestamp | None = Field(default=None, description="Null removes the due time.")
 
@@ -76,6 +79,7 @@ class PostResponse(Schema):
     body: str
     mentions: list[Mention]
     tags: list[TagSummary]
+    attachments: list[AttachmentResponse]
     comment_count: int
     version: int
     requires_confirm: bool
@@ -90,6 +94,10 @@ class PostResponse(Schema):
     @computed_field
     def tag_ids(self) -> list[UUID]:
         return [tag.id for tag in self.tags]
+
+    @computed_field
+    def attachment_ids(self) -> list[UUID]:
+        return [attachment.id for attachment in self.attachments]
 
 
 class PostPage(Page[PostResponse]):

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from kairan.attachments.service import delete_detached_attachments
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.core.errors import ForbiddenError
@@ -13,6 +14,11 @@ from kairan.groups.queries import select_member_ids
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
 from kairan.posts.access import require_author, require_author_or_manager, require_not_deleted
+from kairan.posts.attaching import (
+    add_post_attachments,
+    list_attachment_ids,
+    remove_post_attachments,
+)
 from kairan.posts.mentioning import set_post_mentions
 from kairan.posts.models import Comment, Confirmation, Post
 from kairan.posts.schemas import CreatePostRequest, PostChangedEvent, UpdatePostRequest
@@ -31,6 +37,7 @@ def create_post(author: User, group: Group, request: CreatePostRequest) -> UUID:
         return db.session.scalars(original).one()
 
     add_post_tags(post, request.tag_names)
+    add_post_attachments(post, author, request.attachment_ids)
     notice_batches = []
     if post.requires_confirm:
         notice_batches.append(request_confirmations(post))
@@ -74,7 +81,12 @@ def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
     require_not_deleted(post)
 
     title, body = request.title or post.title, request.body or post.body
-    if (title, body) != (post.title, post.body):
+    previous_ids = list_attachment_ids(post)
+    attachment_ids = previous_ids if request.attachment_ids is None else request.attachment_ids
+    if attachment_ids != previous_ids:
+        remove_post_attachments(post)
+        add_post_attachments(post, user, attachment_ids)
+    if (title, body, attachment_ids) != (post.title, post.body, previous_ids):
         post.title, post.body = title, body
         post.version += 1
         post.edited_at = get_current_time()
@@ -88,6 +100,7 @@ def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
         notice_batches.append(set_post_mentions(post, request.mentioned_user_ids))
     db.session.commit()
 
+    delete_detached_attachments(set(previous_ids) - set(attachment_ids))
     publish_post_change(post)
     deliver_notices(*notice_batches)
 
@@ -104,8 +117,11 @@ def delete_post(user: User, post: Post) -> None:
     post.mentioned_user_ids = []
     erase_comments(Comment.post_id == post.id)
     remove_post_tags(post)
+    attachment_ids = list_attachment_ids(post)
+    remove_post_attachments(post)
     db.session.commit()
 
+    delete_detached_attachments(attachment_ids)
     publish_post_change(post)
 
 

@@ -87,6 +87,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "document", name="attachmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_attachments_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_owner_id"), "attachments", ["owner_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -278,6 +298,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_confirmations_user_id"), "confirmations", ["user_id"], unique=False)
     op.create_table(
+        "post_attachments",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_post_attachments_attachment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_attachments_post_id")
+        ),
+        sa.PrimaryKeyConstraint("post_id", "attachment_id", name=op.f("pk_post_attachments")),
+    )
+    op.create_index(
+        op.f("ix_post_attachments_attachment_id"),
+        "post_attachments",
+        ["attachment_id"],
+        unique=False,
+    )
+    op.create_table(
         "post_tags",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("tag_id", sa.Uuid(), nullable=False),
@@ -304,6 +343,8 @@ def downgrade() -> None:
     op.drop_table("reminders")
     op.drop_index(op.f("ix_post_tags_tag_id"), table_name="post_tags")
     op.drop_table("post_tags")
+    op.drop_index(op.f("ix_post_attachments_attachment_id"), table_name="post_attachments")
+    op.drop_table("post_attachments")
     op.drop_index(op.f("ix_confirmations_user_id"), table_name="confirmations")
     op.drop_table("confirmations")
     op.drop_index(
@@ -329,6 +370,8 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_groups_org_id"), table_name="groups")

@@ -1,0 +1,1 @@
+"""Downloads of attachments, behind the access check of the records that carry them."""

@@ -1,0 +1,56 @@
+"""The files that posts carry."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, exists, select
+
+from kairan.attachments.models import Attachment
+from kairan.attachments.queries import ATTACHMENT_COLUMNS
+from kairan.attachments.schemas import AttachmentResponse
+from kairan.attachments.service import lock_own_attachments
+from kairan.core.database import db
+from kairan.posts.access import VIEWER_CAN_READ_POST
+from kairan.posts.models import Post, PostAttachment
+from kairan.users.models import User
+
+IS_ON_READABLE_POST = exists().where(
+    PostAttachment.attachment_id == Attachment.id,
+    Post.id == PostAttachment.post_id,
+    VIEWER_CAN_READ_POST,
+)
+
+ATTACHMENT_ROWS = (
+    select(PostAttachment.post_id, *ATTACHMENT_COLUMNS)
+    .join_from(PostAttachment, Attachment)
+    .where(PostAttachment.post_id == any_(bindparam("post_ids", type_=ARRAY(Uuid))))
+    .order_by(PostAttachment.position)
+)
+
+
+def add_post_attachments(post: Post, owner: User, attachment_ids: Sequence[UUID]) -> None:
+    """Attach uploads of `owner` to `post` in order, in the caller's transaction."""
+    lock_own_attachments(owner, attachment_ids)
+    db.session.add_all(
+        PostAttachment(post_id=post.id, attachment_id=attachment_id, position=position)
+        for position, attachment_id in enumerate(attachment_ids)
+    )
+
+
+def remove_post_attachments(post: Post) -> None:
+    db.session.execute(delete(PostAttachment).filter_by(post_id=post.id))
+
+
+def list_attachment_ids(post: Post) -> list[UUID]:
+    statement = select(PostAttachment.attachment_id).filter_by(post_id=post.id)
+    return list(db.session.scalars(statement.order_by(PostAttachment.position)))
+
+
+def get_attachments_by_post_id(
+    post_ids: Sequence[UUID],
+) -> defaultdict[UUID, list[AttachmentResponse]]:
+    attachments_by_post_id = defaultdict(list)
+    for row in db.session.execute(ATTACHMENT_ROWS, {"post_ids": post_ids}):
+        attachments_by_post_id[row.post_id].append(AttachmentResponse.model_validate(row._asdict()))
+    return attachments_by_post_id

@@ -1,0 +1,17 @@
+"""The tasks that Celery beat repeats."""
+
+from datetime import timedelta
+
+from kairan.attachments.tasks import delete_expired_uploads
+from kairan.auth.tasks import delete_expired_codes
+
+TASK_INTERVALS = (
+    (delete_expired_codes, timedelta(hours=1)),
+    (delete_expired_uploads, timedelta(hours=1)),
+)
+
+
+def build_beat_schedule() -> dict[str, dict[str, object]]:
+    return {
+        task.name: {"task": task.name, "schedule": interval} for task, interval in TASK_INTERVALS
+    }
