@@ -52,10 +52,15 @@ def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
 
 def paginate_descending(keys: Select[datetime, UUID], query: PageQuery) -> IdPage:
     """Return one page of the `(time, id)` rows that `keys` selects, latest first."""
+    return fetch_id_page(order_descending(keys, query.cursor), query.limit)
+
+
+def order_descending(keys: Select[datetime, UUID], cursor: str | None) -> Select[datetime, UUID]:
+    """Select the rows of `keys` that follow `cursor`, latest first."""
     time_column, id_column = keys.selected_columns
-    if query.cursor:
-        keys = keys.where(tuple_(time_column, id_column) < decode_cursor(query.cursor, TIME_KEY))
-    return fetch_id_page(keys.order_by(time_column.desc(), id_column.desc()), query.limit)
+    if cursor:
+        keys = keys.where(tuple_(time_column, id_column) < decode_cursor(cursor, TIME_KEY))
+    return keys.order_by(time_column.desc(), id_column.desc())
 
 
 def paginate_ascending(keys: Select[datetime, UUID], query: PageQuery) -> IdPage:
@@ -75,6 +80,10 @@ def paginate_by_text(keys: Select[str, UUID], query: PageQuery) -> IdPage:
 
 
 def fetch_id_page(ordered_keys: Select[KeyT, UUID], limit: int) -> IdPage:
-    rows = db.session.execute(ordered_keys.limit(limit + 1)).all()
+    return build_id_page(db.session.execute(ordered_keys.limit(limit + 1)).all(), limit)
+
+
+def build_id_page(rows: Sequence[tuple[object, UUID]], limit: int) -> IdPage:
+    """Keep the first `limit` of `rows`. A further row shows that a next page exists."""
     next_cursor = encode_cursor(rows[limit - 1]) if len(rows) > limit else None
     return IdPage([row_id for _, row_id in rows[:limit]], next_cursor)

@@ -59,6 +59,8 @@ class Membership(Model):
     is_owner: Mapped[bool] = mapped_column(server_default=false())
     joined_at: Mapped[CreationTime]
     expires_at: Mapped[datetime | None]
+    # The creation time of the newest post that the member has seen in the feed.
+    read_until: Mapped[datetime | None]
 
 
 # Expiry is part of the condition, so access ends on time without a background job.

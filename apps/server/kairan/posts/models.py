@@ -29,6 +29,9 @@ class Post(Model):
         Index(
             "ix_posts_requiring_confirmation",
             "group_id",
+            "id",
+            # Lets the search for unconfirmed posts skip the table, whose rows are wide.
+            postgresql_include=["created_at", "confirm_due_at"],
             postgresql_where=text("requires_confirm"),
         ),
     )
@@ -39,6 +42,7 @@ class Post(Model):
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str] = mapped_column(EncryptedText)
     body: Mapped[str] = mapped_column(EncryptedText)
+    search_text: Mapped[str] = mapped_column(EncryptedText, deferred=True)
     mentioned_user_ids: Mapped[MentionedUserIdsColumn]
     # Increases with each change to what readers confirm.
     version: Mapped[int] = mapped_column(default=1)
@@ -83,9 +87,10 @@ class PostAttachment(Model):
 
 class Confirmation(Model):
     __tablename__ = "confirmations"
+    __table_args__ = (Index(None, "user_id", "post_id"),)
 
     post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     post_version: Mapped[int]
     confirmed_at: Mapped[CreationTime]
 

@@ -5,6 +5,7 @@ from kairan.groups.models import Group
 from kairan.posts.models import Confirmation, Post, PostTag
 from kairan.posts.responses import build_post_page
 from kairan.posts.schemas import FeedQuery, PostPage
+from kairan.posts.search import paginate_matches
 from kairan.users.models import User
 
 
@@ -14,6 +15,8 @@ def get_feed_page(viewer: User, group: Group, query: FeedQuery) -> PostPage:
         keys = keys.join(PostTag).where(PostTag.tag_id == query.tag_id)
     if query.needs_confirmation:
         keys = keys.where(is_unconfirmed_by(viewer))
+    if query.search_text:
+        return build_post_page(viewer, paginate_matches(keys, query))
     return build_post_page(viewer, paginate_descending(keys, query))
 
 

@@ -6,7 +6,7 @@ from pydantic import BaseModel, Field, computed_field
 
 from kairan.attachments.schemas import AttachmentIds, AttachmentResponse
 from kairan.core.pagination import Page, PageQuery
-from kairan.core.schemas import ClientId, RequiredText, Schema, Timestamp
+from kairan.core.schemas import ClientId, RequiredText, Schema, Timestamp, UserText
 from kairan.events.schemas import Event
 from kairan.mentions.schemas import Mention, MentionedUserIds
 from kairan.posts.models import TagColor
@@ -23,6 +23,9 @@ class PostPath(BaseModel):
 
 
 class FeedQuery(PageQuery):
+    search_text: UserText = Field(
+        default="", max_length=100, description="Only posts that contain each of these words."
+    )
     tag_id: UUID | None = None
     needs_confirmation: bool = Field(
         default=False, description="Only posts that the caller has yet to confirm."

@@ -22,6 +22,7 @@ from kairan.posts.attaching import (
 from kairan.posts.mentioning import set_post_mentions
 from kairan.posts.models import Comment, Confirmation, Post
 from kairan.posts.schemas import CreatePostRequest, PostChangedEvent, UpdatePostRequest
+from kairan.posts.search import build_search_text
 from kairan.posts.tagging import add_post_tags, remove_post_tags
 from kairan.users.models import User
 
@@ -60,6 +61,7 @@ def insert_post(author: User, request: CreatePostRequest) -> Post | None:
             author_id=author.id,
             title=request.title,
             body=request.body,
+            search_text=build_search_text(request.title, request.body),
             requires_confirm=request.requires_confirm,
             confirm_due_at=request.confirm_due_at if request.requires_confirm else None,
         )
@@ -88,6 +90,7 @@ def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
         add_post_attachments(post, user, attachment_ids)
     if (title, body, attachment_ids) != (post.title, post.body, previous_ids):
         post.title, post.body = title, body
+        post.search_text = build_search_text(title, body)
         post.version += 1
         post.edited_at = get_current_time()
     if request.tag_names is not None:
@@ -111,7 +114,7 @@ def delete_post(user: User, post: Post) -> None:
     lock_post(post)
 
     post.deleted = True
-    post.title = post.body = ""
+    post.title = post.body = post.search_text = ""
     post.requires_confirm = False
     post.confirm_due_at = None
     post.mentioned_user_ids = []

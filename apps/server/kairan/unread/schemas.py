@@ -1,4 +1,7 @@
+from datetime import datetime
 from uuid import UUID
+
+from pydantic import Field
 
 from kairan.core.pagination import Page
 from kairan.core.schemas import Schema
@@ -7,6 +10,8 @@ from kairan.core.schemas import Schema
 class GroupCounts(Schema):
     group_id: UUID
     unconfirmed_count: int
+    unread_count: int = Field(description="Other members' posts after `readUntil`, up to 100.")
+    read_until: datetime
 
 
 class GroupCountsPage(Page[GroupCounts]):

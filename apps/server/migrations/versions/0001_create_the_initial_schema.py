@@ -160,6 +160,7 @@ def upgrade() -> None:
         sa.Column("is_owner", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
@@ -212,6 +213,7 @@ def upgrade() -> None:
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.LargeBinary(), nullable=False),
         sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("search_text", sa.LargeBinary(), nullable=False),
         sa.Column("mentioned_user_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("requires_confirm", sa.Boolean(), nullable=False),
@@ -233,8 +235,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_posts_requiring_confirmation",
         "posts",
-        ["group_id"],
+        ["group_id", "id"],
         unique=False,
+        postgresql_include=["created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.create_table(
@@ -296,7 +299,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_confirmations_user_id")),
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_confirmations")),
     )
-    op.create_index(op.f("ix_confirmations_user_id"), "confirmations", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_confirmations_user_id_post_id"),
+        "confirmations",
+        ["user_id", "post_id"],
+        unique=False,
+    )
     op.create_table(
         "post_attachments",
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -345,7 +353,7 @@ def downgrade() -> None:
     op.drop_table("post_tags")
     op.drop_index(op.f("ix_post_attachments_attachment_id"), table_name="post_attachments")
     op.drop_table("post_attachments")
-    op.drop_index(op.f("ix_confirmations_user_id"), table_name="confirmations")
+    op.drop_index(op.f("ix_confirmations_user_id_post_id"), table_name="confirmations")
     op.drop_table("confirmations")
     op.drop_index(
         op.f("ix_comments_post_id_created_at_id"),
@@ -357,6 +365,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_posts_requiring_confirmation",
         table_name="posts",
+        postgresql_include=["created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.drop_index(op.f("ix_posts_group_id_created_at_id"), table_name="posts")
