@@ -1,16 +1,18 @@
 """Routes for the browser preview and the end-to-end tests. They answer only on loopback."""
 
 from ipaddress import ip_address
+from uuid import UUID
 
 from flask import Blueprint, abort, request
 
 from dev.demo.people import DEMO_ACCOUNTS
 from dev.mailer import ConsoleMailer
+from dev.push_sender import FakePushSender
 from kairan.core.routing import mark_public
 from kairan.organizations import service as organization_service
 
 
-def create_dev_blueprint(mailer: ConsoleMailer) -> Blueprint:
+def create_dev_blueprint(mailer: ConsoleMailer, push_sender: FakePushSender) -> Blueprint:
     blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
     @blueprint.before_request
@@ -27,6 +29,11 @@ def create_dev_blueprint(mailer: ConsoleMailer) -> Blueprint:
     @mark_public
     def get_sign_in_code() -> dict[str, str]:
         return {"code": mailer.codes_by_recipient.get(request.args["email"]) or abort(404)}
+
+    @blueprint.get("/users/<uuid:user_id>/pushes")
+    @mark_public
+    def list_pushes(user_id: UUID) -> list[dict[str, object]]:
+        return [notice._asdict() for notice in push_sender.notices_by_user_id[user_id]]
 
     @blueprint.post("/organizations")
     @mark_public

@@ -29,6 +29,7 @@ from kairan.organizations.commands import create_organization
 from kairan.people import routes as people_routes
 from kairan.posts import routes as post_routes
 from kairan.profile import routes as profile_routes
+from kairan.push import routes as push_routes
 from kairan.reminders import routes as reminder_routes
 from kairan.tags import routes as tag_routes
 from kairan.unread import routes as unread_routes
@@ -48,6 +49,7 @@ BLUEPRINTS = (
     people_routes.blueprint,
     post_routes.blueprint,
     profile_routes.blueprint,
+    push_routes.blueprint,
     reminder_routes.blueprint,
     tag_routes.blueprint,
     unread_routes.blueprint,

@@ -4,10 +4,11 @@ from kairan.app import create_app
 from kairan.core.mail import SmtpMailer
 from kairan.core.routing import ApiApp
 from kairan.core.services import Services
-from kairan.core.settings import Settings, SmtpSettings
+from kairan.core.settings import PushSettings, Settings, SmtpSettings
+from kairan.push.gateway import create_push_sender
 
 
-class ProductionSettings(Settings, SmtpSettings):
+class ProductionSettings(Settings, SmtpSettings, PushSettings):
     """Every setting, so that one validation reports all that are missing."""
 
 
@@ -18,4 +19,5 @@ def create_production_app() -> ApiApp:
     except ValidationError as error:
         lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
-    return create_app(settings, Services(mailer=SmtpMailer(settings)))
+    services = Services(mailer=SmtpMailer(settings), push_sender=create_push_sender(settings))
+    return create_app(settings, services)

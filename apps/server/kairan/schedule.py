@@ -4,8 +4,10 @@ from datetime import timedelta
 
 from kairan.attachments.tasks import delete_expired_uploads
 from kairan.auth.tasks import delete_expired_codes
+from kairan.push.tasks import send_pending_pushes
 
 TASK_INTERVALS = (
+    (send_pending_pushes, timedelta(minutes=1)),
     (delete_expired_codes, timedelta(hours=1)),
     (delete_expired_uploads, timedelta(hours=1)),
 )

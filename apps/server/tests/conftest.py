@@ -4,6 +4,7 @@ from sqlalchemy import delete
 
 from dev.databases import create_temporary_database
 from dev.mailer import ConsoleMailer
+from dev.push_sender import FakePushSender
 from kairan.app import create_app
 from kairan.core.database import db
 from kairan.core.rate_limits import limiter
@@ -31,7 +32,7 @@ def app(tmp_path_factory):
             encryption_key=ENCRYPTION_KEY,
             media_directory=tmp_path_factory.mktemp("media"),
         )
-        app = create_app(settings, Services(mailer=ConsoleMailer()))
+        app = create_app(settings, Services(ConsoleMailer(), FakePushSender()))
         app.test_client_class = IsolatedClient
         with app.app_context():
             flask_migrate.upgrade()
@@ -58,6 +59,11 @@ def client(app):
 @pytest.fixture
 def mailer(app):
     return app.extensions["services"].mailer
+
+
+@pytest.fixture
+def push_sender(app):
+    return app.extensions["services"].push_sender
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from pathlib import Path
 from typing import Literal
 
 from flask import current_app
-from pydantic import Field, SecretBytes, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretBytes, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENCRYPTION_KEY_BYTES = 32
@@ -46,6 +46,15 @@ class SmtpSettings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     mail_from: str
+
+
+class PushSettings(BaseSettings):
+    model_config = Settings.model_config
+
+    push_gateway_url: HttpUrl | None = None
+    push_gateway_token: SecretStr | None = None
+    push_gateway_timeout_seconds: float = Field(default=5, gt=0)
+    ios_bundle_identifier: str = "app.kairan.mobile"
 
 
 def get_settings() -> Settings:

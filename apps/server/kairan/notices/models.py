@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.database import CreationTime, Model, PrimaryKey
@@ -22,7 +22,11 @@ class Notice(Model):
     """A pointer to a source record. It holds no text, so it cannot outlive access to the source."""
 
     __tablename__ = "notices"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"), Index(None, "ref_id", "user_id"))
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "ref_id", "user_id"),
+        Index("ix_notices_unread", "user_id", postgresql_where=text("NOT read")),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -6,10 +7,23 @@ from sqlalchemy import Select, Uuid, insert, literal, select
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
+from kairan.core.push import Push, PushNotice
 from kairan.events.service import UserIds, publish_event
 from kairan.notices.models import Notice, NoticeType
 from kairan.notices.schemas import NewNoticeEvent
+from kairan.push.service import add_pushes, deliver_pushes
 from kairan.users.models import User
+
+PUSH_MESSAGES = {
+    NoticeType.CONFIRM_REQUEST: "A new post needs your confirmation.",
+    NoticeType.MENTION: "Someone mentioned you.",
+    NoticeType.COMMENT: "There's a new comment.",
+    NoticeType.REMINDER: "Reminder: a post is waiting for your confirmation.",
+    NoticeType.BROADCAST: "There's a new post from headquarters.",
+    NoticeType.HELP_REQUEST: "Someone asks to help at your store.",
+    NoticeType.HELP_DECISION: "Your request to help has an answer.",
+    NoticeType.REPORT_DELIVERED: "A mystery-shopper report has arrived.",
+}
 
 
 @dataclass(frozen=True)
@@ -36,13 +50,29 @@ def add_notices_from_select(
     """Insert a notice for each `(user_id, ref_id)` of `targets`, in the caller's transaction."""
     rows = targets.add_columns(literal(actor_id, Uuid), literal(notice_type.value), CURRENT_TIME)
     columns = ["user_id", "ref_id", "actor_id", "type", "created_at"]
-    notified_ids = db.session.scalars(
-        insert(Notice).from_select(columns, rows, include_defaults=False).returning(Notice.user_id)
+    notices = db.session.execute(
+        insert(Notice)
+        .from_select(columns, rows, include_defaults=False)
+        .returning(Notice.user_id, Notice.ref_id)
     ).all()
-    return NoticeBatch(notice_type, notified_ids)
+
+    user_ids_by_ref_id = defaultdict(list)
+    for notice in notices:
+        user_ids_by_ref_id[notice.ref_id].append(notice.user_id)
+    add_notice_pushes(notice_type, user_ids_by_ref_id)
+    return NoticeBatch(notice_type, [notice.user_id for notice in notices])
+
+
+def add_notice_pushes(notice_type: NoticeType, user_ids_by_ref_id: dict[UUID, list[UUID]]) -> None:
+    add_pushes(
+        Push(user_ids, PushNotice(notice_type.value, ref_id, PUSH_MESSAGES[notice_type]))
+        for ref_id, user_ids in user_ids_by_ref_id.items()
+    )
 
 
 def deliver_notices(*batches: NoticeBatch) -> None:
-    """Tell the recipients of `batches`. Call this after the commit."""
+    """Tell the recipients of `batches` by socket and by push. Call this after the commit."""
     for batch in batches:
         publish_event(NewNoticeEvent(type=batch.type), batch.recipient_ids)
+    if any(batch.recipient_ids for batch in batches):
+        deliver_pushes()

@@ -16,6 +16,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
     )
     op.create_table(
+        "pending_pushes",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_pushes")),
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_created_at"), "pending_pushes", ["created_at"], unique=False
+    )
+    op.create_table(
         "sign_in_challenges",
         sa.Column("email_hash", sa.LargeBinary(), nullable=False),
         sa.Column("code_hash", sa.LargeBinary(), nullable=True),
@@ -200,6 +213,13 @@ def upgrade() -> None:
         op.f("ix_notices_ref_id_user_id"), "notices", ["ref_id", "user_id"], unique=False
     )
     op.create_index(
+        "ix_notices_unread",
+        "notices",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
         op.f("ix_notices_user_id_created_at_id"),
         "notices",
         ["user_id", "created_at", "id"],
@@ -337,6 +357,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_post_tags_tag_id"), "post_tags", ["tag_id"], unique=False)
     op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
+    )
+    op.create_table(
         "reminders",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -349,6 +389,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("reminders")
+    op.drop_index(op.f("ix_push_devices_session_id"), table_name="push_devices")
+    op.drop_table("push_devices")
     op.drop_index(op.f("ix_post_tags_tag_id"), table_name="post_tags")
     op.drop_table("post_tags")
     op.drop_index(op.f("ix_post_attachments_attachment_id"), table_name="post_attachments")
@@ -371,6 +413,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_posts_group_id_created_at_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
+    op.drop_index("ix_notices_unread", table_name="notices", postgresql_where=sa.text("NOT read"))
     op.drop_index(op.f("ix_notices_ref_id_user_id"), table_name="notices")
     op.drop_table("notices")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
@@ -386,4 +429,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_org_id"), table_name="groups")
     op.drop_table("groups")
     op.drop_table("sign_in_challenges")
+    op.drop_index(op.f("ix_pending_pushes_created_at"), table_name="pending_pushes")
+    op.drop_table("pending_pushes")
     op.drop_table("organizations")

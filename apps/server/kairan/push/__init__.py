@@ -1,0 +1,1 @@
+"""Device registration, private-time muting and delivery of pushes."""
