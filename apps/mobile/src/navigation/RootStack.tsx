@@ -9,8 +9,11 @@ import { JoinScreen } from "../features/auth/JoinScreen";
 import { SignInScreen } from "../features/auth/SignInScreen";
 import { ToConfirmScreen } from "../features/confirmations/ToConfirmScreen";
 import { EditPostScreen } from "../features/editor/EditPostScreen";
+import { EditQueuedPostScreen } from "../features/editor/EditQueuedPostScreen";
 import { NewPostScreen } from "../features/editor/NewPostScreen";
 import { PostDetailScreen } from "../features/feed/PostDetailScreen";
+import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
+import { OutboxScreen } from "../features/outbox/OutboxScreen";
 import { GroupDrawer } from "./GroupDrawer";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
@@ -38,7 +41,10 @@ export const RootStack = createNativeStackNavigator({
         Main: GroupDrawer,
         Admin: AdminScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
+        EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
+        EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
+        Outbox: OutboxScreen,
         PostDetail: PostDetailScreen,
         ToConfirm: ToConfirmScreen,
       },

@@ -3,13 +3,14 @@ import { isRejectedWithValue, type Middleware } from "@reduxjs/toolkit";
 import { getErrorMessage } from "../api/apiError";
 import type { EndpointOptions } from "../api/baseApi";
 import { showToast } from "../components/toast";
+import { itemFailed } from "../features/sendQueue/sendQueueSlice";
 
 interface RequestMeta {
   arg?: { type?: string };
   baseQueryMeta?: EndpointOptions;
 }
 
-/** Shows the message of every failed mutation whose endpoint does not set `showsErrorInline`. */
+/** Shows why a queued item failed, or a mutation whose endpoint lacks `showsErrorInline`. */
 export const errorToastMiddleware: Middleware = () => (next) => (action) => {
   if (isRejectedWithValue(action)) {
     // RTK Query does not export the type of its actions' metadata.
@@ -18,5 +19,6 @@ export const errorToastMiddleware: Middleware = () => (next) => (action) => {
       showToast("error", getErrorMessage(action.payload));
     }
   }
+  if (itemFailed.match(action)) showToast("error", `Couldn't send. ${action.payload.errorMessage}`);
   return next(action);
 };

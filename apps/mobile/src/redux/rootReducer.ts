@@ -5,6 +5,7 @@ import type { StateStorage } from "../device/DeviceServices";
 import { authSlice } from "../features/auth/authSlice";
 import { pendingSignOutsSlice } from "../features/auth/pendingSignOutsSlice";
 import { connectivitySlice } from "../features/connectivity/connectivitySlice";
+import { postDraftsSlice } from "../features/editor/postDraftsSlice";
 import { currentGroupSlice } from "../features/groups/currentGroupSlice";
 import { offlineCacheSlice } from "../features/offlineCache/offlineCacheSlice";
 import { recentConfirmationsSlice } from "../features/posts/recentConfirmationsSlice";
@@ -22,6 +23,7 @@ export function createRootReducer(storage: StateStorage) {
     persistSlice(storage, pendingSignOutsSlice),
     persistUserSlice(storage, currentGroupSlice),
     persistUserSlice(storage, offlineCacheSlice, CACHE_THROTTLE_MS),
+    persistUserSlice(storage, postDraftsSlice),
     persistUserSlice(storage, recentConfirmationsSlice),
     persistUserSlice(storage, sendQueueSlice),
   );

@@ -1,94 +1,56 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useSelector, useStore } from "react-redux";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
-import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
-import { groupSelected } from "../groups/currentGroupSlice";
-import { useListGroupsQuery } from "../groups/groupsApi";
+import type { NewQueueItem } from "../sendQueue/queueItem";
 import { itemQueued } from "../sendQueue/sendQueueSlice";
-import { DueTimeField } from "./DueTimeField";
-import type { PostFormValues } from "./postForm";
-import { PostTextFields } from "./PostTextFields";
-import { RequireConfirmationField } from "./RequireConfirmationField";
-import { TagsField } from "./TagsField";
-import { TargetField } from "./TargetField";
-
-const EMPTY_POST = {
-  title: "",
-  body: "",
-  tagNames: [],
-  requiresConfirm: false,
-  confirmDueAt: null,
-};
+import { DiscardDraftButton } from "./DiscardDraftButton";
+import { PostComposer } from "./PostComposer";
+import { draftRemoved, draftSaved, selectPostDraft } from "./postDraftsSlice";
+import { EMPTY_POST, hasContent, type PostFormValues } from "./postForm";
 
 export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>) {
+  const { groupId } = route.params;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const [clientId] = useState(randomUUID);
+  const hasDraft = useSelector((state: RootState) => !!selectPostDraft(state, groupId));
   const form = useForm<PostFormValues>({
-    defaultValues: { ...EMPTY_POST, groupId: route.params.groupId },
+    defaultValues: { ...EMPTY_POST, groupId, ...selectPostDraft(store.getState(), groupId) },
   });
-  const [groupId, requiresConfirm] = useWatch({
-    control: form.control,
-    name: ["groupId", "requiresConfirm"],
-  });
-  const { data: groups = [] } = useListGroupsQuery();
-  const group = groups.find(({ id }) => id === groupId);
-  const isManager = group?.isManager ?? false;
-  const { isDirty, isSubmitting } = form.formState;
 
-  const submitForm = form.handleSubmit(({ groupId, body, ...payload }) => {
-    dispatch(
-      itemQueued({
-        id: clientId,
-        kind: "post",
-        targetId: groupId,
-        label: `Post to ${group?.name ?? "your group"}`,
-        text: body,
-        payload: { ...payload, requiresConfirm: isManager && payload.requiresConfirm },
-      }),
-    );
-    dispatch(groupSelected(groupId));
+  useEffect(() => {
+    function saveDraft({ values }: { values: PostFormValues }): void {
+      // The store freezes what it receives, and the form goes on mutating `values`.
+      const draft = { groupId, values: structuredClone(values) };
+      dispatch(hasContent(values) ? draftSaved(draft) : draftRemoved(groupId));
+    }
+    return form.subscribe({ formState: { values: true }, callback: saveDraft });
+  }, [dispatch, form, groupId]);
+
+  function queuePost(item: NewQueueItem<"post">): void {
+    dispatch(itemQueued(item));
+    dispatch(draftRemoved(groupId));
+  }
+
+  function discardDraft(): void {
+    dispatch(draftRemoved(groupId));
     navigation.goBack();
-  });
+  }
 
   return (
-    <FormProvider {...form}>
-      <Screen
-        header={
-          <ScreenHeader
-            title="New post"
-            dismissButton="close"
-            action={
-              <Button
-                label="Post"
-                variant="header"
-                size="small"
-                isLoading={isSubmitting}
-                onPress={submitForm}
-              />
-            }
-          />
-        }
-      >
-        <TargetField groups={groups} />
-        <ScrollContent>
-          <PostTextFields />
-          <TagsField />
-          <Card>
-            {isManager && <RequireConfirmationField />}
-            {isManager && requiresConfirm && <DueTimeField />}
-          </Card>
-        </ScrollContent>
-        <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
-      </Screen>
-    </FormProvider>
+    <PostComposer
+      form={form}
+      clientId={clientId}
+      title="New post"
+      subtitle={hasDraft ? "Draft saved" : undefined}
+      onSubmit={queuePost}
+    >
+      {hasDraft && <DiscardDraftButton onDiscard={discardDraft} />}
+    </PostComposer>
   );
 }

@@ -10,6 +10,7 @@ import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatNumber } from "../../lib/text";
 import { PinnedPostCard } from "../posts/PinnedPostCard";
 import { PostRow } from "../posts/PostRow";
+import { QueuedPostRow } from "./QueuedPostRow";
 import { ShortcutCards } from "./ShortcutCards";
 import { type FeedItem, useFeed } from "./useFeed";
 
@@ -33,6 +34,8 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
             onPress={showMorePinnedPosts}
           />
         );
+      case "queuedPost":
+        return <QueuedPostRow item={item.queueItem} />;
       case "post":
         return <PostRow post={item.post} />;
     }

@@ -4,6 +4,7 @@ import { isNotFoundError } from "../../api/apiError";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { useGetPostQuery } from "../posts/postsApi";
 import { PostDetail } from "./PostDetail";
 import { PostMenuButton } from "./PostMenuButton";
@@ -22,6 +23,7 @@ export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }
         />
       }
     >
+      <OfflineBanner />
       {post ? <PostDetail post={post} /> : <QueryFallback query={postQuery} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { formatCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
+import { OutboxCard } from "./OutboxCard";
 import { ShortcutCard } from "./ShortcutCard";
 
 export function ShortcutCards() {
@@ -24,6 +25,7 @@ export function ShortcutCards() {
         highlightColor={unconfirmedCount > 0 ? "warning" : undefined}
         onPress={() => navigation.navigate("ToConfirm")}
       />
+      <OutboxCard />
     </ScrollView>
   );
 }

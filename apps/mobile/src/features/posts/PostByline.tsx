@@ -8,7 +8,12 @@ import { spacing } from "../../theme/tokens";
 import { UserAvatar } from "../users/UserAvatar";
 import { UserName } from "../users/UserName";
 
-export function PostByline({ post }: { post: PostResponse }) {
+interface PostBylineProps {
+  /** A queued post has only an author and a time. */
+  post: Pick<PostResponse, "author" | "createdAt"> & Partial<PostResponse>;
+}
+
+export function PostByline({ post }: PostBylineProps) {
   return (
     <View style={styles.row}>
       <UserAvatar user={post.author} />

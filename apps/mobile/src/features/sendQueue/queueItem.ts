@@ -35,6 +35,13 @@ export interface QueueItem<Kind extends QueueItemKind = QueueItemKind> extends N
   mayBeDelivered: boolean;
 }
 
+export function isItemOfKind<Kind extends QueueItemKind>(
+  item: QueueItem,
+  kind: Kind,
+): item is QueueItem<Kind> {
+  return item.kind === kind;
+}
+
 export interface Sender<Kind extends QueueItemKind = QueueItemKind> {
   kind: Kind;
   /** The number of timeouts and 5xx answers that fails an item. Unlimited by default. */

@@ -1,6 +1,6 @@
 import { shallowEqual, useSelector } from "react-redux";
 
-import type { QueueItem, QueueItemKind } from "./queueItem";
+import { isItemOfKind, type QueueItem, type QueueItemKind } from "./queueItem";
 import { selectQueueItems } from "./sendQueueSlice";
 
 /** The unsent items of `kind`, failed ones included, oldest first. `targetId` narrows them. */
@@ -10,7 +10,7 @@ export function selectItemsOfKind<Kind extends QueueItemKind>(
   targetId?: string,
 ): QueueItem<Kind>[] {
   return selectQueueItems(state)
-    .filter((item): item is QueueItem<Kind> => item.kind === kind)
+    .filter((item) => isItemOfKind(item, kind))
     .filter((item) => targetId === undefined || item.targetId === targetId);
 }
 
