@@ -5,6 +5,7 @@ from flask_migrate import Migrate
 from flask_openapi3.models.info import Info
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from kairan.admin import routes as admin_routes
 from kairan.attachments import routes as attachment_routes
 from kairan.auth import routes as auth_routes
 from kairan.auth.authentication import authenticate_request
@@ -22,15 +23,20 @@ from kairan.core.tasks import create_celery
 from kairan.core.validation import raise_invalid_field
 from kairan.downloads import routes as download_routes
 from kairan.events.server import disable_websocket_compression, socketio
+from kairan.free_groups import routes as free_group_routes
+from kairan.group_admin import routes as group_admin_routes
 from kairan.groups import routes as group_routes
 from kairan.health import routes as health_routes
+from kairan.help_stores import routes as help_store_routes
 from kairan.invites import routes as invite_routes
+from kairan.member_admin import routes as member_admin_routes
 from kairan.organizations.commands import create_organization
 from kairan.people import routes as people_routes
 from kairan.posts import routes as post_routes
 from kairan.profile import routes as profile_routes
 from kairan.push import routes as push_routes
 from kairan.reminders import routes as reminder_routes
+from kairan.tag_admin import routes as tag_admin_routes
 from kairan.tags import routes as tag_routes
 from kairan.unread import routes as unread_routes
 
@@ -38,19 +44,25 @@ MAX_JSON_BODY_BYTES = 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = (
+    admin_routes.blueprint,
     attachment_routes.blueprint,
     auth_routes.blueprint,
     comment_routes.blueprint,
     confirmation_routes.blueprint,
     download_routes.blueprint,
+    free_group_routes.blueprint,
+    group_admin_routes.blueprint,
     group_routes.blueprint,
     health_routes.blueprint,
+    help_store_routes.blueprint,
     invite_routes.blueprint,
+    member_admin_routes.blueprint,
     people_routes.blueprint,
     post_routes.blueprint,
     profile_routes.blueprint,
     push_routes.blueprint,
     reminder_routes.blueprint,
+    tag_admin_routes.blueprint,
     tag_routes.blueprint,
     unread_routes.blueprint,
 )

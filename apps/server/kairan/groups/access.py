@@ -1,14 +1,16 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
 
 from kairan.core.database import IdExpression, db
-from kairan.core.errors import ForbiddenError, NotFoundError
+from kairan.core.errors import ApiError, ForbiddenError, NotFoundError
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, IS_GROUP_MANAGER, Group, Membership
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import Role, User
 
 GROUP_NOT_FOUND_MESSAGE = "This group is no longer available to you."
+MANAGERS_ONLY_MESSAGE = "Only this group's managers can do this."
 
 
 def select_readable_group_ids(user_id: IdExpression) -> Select[UUID]:
@@ -49,17 +51,49 @@ def is_group_manager(user: User, group_id: UUID) -> bool:
 
 def require_group_manager(user: User, group_id: UUID) -> None:
     if not is_group_manager(user, group_id):
-        raise ForbiddenError("Only this group's managers can do this.")
+        raise ForbiddenError(MANAGERS_ONLY_MESSAGE)
+
+
+def select_visible_group_ids(user: User) -> Select[UUID]:
+    """Select the groups whose name and members `user` may see. This grants no access to posts."""
+    if user.role is Role.HQ_ADMIN:
+        return select_administered_group_ids(user)
+    return select_readable_group_ids(user.id)
+
+
+def select_administered_group_ids(user: User) -> Select[UUID]:
+    """Select the groups that `user` manages. For an HQ admin that is all, archived ones too."""
+    if user.role is Role.HQ_ADMIN:
+        return select(Group.id).where(Group.org_id == user.org_id).correlate(None)
+    return select_managed_group_ids(user.id)
+
+
+def get_visible_group(user: User, group_id: UUID) -> Group:
+    group = db.session.scalar(
+        select(Group).where(Group.id == group_id, Group.id.in_(select_visible_group_ids(user)))
+    )
+    if group is None:
+        raise NotFoundError(GROUP_NOT_FOUND_MESSAGE)
+    return group
 
 
 def get_administered_group(user: User, group_id: UUID) -> Group:
-    """Load a group that `user` manages. HQ admins administer every group of their organization."""
-    if user.role is not Role.HQ_ADMIN:
-        readable_group = get_readable_group(user, group_id)
-        require_group_manager(user, group_id)
-        return readable_group
-
-    group = db.session.get(Group, group_id)
-    if group is None or group.org_id != user.org_id:
-        raise NotFoundError(GROUP_NOT_FOUND_MESSAGE)
+    group = get_visible_group(user, group_id)
+    require_administrator(user, group_id)
     return group
+
+
+def is_administrator(user: User, group_id: UUID) -> bool:
+    administered_group = select_administered_group_ids(user).where(Group.id == group_id)
+    return db.session.scalar(administered_group) is not None
+
+
+def require_administrator(user: User, group_id: UUID) -> None:
+    if not is_administrator(user, group_id):
+        raise ForbiddenError(MANAGERS_ONLY_MESSAGE)
+
+
+def require_unarchived(group: Group) -> None:
+    if group.archived:
+        message = f"{group.name} is archived. Restore it first."
+        raise ApiError(HTTPStatus.CONFLICT, "group_archived", message)

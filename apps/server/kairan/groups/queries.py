@@ -27,6 +27,9 @@ HOME_STORE_NAME = (
     .label("home_store_name")
 )
 
+# The fields of `GroupResponse`.
+GROUP_COLUMNS = (Group.id, Group.org_id, Group.type, Group.name, Group.archived)
+
 # The fields of `GroupMember`, from a `Membership` joined to its `User`.
 GROUP_MEMBER_COLUMNS = (
     *USER_SUMMARY_COLUMNS,
@@ -46,6 +49,10 @@ def select_member_ids(group_id: IdExpression) -> Select[UUID]:
     )
 
 
+def select_manager_ids(group_id: IdExpression) -> Select[UUID]:
+    return select_member_ids(group_id).join(User).where(IS_GROUP_MANAGER)
+
+
 def select_member_count(group_id: IdExpression) -> Select[int]:
     return select_member_ids(group_id).with_only_columns(func.count(Membership.user_id))
 
@@ -53,11 +60,7 @@ def select_member_count(group_id: IdExpression) -> Select[int]:
 def list_joined_groups(user: User) -> list[JoinedGroup]:
     rows = db.session.execute(
         select(
-            Group.id,
-            Group.org_id,
-            Group.type,
-            Group.name,
-            Group.archived,
+            *GROUP_COLUMNS,
             select_member_count(Group.id).label("member_count"),
             Membership.kind.label("membership_kind"),
             Membership.expires_at.label("membership_expires_at"),

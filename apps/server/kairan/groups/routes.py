@@ -1,13 +1,9 @@
-from http import HTTPStatus
-
 from kairan.core.routing import create_blueprint
-from kairan.groups import queries, service
+from kairan.groups import queries
 from kairan.groups.access import get_readable_group
 from kairan.groups.schemas import (
-    CreateGroupRequest,
     GroupMemberPage,
     GroupPath,
-    GroupResponse,
     JoinedGroupPage,
 )
 from kairan.users.access import get_current_user
@@ -19,13 +15,6 @@ blueprint = create_blueprint("groups")
 def list_groups() -> JoinedGroupPage:
     """List the groups in which the caller is an active member, home store first."""
     return JoinedGroupPage(items=queries.list_joined_groups(get_current_user()))
-
-
-@blueprint.post("/groups", responses={201: GroupResponse})
-def create_group(body: CreateGroupRequest) -> tuple[GroupResponse, HTTPStatus]:
-    """Create a store. For HQ admins."""
-    store = service.create_store(get_current_user(), body.name)
-    return GroupResponse.model_validate(store, from_attributes=True), HTTPStatus.CREATED
 
 
 @blueprint.get("/groups/<uuid:group_id>/members", responses={200: GroupMemberPage})

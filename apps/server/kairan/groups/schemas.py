@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -15,11 +15,6 @@ GroupName = Annotated[RequiredText, Field(max_length=60)]
 
 class GroupPath(BaseModel):
     group_id: UUID
-
-
-class CreateGroupRequest(Schema):
-    type: Literal[GroupType.STORE]
-    name: GroupName
 
 
 class GroupResponse(Schema):

@@ -1,21 +1,21 @@
 from uuid import UUID
 
-from kairan.core.database import db
+from sqlalchemy import select, union_all
+
 from kairan.events.service import publish_event
-from kairan.groups.models import Group, GroupType
+from kairan.groups.models import Group
 from kairan.groups.queries import select_member_ids
 from kairan.groups.schemas import GroupChangedEvent
-from kairan.users.access import require_hq_admin
 from kairan.users.models import User
+from kairan.users.queries import select_hq_admin_ids
 
 
-def create_store(user: User, name: str) -> Group:
-    require_hq_admin(user)
-    store = Group(org_id=user.org_id, type=GroupType.STORE, name=name)
-    db.session.add(store)
-    db.session.commit()
-    return store
-
-
-def publish_group_change(group_id: UUID) -> None:
-    publish_event(GroupChangedEvent(group_id=group_id), select_member_ids(group_id))
+def publish_group_change(group_id: UUID, *affected_user_ids: UUID) -> None:
+    """Tell the members, the HQ admins and `affected_user_ids`, who may have lost the group."""
+    org_id = select(Group.org_id).where(Group.id == group_id).scalar_subquery()
+    recipient_ids = union_all(
+        select_member_ids(group_id),
+        select_hq_admin_ids(org_id),
+        select(User.id).where(User.id.in_(affected_user_ids)),
+    )
+    publish_event(GroupChangedEvent(group_id=group_id), recipient_ids)

@@ -1,10 +1,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kairan.core.clock import get_current_time
+from kairan.core.clock import CURRENT_TIME, get_current_time
 from kairan.core.database import CreationTime, Model, PrimaryKey
 from kairan.core.text import generate_code
 from kairan.users.models import Role
@@ -27,3 +27,7 @@ class Invite(Model):
     expires_at: Mapped[datetime] = mapped_column(
         default=lambda: get_current_time() + DEFAULT_INVITE_LIFETIME
     )
+
+
+# Revocation sets `expires_at` to the current time.
+IS_USABLE_INVITE = and_(Invite.uses_left > 0, Invite.expires_at > CURRENT_TIME)

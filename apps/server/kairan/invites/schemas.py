@@ -1,10 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
+from kairan.core.pagination import Page
 from kairan.core.schemas import Schema, Timestamp
 from kairan.users.models import Role
+
+
+class InvitePath(BaseModel):
+    invite_id: UUID
 
 
 class CreateInviteRequest(Schema):
@@ -19,6 +24,12 @@ class InviteResponse(Schema):
     code: str
     org_id: UUID
     group_id: UUID
+    group_name: str
     role: Role
     uses_left: int
     expires_at: datetime
+    is_active: bool
+
+
+class InvitePage(Page[InviteResponse]):
+    pass

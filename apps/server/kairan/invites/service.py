@@ -1,12 +1,12 @@
 from http import HTTPStatus
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.core.errors import ApiError, InvalidFieldError
 from kairan.groups.models import Group, GroupType
-from kairan.invites.models import Invite
+from kairan.invites.models import IS_USABLE_INVITE, Invite
 from kairan.invites.schemas import CreateInviteRequest
 from kairan.users.access import require_hq_admin
 from kairan.users.models import Role, User
@@ -15,7 +15,7 @@ from kairan.users.models import Role, User
 def create_invite(user: User, group: Group, request: CreateInviteRequest) -> Invite:
     if request.role is not Role.EMPLOYEE:
         require_hq_admin(user)
-    validate_home_group(group, request.role)
+    validate_home_group(group, request.role, field="groupId")
     if request.expires_at and request.expires_at <= get_current_time():
         raise InvalidFieldError("expiresAt", "Choose an expiry time in the future.")
 
@@ -32,14 +32,28 @@ def create_invite(user: User, group: Group, request: CreateInviteRequest) -> Inv
     return invite
 
 
-def validate_home_group(group: Group, role: Role) -> None:
+def revoke_invite(invite: Invite) -> None:
+    invite.expires_at = min(invite.expires_at, get_current_time())
+    db.session.commit()
+
+
+def expire_invites_created_by(user: User) -> None:
+    """Revoke the invites that `user` created, in the caller's transaction."""
+    db.session.execute(
+        update(Invite)
+        .where(Invite.created_by == user.id, IS_USABLE_INVITE)
+        .values(expires_at=get_current_time())
+    )
+
+
+def validate_home_group(group: Group, role: Role, field: str) -> None:
     """Refuse a `group` that cannot be the home of a user with `role`."""
     if group.archived:
-        raise InvalidFieldError("groupId", "This store is archived. Restore it first.")
+        raise InvalidFieldError(field, "This store is archived. Restore it first.")
     if role is Role.HQ_ADMIN and group.type is not GroupType.HQ:
-        raise InvalidFieldError("groupId", "HQ admins belong to headquarters, not to a store.")
+        raise InvalidFieldError(field, "HQ admins belong to headquarters, not to a store.")
     if role is not Role.HQ_ADMIN and group.type is not GroupType.STORE:
-        raise InvalidFieldError("groupId", "Employees and managers belong to a store.")
+        raise InvalidFieldError(field, "Employees and managers belong to a store.")
 
 
 def redeem_invite(code: str) -> Invite:

@@ -1,6 +1,9 @@
-from sqlalchemy import case
+from uuid import UUID
 
-from kairan.users.models import IS_ON_PRIVATE_TIME, User, UserStatus
+from sqlalchemy import Select, case, select
+
+from kairan.core.database import IdExpression
+from kairan.users.models import IS_ON_PRIVATE_TIME, Role, User, UserStatus
 
 # The fields of `UserSummary`. Private time that has ended reads as working.
 USER_SUMMARY_COLUMNS = (
@@ -11,3 +14,9 @@ USER_SUMMARY_COLUMNS = (
     case((IS_ON_PRIVATE_TIME, User.status_until)).label("status_until"),
     User.avatar_key,
 )
+
+
+def select_hq_admin_ids(org_id: IdExpression) -> Select[UUID]:
+    return select(User.id).where(
+        User.org_id == org_id, User.role == Role.HQ_ADMIN, User.deactivated_at.is_(None)
+    )

@@ -1,0 +1,1 @@
+"""The members of free groups, which are not tied to a store."""

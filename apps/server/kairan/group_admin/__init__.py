@@ -1,0 +1,1 @@
+"""Creation, renaming and archiving of stores and free groups."""

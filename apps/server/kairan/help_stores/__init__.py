@@ -1,0 +1,1 @@
+"""Temporary memberships of a store other than the home store."""

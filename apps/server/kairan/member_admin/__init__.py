@@ -1,0 +1,1 @@
+"""Roles, transfers and deactivation of an organization's members."""

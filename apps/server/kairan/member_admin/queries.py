@@ -1,0 +1,74 @@
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+
+from kairan.core.database import db
+from kairan.core.encryption import get_text_cipher
+from kairan.core.pagination import paginate_by_text
+from kairan.core.text import fold_text
+from kairan.groups.access import select_managed_group_ids
+from kairan.groups.models import Group, Membership, MembershipKind
+from kairan.member_admin.schemas import MemberAccount, MemberAccountPage, MemberQuery
+from kairan.people.queries import HOME_MEMBER_IDS, build_search_condition
+from kairan.users.models import Role, User
+from kairan.users.queries import USER_SUMMARY_COLUMNS
+
+ACCOUNTS = (
+    select(
+        *USER_SUMMARY_COLUMNS,
+        User.email,
+        Group.id.label("home_store_id"),
+        Group.name.label("home_store_name"),
+        User.created_at,
+        User.deactivated_at,
+    )
+    .join_from(User, Membership)
+    .join(Group, Group.id == Membership.group_id)
+    .where(Membership.kind == MembershipKind.HOME)
+    .order_by(User.search_name, User.id)
+)
+
+
+def select_administered_member_ids(user: User) -> Select[UUID]:
+    member_ids = select(User.id).where(User.org_id == user.org_id)
+    if user.role is Role.HQ_ADMIN:
+        return member_ids
+    staff_ids = HOME_MEMBER_IDS.where(Membership.group_id.in_(select_managed_group_ids(user.id)))
+    return member_ids.where(User.id.in_(staff_ids))
+
+
+def search_members(user: User, query: MemberQuery) -> MemberAccountPage:
+    email_hash = get_text_cipher().compute_hash(fold_text(query.search_text))
+    is_active = User.deactivated_at.is_(None)
+    keys = (
+        select_administered_member_ids(user)
+        .with_only_columns(User.search_name, User.id)
+        .where(
+            is_active if query.state == "active" else ~is_active,
+            or_(
+                build_search_condition(user.org_id, query.search_text),
+                User.email_hash == email_hash,
+            ),
+        )
+    )
+    if query.role:
+        keys = keys.where(User.role == query.role)
+    if query.home_store_id:
+        staff_ids = HOME_MEMBER_IDS.where(Membership.group_id == query.home_store_id)
+        keys = keys.where(User.id.in_(staff_ids))
+
+    page = paginate_by_text(keys, query)
+    rows = db.session.execute(ACCOUNTS.where(User.id.in_(page.ids)))
+    accounts = [MemberAccount.model_validate(row._asdict()) for row in rows]
+    return MemberAccountPage(items=accounts, next_cursor=page.next_cursor)
+
+
+def get_account(member: User) -> MemberAccount:
+    row = db.session.execute(ACCOUNTS.where(User.id == member.id)).one()
+    return MemberAccount.model_validate(row._asdict())
+
+
+def get_home_membership(member: User) -> Membership:
+    return db.session.scalars(
+        select(Membership).filter_by(user_id=member.id, kind=MembershipKind.HOME)
+    ).one()

@@ -1,0 +1,1 @@
+"""Renaming, recoloring and deletion of tags."""
