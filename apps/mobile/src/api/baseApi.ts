@@ -5,9 +5,11 @@ import type { ApiClient } from "./apiClient";
 import { type ApiError, convertToApiError } from "./apiError";
 
 export const CACHE_TAGS = [
+  "Comments",
   "Confirmations",
   "CurrentUser",
   "Feed",
+  "FollowUp",
   "GroupCounts",
   "Groups",
   "Post",

@@ -14,7 +14,7 @@ interface PromptSheetProps {
   acceptLabel: string;
   cancelLabel?: string;
   /** "error" marks a destructive action. */
-  tone?: "primary" | "warning" | "error";
+  tone?: "primary" | "warning" | "privateTime" | "error";
   isLoading?: boolean;
   onAccept: () => void;
   onClose: () => void;

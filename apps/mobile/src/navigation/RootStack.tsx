@@ -7,6 +7,7 @@ import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
 import { JoinScreen } from "../features/auth/JoinScreen";
 import { SignInScreen } from "../features/auth/SignInScreen";
+import { FollowUpScreen } from "../features/confirmations/FollowUpScreen";
 import { ToConfirmScreen } from "../features/confirmations/ToConfirmScreen";
 import { EditPostScreen } from "../features/editor/EditPostScreen";
 import { EditQueuedPostScreen } from "../features/editor/EditQueuedPostScreen";
@@ -43,6 +44,7 @@ export const RootStack = createNativeStackNavigator({
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
         EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
+        FollowUp: FollowUpScreen,
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
         PostDetail: PostDetailScreen,

@@ -10,11 +10,17 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   listUnconfirmedPosts: { priority: "unconfirmed" },
   listPosts: { priority: getFeedPriority },
 
+  getFollowUpCount: { priority: "list" },
+  listFollowUpPosts: { priority: "list" },
   listMembers: { priority: "list" },
   listTags: { priority: "list" },
 
   getConfirmations: { priority: "detail" },
-  getPost: { priority: "detail", listedBy: ["listPosts", "listUnconfirmedPosts"] },
+  getPost: {
+    priority: "detail",
+    listedBy: ["listPosts", "listUnconfirmedPosts", "listFollowUpPosts"],
+  },
+  listComments: { priority: "detail" },
 };
 
 function getFeedPriority(filter: FeedFilter) {

@@ -7,6 +7,7 @@ import { pendingSignOutsSlice } from "../features/auth/pendingSignOutsSlice";
 import { connectivitySlice } from "../features/connectivity/connectivitySlice";
 import { postDraftsSlice } from "../features/editor/postDraftsSlice";
 import { currentGroupSlice } from "../features/groups/currentGroupSlice";
+import { composerDraftsSlice } from "../features/mentions/composerDraftsSlice";
 import { offlineCacheSlice } from "../features/offlineCache/offlineCacheSlice";
 import { recentConfirmationsSlice } from "../features/posts/recentConfirmationsSlice";
 import { sendQueueSlice } from "../features/sendQueue/sendQueueSlice";
@@ -21,6 +22,7 @@ export function createRootReducer(storage: StateStorage) {
     authSlice,
     connectivitySlice,
     persistSlice(storage, pendingSignOutsSlice),
+    persistUserSlice(storage, composerDraftsSlice),
     persistUserSlice(storage, currentGroupSlice),
     persistUserSlice(storage, offlineCacheSlice, CACHE_THROTTLE_MS),
     persistUserSlice(storage, postDraftsSlice),

@@ -2,6 +2,7 @@ import { baseApi, CACHE_TAGS } from "../api/baseApi";
 import type { AppSocket } from "../api/socket";
 import type { AppDispatch } from "../device/appServices";
 import { subscribeToAuthEvents } from "../features/auth/authEvents";
+import { subscribeToCommentEvents } from "../features/comments/commentEvents";
 import { subscribeToConfirmationEvents } from "../features/confirmations/confirmationEvents";
 import { subscribeToGroupEvents } from "../features/groups/groupEvents";
 import { subscribeToPostEvents } from "../features/posts/postEvents";
@@ -11,6 +12,7 @@ export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch
   socket.on("connect", () => dispatch(baseApi.util.invalidateTags([...CACHE_TAGS])));
 
   subscribeToAuthEvents(socket, dispatch);
+  subscribeToCommentEvents(socket, dispatch);
   subscribeToConfirmationEvents(socket, dispatch);
   subscribeToGroupEvents(socket, dispatch);
   subscribeToPostEvents(socket, dispatch);

@@ -14,13 +14,16 @@ export interface RecordedRequest {
   authorization: string | null;
 }
 
-// What the tabs request on every start, for an employee in an empty store.
+// What the tabs and the post screens always request, for an employee in an empty store.
 const DEFAULT_RESPONSES = {
   "/me": buildCurrentUser(),
+  "/me/follow-up-count": { postCount: 0 },
   "/me/group-counts": buildPage([]),
   "/groups": buildPage([buildGroup()]),
+  "/groups/:groupId/members": buildPage([]),
   "/groups/:groupId/posts": buildPage([]),
   "/groups/:groupId/tags": buildPage([]),
+  "/posts/:postId/comments": buildPage([]),
 };
 
 export const mockServer = setupServer(

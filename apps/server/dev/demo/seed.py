@@ -1,3 +1,4 @@
+from dev.demo.comments import seed_comments
 from dev.demo.people import seed_people
 from dev.demo.posts import seed_posts
 from kairan.core.database import db
@@ -6,4 +7,5 @@ from kairan.core.database import db
 def seed_demo_data() -> None:
     chain = seed_people()
     seed_posts(chain)
+    seed_comments(chain)
     db.session.commit()

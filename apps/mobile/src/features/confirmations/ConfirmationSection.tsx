@@ -1,8 +1,10 @@
+import BellIcon from "lucide-react-native/icons/bell";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PostResponse } from "../../api/schema";
 import { ExpandableRows } from "../../components/ExpandableRows";
+import { IconText } from "../../components/IconText";
 import { QueryFallback } from "../../components/QueryFallback";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { spacing } from "../../theme/tokens";
@@ -10,6 +12,7 @@ import { useGetConfirmationsQuery } from "./confirmationsApi";
 import { ConfirmedMemberRow } from "./ConfirmedMemberRow";
 import { PendingMemberRow } from "./PendingMemberRow";
 import { ProgressCard } from "./ProgressCard";
+import { formatReminderTime } from "./reminderTexts";
 
 /** Who has and has not confirmed `post`, for its author and managers. */
 export function ConfirmationSection({ post }: { post: PostResponse }) {
@@ -18,13 +21,20 @@ export function ConfirmationSection({ post }: { post: PostResponse }) {
   const confirmations = confirmationsQuery.currentData;
   if (!confirmations) return <QueryFallback query={confirmationsQuery} />;
 
-  const { pendingMembers, confirmedMembers } = confirmations;
+  const { pendingMembers, confirmedMembers, lastRemindedAt } = confirmations;
   const shownList = chosenList ?? (pendingMembers.length > 0 ? "pending" : "confirmed");
 
   return (
     <View>
       <View style={styles.summary}>
-        <ProgressCard progress={confirmations} dueAt={post.confirmDueAt} />
+        <ProgressCard progress={confirmations} dueAt={post.confirmDueAt}>
+          {lastRemindedAt && (
+            <IconText
+              icon={BellIcon}
+              text={`Last reminder ${formatReminderTime(lastRemindedAt)}`}
+            />
+          )}
+        </ProgressCard>
         <SegmentedControl
           segments={[
             { value: "pending", label: `Pending · ${pendingMembers.length}` },

@@ -8,8 +8,12 @@ export function subscribeToConfirmationEvents(socket: AppSocket, dispatch: AppDi
       baseApi.util.invalidateTags([
         { type: "Post", id: postId },
         { type: "Confirmations", id: postId },
+        "FollowUp",
         "GroupCounts",
       ]),
     ),
+  );
+  socket.on("reminder:sent", ({ postId }) =>
+    dispatch(baseApi.util.invalidateTags([{ type: "Confirmations", id: postId }])),
   );
 }

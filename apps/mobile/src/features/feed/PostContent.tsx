@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import type { PostResponse } from "../../api/schema";
-import { LinkedText } from "../../components/LinkedText";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
+import { MentionText } from "../mentions/MentionText";
 import { needsConfirmation } from "../posts/confirmationRules";
 import { ConfirmRequestLine } from "../posts/ConfirmRequestLine";
 import { PostByline } from "../posts/PostByline";
@@ -18,7 +18,7 @@ export function PostContent({ post }: { post: PostResponse }) {
       </Text>
       <PostByline post={post} />
       <Text selectable variant="bodyLarge" color="onSurfaceVariant">
-        <LinkedText text={post.body} />
+        <MentionText text={post.body} mentions={post.mentions} />
       </Text>
       <TagLabels post={post} />
     </View>

@@ -1,34 +1,47 @@
 import TrashIcon from "lucide-react-native/icons/trash";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSelector } from "react-redux";
 
 import type { PostResponse } from "../../api/schema";
+import { BottomBar } from "../../components/BottomBar";
 import { EmptyView } from "../../components/EmptyView";
-import { ScrollContent } from "../../components/ScrollContent";
+import { spacing } from "../../theme/tokens";
 import { selectCurrentUserId } from "../auth/authSlice";
+import { CommentThread } from "../comments/CommentThread";
 import { ConfirmationSection } from "../confirmations/ConfirmationSection";
 import { ConfirmBar } from "../confirmations/ConfirmBar";
+import { RemindControls } from "../confirmations/RemindControls";
+import { countPendingMembers } from "../posts/confirmationRules";
 import { useLocallyConfirmedPost } from "../posts/localConfirmations";
 import { PostContent } from "./PostContent";
 
-export function PostDetail(props: { post: PostResponse }) {
+export function PostDetail(props: { post: PostResponse; targetCommentId?: string }) {
   const post = useLocallyConfirmedPost(props.post);
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   if (post.deleted)
     return <EmptyView icon={TrashIcon} tone="slate" title="This post was removed" />;
 
+  // The bottom bar holds one action. The user's own confirmation takes precedence over reminders.
+  const hasConfirmBar = post.requiresConfirm && !isAuthor;
+  const canRemind = post.canManage && countPendingMembers(post) > 0;
+  const remindControls = <RemindControls postId={post.id} />;
+  const remindBar = canRemind && <BottomBar>{remindControls}</BottomBar>;
+
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <CommentThread post={post} targetCommentId={props.targetCommentId}>
         <PostContent post={post} />
         {post.progress && <ConfirmationSection post={post} />}
-      </ScrollContent>
-      {post.requiresConfirm && !isAuthor && <ConfirmBar post={post} />}
+        {canRemind && hasConfirmBar && <View style={styles.controls}>{remindControls}</View>}
+      </CommentThread>
+      {!isKeyboardVisible && (hasConfirmBar ? <ConfirmBar post={post} /> : remindBar)}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0 },
+  controls: { paddingHorizontal: spacing.lg },
 });

@@ -9,7 +9,13 @@ import { useGetPostQuery } from "../posts/postsApi";
 import { PostDetail } from "./PostDetail";
 import { PostMenuButton } from "./PostMenuButton";
 
-export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }>) {
+type PostDetailParams = {
+  postId: string;
+  /** Scrolls to this comment. */
+  commentId?: string;
+};
+
+export function PostDetailScreen({ route }: StaticScreenProps<PostDetailParams>) {
   const postQuery = useGetPostQuery({ postId: route.params.postId });
   const post = isNotFoundError(postQuery.error) ? undefined : postQuery.currentData;
 
@@ -24,7 +30,11 @@ export function PostDetailScreen({ route }: StaticScreenProps<{ postId: string }
       }
     >
       <OfflineBanner />
-      {post ? <PostDetail post={post} /> : <QueryFallback query={postQuery} />}
+      {post ? (
+        <PostDetail post={post} targetCommentId={route.params.commentId} />
+      ) : (
+        <QueryFallback query={postQuery} />
+      )}
     </Screen>
   );
 }

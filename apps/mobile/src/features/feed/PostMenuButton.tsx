@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import * as Clipboard from "expo-clipboard";
 import CopyIcon from "lucide-react-native/icons/copy";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import PencilIcon from "lucide-react-native/icons/pencil";
@@ -9,9 +8,9 @@ import { useSelector } from "react-redux";
 
 import type { PostResponse } from "../../api/schema";
 import { ActionSheet } from "../../components/ActionSheet";
+import { copyText } from "../../components/copyText";
 import { HeaderIconButton } from "../../components/HeaderIconButton";
 import { PromptSheet } from "../../components/PromptSheet";
-import { showToast } from "../../components/toast";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { useDeletePostMutation } from "../posts/postsApi";
 
@@ -21,11 +20,6 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
   const [deletePost, { isLoading: isDeleting }] = useDeletePostMutation();
   const closeSheet = () => setOpenSheet(null);
-
-  async function copyText(): Promise<void> {
-    await Clipboard.setStringAsync(`${post.title}\n\n${post.body}`);
-    showToast("success", "Text copied");
-  }
 
   if (post.deleted) return null;
 
@@ -39,7 +33,11 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
       {openSheet === "menu" && (
         <ActionSheet
           actions={[
-            { icon: CopyIcon, title: "Copy text", onPress: copyText },
+            {
+              icon: CopyIcon,
+              title: "Copy text",
+              onPress: () => copyText(`${post.title}\n\n${post.body}`),
+            },
             isAuthor && {
               icon: PencilIcon,
               title: "Edit post",

@@ -4,12 +4,15 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { formatCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
+import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
+import { FollowUpCard } from "./FollowUpCard";
 import { OutboxCard } from "./OutboxCard";
 import { ShortcutCard } from "./ShortcutCard";
 
 export function ShortcutCards() {
   const navigation = useNavigation();
+  const role = useGetCurrentUserQuery().data?.role;
   const unconfirmedCount = useTotalUnconfirmedCount();
 
   return (
@@ -25,6 +28,7 @@ export function ShortcutCards() {
         highlightColor={unconfirmedCount > 0 ? "warning" : undefined}
         onPress={() => navigation.navigate("ToConfirm")}
       />
+      {role === "manager" && <FollowUpCard />}
       <OutboxCard />
     </ScrollView>
   );

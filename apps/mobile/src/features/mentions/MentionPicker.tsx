@@ -1,4 +1,4 @@
-import { FlatList } from "react-native";
+import { ScrollView } from "react-native";
 import { useSelector } from "react-redux";
 
 import type { UserSummary } from "../../api/schema";
@@ -11,6 +11,7 @@ import type { MentionController } from "./useMentionInput";
 
 // Two and a half rows, which shows that the list scrolls and fits above a small phone's keyboard.
 const MAX_HEIGHT = 152;
+const MAX_SUGGESTION_COUNT = 30;
 
 type Candidate = UserSummary & { homeStoreName?: string };
 
@@ -31,21 +32,23 @@ export function MentionPicker({ controller, candidates = [] }: MentionPickerProp
   if (suggestions.length === 0) return null;
 
   return (
-    <FlatList
+    <ScrollView
       aria-label="People to mention"
-      data={suggestions}
+      nestedScrollEnabled
       keyboardShouldPersistTaps="always"
       style={styles.list}
-      renderItem={({ item }) => (
+    >
+      {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((person) => (
         <UserRow
-          user={item}
-          subtitle={describeCandidate(item)}
-          aria-label={`Mention ${item.displayName}`}
-          accessibilityHint={describeCandidate(item)}
-          onPress={() => controller.completeMention(item)}
+          key={person.id}
+          user={person}
+          subtitle={describeCandidate(person)}
+          aria-label={`Mention ${person.displayName}`}
+          accessibilityHint={describeCandidate(person)}
+          onPress={() => controller.completeMention(person)}
         />
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
 

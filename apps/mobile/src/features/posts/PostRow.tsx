@@ -1,4 +1,5 @@
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import MessageSquareIcon from "lucide-react-native/icons/message-square";
 import PinIcon from "lucide-react-native/icons/pin";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { memo } from "react";
@@ -9,6 +10,7 @@ import { IconText } from "../../components/IconText";
 import { ProgressBar } from "../../components/ProgressBar";
 import { SplitRow } from "../../components/SplitRow";
 import { Text } from "../../components/Text";
+import { formatCount, formatNumber } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
@@ -34,6 +36,11 @@ export const PostRow = memo(function PostRow(props: { post: PostResponse }) {
       <SplitRow>
         <TagLabels post={post} />
         <View style={styles.marks}>
+          {post.commentCount > 0 && (
+            <View accessible role="img" aria-label={formatCount(post.commentCount, "comment")}>
+              <IconText icon={MessageSquareIcon} text={formatNumber(post.commentCount)} />
+            </View>
+          )}
           {needsConfirmation(post) && (
             <IconText icon={PinIcon} text="Please confirm" color="warning" />
           )}
@@ -47,7 +54,7 @@ export const PostRow = memo(function PostRow(props: { post: PostResponse }) {
   );
 });
 
-function ProgressLine({ progress }: { progress: ConfirmationProgress }) {
+export function ProgressLine({ progress }: { progress: ConfirmationProgress }) {
   const styles = useStyles();
   return (
     <View style={styles.progressLine}>

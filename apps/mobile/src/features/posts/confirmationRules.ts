@@ -5,6 +5,11 @@ export function needsConfirmation(post: PostResponse): boolean {
   return post.requiresConfirm && post.confirmedAt === null;
 }
 
+/** Zero for a user who may not see the post's progress. */
+export function countPendingMembers({ progress }: PostResponse): number {
+  return progress ? progress.memberCount - progress.confirmedCount : 0;
+}
+
 /** Rounds to a whole percent, but reaches 100 only when nobody is pending. */
 export function getConfirmedPercent({ confirmedCount, memberCount }: ConfirmationProgress): number {
   if (memberCount === 0) return 0;

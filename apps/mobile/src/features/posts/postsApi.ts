@@ -22,6 +22,7 @@ export function getPostChangeTags({ postId, groupId }: PostChangedEvent): CacheT
     { type: "Confirmations", id: postId },
     { type: "Feed", id: groupId },
     { type: "Tags", id: groupId },
+    "FollowUp",
     "GroupCounts",
     "UnconfirmedPosts",
   ];

@@ -1,0 +1,56 @@
+import CopyIcon from "lucide-react-native/icons/copy";
+import TrashIcon from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+
+import type { CommentResponse } from "../../api/schema";
+import { ActionSheet } from "../../components/ActionSheet";
+import { copyText } from "../../components/copyText";
+import { PromptSheet } from "../../components/PromptSheet";
+import { selectCurrentUserId } from "../auth/authSlice";
+import { CommentLayout } from "./CommentLayout";
+import { useDeleteCommentMutation } from "./commentsApi";
+
+interface CommentRowProps {
+  comment: CommentResponse;
+  canManage: boolean;
+}
+
+export function CommentRow({ comment, canManage }: CommentRowProps) {
+  const isAuthor = useSelector(selectCurrentUserId) === comment.author.id;
+  const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
+  const [deleteComment, { isLoading: isDeleting }] = useDeleteCommentMutation();
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <CommentLayout comment={comment} onOpenMenu={() => setOpenSheet("menu")} />
+      {openSheet === "menu" && (
+        <ActionSheet
+          actions={[
+            { icon: CopyIcon, title: "Copy text", onPress: () => copyText(comment.text) },
+            (isAuthor || canManage) && {
+              icon: TrashIcon,
+              title: "Delete comment",
+              isDestructive: true,
+              onPress: () => setOpenSheet("delete"),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === "delete" && (
+        <PromptSheet
+          icon={TrashIcon}
+          tone="error"
+          title="Delete this comment?"
+          message="It will be gone for everyone. This can't be undone."
+          acceptLabel="Delete for everyone"
+          isLoading={isDeleting}
+          onAccept={() => deleteComment(comment).then(closeSheet)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

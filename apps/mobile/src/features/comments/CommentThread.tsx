@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { useSelector } from "react-redux";
+
+import type { PostResponse } from "../../api/schema";
+import { ScrollContent } from "../../components/ScrollContent";
+import { useAppDispatch } from "../../device/appServices";
+import { spacing } from "../../theme/tokens";
+import { useListMembersQuery } from "../groups/groupsApi";
+import { composerDraftChanged, selectComposerDraft } from "../mentions/composerDraftsSlice";
+import { MentionPicker } from "../mentions/MentionPicker";
+import { useMentionInput } from "../mentions/useMentionInput";
+import { CommentComposer } from "./CommentComposer";
+import { CommentList } from "./CommentList";
+import { queueComment } from "./commentSender";
+import { useThreadScrolling } from "./useThreadScrolling";
+
+interface CommentThreadProps extends PropsWithChildren {
+  post: PostResponse;
+  targetCommentId?: string;
+}
+
+/** Scrolls `children`, which show `post`, together with its comments and the composer. */
+export function CommentThread({ post, targetCommentId, children }: CommentThreadProps) {
+  const dispatch = useAppDispatch();
+  const { data: members } = useListMembersQuery(post.groupId);
+  const draft = useSelector((state: RootState) => selectComposerDraft(state, post.id));
+  const controller = useMentionInput(draft, (value) =>
+    dispatch(composerDraftChanged({ ...value, targetId: post.id })),
+  );
+  const { scrollViewProps, contentRef, targetRowRef } = useThreadScrolling(controller.inputRef);
+
+  return (
+    <ScrollContent {...scrollViewProps} contentContainerStyle={styles.content}>
+      <View ref={contentRef} collapsable={false}>
+        <View style={styles.post}>
+          {children}
+          <Divider bold />
+        </View>
+        <CommentList post={post} targetCommentId={targetCommentId} targetRowRef={targetRowRef} />
+        <MentionPicker controller={controller} candidates={members} />
+        <CommentComposer controller={controller} onSend={() => dispatch(queueComment(post))} />
+      </View>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0 },
+  post: { gap: spacing.lg },
+});
