@@ -28,6 +28,7 @@ from kairan.group_admin import routes as group_admin_routes
 from kairan.groups import routes as group_routes
 from kairan.health import routes as health_routes
 from kairan.help_stores import routes as help_store_routes
+from kairan.inbox import routes as inbox_routes
 from kairan.invites import routes as invite_routes
 from kairan.member_admin import routes as member_admin_routes
 from kairan.organizations.commands import create_organization
@@ -55,6 +56,7 @@ BLUEPRINTS = (
     group_routes.blueprint,
     health_routes.blueprint,
     help_store_routes.blueprint,
+    inbox_routes.blueprint,
     invite_routes.blueprint,
     member_admin_routes.blueprint,
     people_routes.blueprint,

@@ -1,1 +1,1 @@
-"""The signed-in user's own record."""
+"""A user's name, photo and status, for themselves and for their colleagues."""

@@ -1,10 +1,15 @@
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import SelectBase, select
 
 from kairan.core.database import db
-from kairan.groups.models import Group, Membership, MembershipKind
-from kairan.profile.schemas import CurrentUser
-from kairan.users.models import Organization, User
+from kairan.core.errors import NotFoundError
+from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership, MembershipKind
+from kairan.groups.queries import HOME_STORE_NAME
+from kairan.profile.schemas import ColleagueProfile, CurrentUser
+from kairan.users.models import Organization, Role, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.schemas import UserSummary
 
 
 def get_profile(user: User) -> CurrentUser:
@@ -23,3 +28,34 @@ def get_profile(user: User) -> CurrentUser:
         .where(User.id == user.id, Membership.kind == MembershipKind.HOME)
     ).one()
     return CurrentUser.model_validate(row._asdict())
+
+
+def get_colleague_profile(viewer: User, user_id: UUID) -> ColleagueProfile:
+    row = db.session.execute(
+        select(
+            *USER_SUMMARY_COLUMNS,
+            HOME_STORE_NAME,
+            User.created_at,
+            User.deactivated_at.is_(None).label("is_active"),
+        ).where(User.id == user_id, User.org_id == viewer.org_id)
+    ).one_or_none()
+    if row is None:
+        raise NotFoundError("This person is no longer available.")
+    return ColleagueProfile.model_validate(row._asdict())
+
+
+def get_user_summary(user: User) -> UserSummary:
+    row = db.session.execute(select(*USER_SUMMARY_COLUMNS).where(User.id == user.id)).one()
+    return UserSummary.model_validate(row._asdict())
+
+
+def select_viewer_ids(user: User) -> SelectBase:
+    """Select the users whose screens can show `user`, which for a broadcast's author is all."""
+    if user.role is Role.HQ_ADMIN:
+        return select(User.id).where(User.org_id == user.org_id)
+
+    # Ended memberships count, because the posts of a former member stay in the feed.
+    group_ids = select(Membership.group_id).where(Membership.user_id == user.id).correlate(None)
+    return select(Membership.user_id).where(
+        Membership.group_id.in_(group_ids), IS_ACTIVE_MEMBERSHIP
+    )

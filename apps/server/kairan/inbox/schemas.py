@@ -1,0 +1,68 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from pydantic import BaseModel, Field
+
+from kairan.core.pagination import Page, PageQuery
+from kairan.core.schemas import Schema
+from kairan.notices.models import NoticeType
+from kairan.users.schemas import UserSummary
+
+EXCERPT_LENGTH = 120
+
+
+class NoticePath(BaseModel):
+    notice_id: UUID
+
+
+class NoticeFilter(StrEnum):
+    ALL = "all"
+    UNREAD = "unread"
+    MENTIONS = "mentions"
+
+
+class NoticeQuery(PageQuery):
+    filter: NoticeFilter = NoticeFilter.ALL
+    ref_id: UUID | None = Field(default=None, description="Keeps the notices of one source.")
+
+
+class PostNoticeSource(Schema):
+    kind: Literal["post"] = "post"
+    post_id: UUID
+    title: str
+    deleted: bool
+
+
+class CommentNoticeSource(Schema):
+    kind: Literal["comment"] = "comment"
+    post_id: UUID
+    post_title: str
+    excerpt: str
+    deleted: bool
+
+
+# Each member has a resolver in `sources`, and a presenter in the app.
+NoticeSource = PostNoticeSource | CommentNoticeSource
+
+
+class NoticeResponse(Schema):
+    id: UUID
+    user_id: UUID
+    type: NoticeType
+    ref_id: UUID
+    read: bool
+    created_at: datetime
+    actor: UserSummary | None
+    source: NoticeSource | None = Field(
+        description="Null if the source no longer exists or the caller can no longer read it."
+    )
+
+
+class NoticePage(Page[NoticeResponse]):
+    pass
+
+
+class UnreadNoticeCount(Schema):
+    unread_count: int

@@ -1,0 +1,21 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kairan.inbox.schemas import NoticeSource, PostNoticeSource
+from kairan.inbox.sources.rows import ANY_REF_ID, fetch_source_rows
+from kairan.posts.access import VIEWER_CAN_READ_POST
+from kairan.posts.models import Post
+from kairan.users.models import User
+
+POST_ROWS = select(Post.id, Post.title, Post.deleted).where(
+    Post.id == ANY_REF_ID, VIEWER_CAN_READ_POST
+)
+
+
+def resolve_posts(viewer: User, ref_ids: Sequence[UUID]) -> dict[UUID, NoticeSource]:
+    return {
+        row.id: PostNoticeSource(post_id=row.id, title=row.title, deleted=row.deleted)
+        for row in fetch_source_rows(POST_ROWS, viewer, ref_ids)
+    }
