@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 
 import type { TokenResponse } from "../api/schema";
+import type { FileServices } from "./FileServices";
 
 export interface TokenStorage {
   loadTokens(): Promise<TokenResponse | null>;
@@ -24,8 +25,10 @@ export interface DateTimeInputProps {
 }
 
 /** What neither a browser nor a test can run. Each entry point passes its own to `App`. */
-export interface DeviceServices {
+export interface DeviceServices extends FileServices {
   tokenStorage: TokenStorage;
   stateStorage: StateStorage;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Opens the app's page in the phone's settings, where permissions are granted. */
+  openSystemSettings(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useSelector } from "react-redux";
 
 import { AdminScreen } from "../features/admin/AdminScreen";
+import { GalleryScreen } from "../features/attachments/GalleryScreen";
 import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
 import { JoinScreen } from "../features/auth/JoinScreen";
@@ -45,6 +46,7 @@ export const RootStack = createNativeStackNavigator({
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
         EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
         FollowUp: FollowUpScreen,
+        Gallery: { screen: GalleryScreen, options: { animation: "fade", gestureEnabled: false } },
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
         PostDetail: PostDetailScreen,

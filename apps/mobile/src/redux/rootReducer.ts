@@ -2,6 +2,7 @@ import { combineSlices } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
 import type { StateStorage } from "../device/DeviceServices";
+import { uploadsSlice } from "../features/attachments/uploadsSlice";
 import { authSlice } from "../features/auth/authSlice";
 import { pendingSignOutsSlice } from "../features/auth/pendingSignOutsSlice";
 import { connectivitySlice } from "../features/connectivity/connectivitySlice";
@@ -21,6 +22,7 @@ export function createRootReducer(storage: StateStorage) {
     baseApi,
     authSlice,
     connectivitySlice,
+    uploadsSlice,
     persistSlice(storage, pendingSignOutsSlice),
     persistUserSlice(storage, composerDraftsSlice),
     persistUserSlice(storage, currentGroupSlice),

@@ -4,6 +4,7 @@ import type { TokenResponse } from "../api/schema";
 import type { DateTimeInputProps, DeviceServices, TokenStorage } from "../device/DeviceServices";
 import { buildTokens } from "./builders";
 import { InMemoryStateStorage } from "./InMemoryStateStorage";
+import { buildFileServices } from "./testFileServices";
 
 export class InMemoryTokenStorage implements TokenStorage {
   constructor(public tokens: TokenResponse | null) {}
@@ -28,9 +29,11 @@ function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
 /** A phone on which the current user is signed in. */
 export function buildDeviceServices(services?: Partial<DeviceServices>): DeviceServices {
   return {
+    ...buildFileServices(),
     tokenStorage: new InMemoryTokenStorage(buildTokens()),
     stateStorage: new InMemoryStateStorage(),
     DateTimeInput: FakeDateTimeInput,
+    openSystemSettings: jest.fn(async () => {}),
     ...services,
   };
 }

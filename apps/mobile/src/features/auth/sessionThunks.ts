@@ -30,6 +30,11 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
     await device.tokenStorage.deleteTokens();
+    await device.downloadCache.clearFiles();
+    // An expired session keeps the drafts and the queue, and so their files.
+    if (reason === "revoked") {
+      await device.localFileStorage.deleteFiles(await device.localFileStorage.listLocalIds());
+    }
   };
 }
 

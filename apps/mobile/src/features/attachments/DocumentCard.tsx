@@ -1,0 +1,40 @@
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
+import { buildRemoteFile } from "./downloadThunks";
+import { formatFileSize, getFileType } from "./fileTypes";
+import { type DraftFile, isUploadedFile } from "./localFiles";
+import { UploadProgress } from "./UploadProgress";
+import { useRemoteFile } from "./useRemoteFile";
+
+/** A press opens an uploaded document in the system viewer. */
+export function DocumentCard({ file }: { file: DraftFile }) {
+  const { presentFile, isLoading } = useRemoteFile("openFile");
+  const { icon, tone, label } = getFileType(file);
+  const indicator = isLoading ? (
+    <ActivityIndicator size={18} />
+  ) : (
+    <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
+  );
+
+  return (
+    <Card>
+      <View>
+        <ListRow
+          title={file.fileName}
+          subtitle={`${label} · ${formatFileSize(file.sizeBytes)}`}
+          leading={<IconTile icon={icon} tone={tone} />}
+          trailing={isUploadedFile(file) && indicator}
+          aria-busy={isLoading}
+          onPress={isUploadedFile(file) ? () => presentFile(buildRemoteFile(file)) : undefined}
+        />
+        <UploadProgress file={file} />
+      </View>
+    </Card>
+  );
+}

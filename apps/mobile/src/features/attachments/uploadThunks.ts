@@ -1,0 +1,67 @@
+import { type ApiError, convertToApiError } from "../../api/apiError";
+import type { AttachmentResponse } from "../../api/schema";
+import type { AppThunk } from "../../device/appServices";
+import { selectCurrentUserId } from "../auth/authSlice";
+import { type DraftFile, isLocalFile, type LocalFile } from "./localFiles";
+import { selectUpload, uploadChanged } from "./uploadsSlice";
+
+const BASE_TIMEOUT_MS = 30_000;
+const SLOWEST_BYTES_PER_MS = 20;
+
+// A 4xx status marks a failure that a retry cannot fix.
+const MISSING_FILE_ERROR: ApiError = {
+  status: 410,
+  code: "file_missing",
+  message: "A file is no longer on this phone. Attach it again.",
+  field: "file",
+};
+
+/** Uploads `file` unless an earlier call has, and reports progress. Rejects with an `ApiError`. */
+export function uploadFile(file: LocalFile): AppThunk<Promise<AttachmentResponse>> {
+  return async (dispatch, getState, { apiClient, device }) => {
+    const { localId } = file;
+    const previousUpload = selectUpload(getState(), localId);
+    if (previousUpload?.status === "uploaded") return previousUpload.attachment;
+
+    const part = await device.localFileStorage.createFormPart(localId, file.mime);
+    if (!part) throw MISSING_FILE_ERROR;
+    const data = new FormData();
+    data.append("fileName", file.fileName);
+    data.append("file", part);
+
+    const reportProgress = ({ progress = 0 }) =>
+      dispatch(
+        uploadChanged({ localId, status: "uploading", percent: Math.floor(progress * 100) }),
+      );
+    try {
+      reportProgress({ progress: 0 });
+      const attachment = await apiClient.sendRequest<AttachmentResponse>({
+        method: "POST",
+        url: "/attachments",
+        data,
+        timeout: BASE_TIMEOUT_MS + Math.ceil(file.sizeBytes / SLOWEST_BYTES_PER_MS),
+        onUploadProgress: reportProgress,
+      });
+      dispatch(uploadChanged({ localId, status: "uploaded", attachment }));
+      return attachment;
+    } catch (error) {
+      dispatch(uploadChanged({ localId, status: "failed" }));
+      throw convertToApiError(error);
+    }
+  };
+}
+
+/** Uploads the local ones among `files` one at a time, and returns every attachment id in order. */
+export function uploadFiles(files: DraftFile[]): AppThunk<Promise<string[]>> {
+  return async (dispatch, getState) => {
+    const userId = selectCurrentUserId(getState());
+    const attachmentIds: string[] = [];
+    for (const file of files) {
+      const attachment = isLocalFile(file) ? await dispatch(uploadFile(file)) : file;
+      if (selectCurrentUserId(getState()) !== userId)
+        throw new Error("Session ended during upload");
+      attachmentIds.push(attachment.id);
+    }
+    return attachmentIds;
+  };
+}
