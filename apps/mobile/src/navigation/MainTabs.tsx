@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import HouseIcon from "lucide-react-native/icons/house";
+import TagIcon from "lucide-react-native/icons/tag";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
 
 import { HomeScreen } from "../features/feed/HomeScreen";
 import { HomeTabBadge } from "../features/feed/HomeTabBadge";
 import { MeScreen } from "../features/profile/MeScreen";
+import { TagsScreen } from "../features/tags/TagsScreen";
 import { TabBar, TabIcon, TabLabel } from "./TabBar";
 
 export const MainTabs = createBottomTabNavigator({
@@ -18,6 +20,10 @@ export const MainTabs = createBottomTabNavigator({
           <TabIcon icon={HouseIcon} focused={focused} badge={<HomeTabBadge />} />
         ),
       },
+    },
+    Tags: {
+      screen: TagsScreen,
+      options: { tabBarIcon: ({ focused }) => <TabIcon icon={TagIcon} focused={focused} /> },
     },
     Me: {
       screen: MeScreen,

@@ -16,6 +16,8 @@ import { NewPostScreen } from "../features/editor/NewPostScreen";
 import { PostDetailScreen } from "../features/feed/PostDetailScreen";
 import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
 import { OutboxScreen } from "../features/outbox/OutboxScreen";
+import { SearchScreen } from "../features/search/SearchScreen";
+import { TagFeedScreen } from "../features/search/TagFeedScreen";
 import { GroupDrawer } from "./GroupDrawer";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
@@ -50,6 +52,8 @@ export const RootStack = createNativeStackNavigator({
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
         PostDetail: PostDetailScreen,
+        Search: SearchScreen,
+        TagFeed: TagFeedScreen,
         ToConfirm: ToConfirmScreen,
       },
     },

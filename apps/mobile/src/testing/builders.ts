@@ -7,6 +7,7 @@ import type {
   GroupMember,
   JoinedGroup,
   PostResponse,
+  TagResponse,
   TokenResponse,
   UserSummary,
 } from "../api/schema";
@@ -112,6 +113,18 @@ export function buildPost(fields?: Partial<PostResponse>): PostResponse {
     createdAt: new Date().toISOString(),
     editedAt: null,
     deleted: false,
+    ...fields,
+  };
+}
+
+export function buildTag(fields?: Partial<TagResponse>): TagResponse {
+  return {
+    id: randomUUID(),
+    groupId: HOME_STORE_ID,
+    name: "Safety",
+    color: "red",
+    postCount: 1,
+    latestPostTitle: "New allergen sheet",
     ...fields,
   };
 }

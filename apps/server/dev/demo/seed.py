@@ -1,6 +1,7 @@
 from dev.demo.comments import seed_comments
 from dev.demo.people import seed_people
 from dev.demo.posts import seed_posts
+from dev.demo.read_markers import seed_read_markers
 from kairan.core.database import db
 
 
@@ -8,4 +9,5 @@ def seed_demo_data() -> None:
     chain = seed_people()
     seed_posts(chain)
     seed_comments(chain)
+    seed_read_markers()
     db.session.commit()

@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, and_, exists, select
 
 from kairan.core.pagination import paginate_descending
 from kairan.groups.models import Group
-from kairan.posts.models import Confirmation, Post, PostTag
+from kairan.posts.models import Confirmation, Post, PostAttachment, PostTag
 from kairan.posts.responses import build_post_page
 from kairan.posts.schemas import FeedQuery, PostPage
 from kairan.posts.search import paginate_matches
@@ -13,6 +13,8 @@ def get_feed_page(viewer: User, group: Group, query: FeedQuery) -> PostPage:
     keys = select(Post.created_at, Post.id).where(Post.group_id == group.id)
     if query.tag_id:
         keys = keys.join(PostTag).where(PostTag.tag_id == query.tag_id)
+    if query.has_files:
+        keys = keys.where(exists().where(PostAttachment.post_id == Post.id))
     if query.needs_confirmation:
         keys = keys.where(is_unconfirmed_by(viewer))
     if query.search_text:

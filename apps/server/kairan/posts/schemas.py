@@ -27,6 +27,7 @@ class FeedQuery(PageQuery):
         default="", max_length=100, description="Only posts that contain each of these words."
     )
     tag_id: UUID | None = None
+    has_files: bool = Field(default=False, description="Only posts with a photo or a document.")
     needs_confirmation: bool = Field(
         default=False, description="Only posts that the caller has yet to confirm."
     )

@@ -1,12 +1,13 @@
 """Substring search over encrypted posts."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from datetime import datetime
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, select
 
+from kairan.attachments.models import Attachment
 from kairan.core.database import db
 from kairan.core.pagination import IdPage, build_id_page, encode_cursor, order_descending
 from kairan.core.text import fold_text
@@ -16,8 +17,12 @@ from kairan.posts.schemas import FeedQuery
 SCAN_BATCH_SIZE = 1000
 
 
-def build_search_text(*texts: str) -> str:
-    """Return the value of `Post.search_text`. No search word can span two of `texts`."""
+def build_search_text(title: str, body: str, attachment_ids: Collection[UUID] = ()) -> str:
+    """Return the value of `Post.search_text`. No search word can span two of its fields."""
+    texts = [title, body]
+    if attachment_ids:
+        file_names = select(Attachment.file_name).where(Attachment.id.in_(attachment_ids))
+        texts.extend(db.session.scalars(file_names))
     return fold_text("\n".join(texts))
 
 

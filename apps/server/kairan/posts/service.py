@@ -61,7 +61,7 @@ def insert_post(author: User, request: CreatePostRequest) -> Post | None:
             author_id=author.id,
             title=request.title,
             body=request.body,
-            search_text=build_search_text(request.title, request.body),
+            search_text=build_search_text(request.title, request.body, request.attachment_ids),
             requires_confirm=request.requires_confirm,
             confirm_due_at=request.confirm_due_at if request.requires_confirm else None,
         )
@@ -90,7 +90,7 @@ def update_post(user: User, post: Post, request: UpdatePostRequest) -> None:
         add_post_attachments(post, user, attachment_ids)
     if (title, body, attachment_ids) != (post.title, post.body, previous_ids):
         post.title, post.body = title, body
-        post.search_text = build_search_text(title, body)
+        post.search_text = build_search_text(title, body, attachment_ids)
         post.version += 1
         post.edited_at = get_current_time()
     if request.tag_names is not None:

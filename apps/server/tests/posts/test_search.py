@@ -4,6 +4,7 @@ from kairan.core.database import db
 from kairan.posts import search
 from tests.support.clients import build_auth_headers, count_statements, get_ids
 from tests.support.factories import create_employee, create_post
+from tests.support.files import create_attachment
 
 
 @pytest.fixture
@@ -50,6 +51,30 @@ def test_word_does_not_span_title_and_body(search_posts, store, employee):
     create_post(store, employee, title="Hand", body="over")
 
     assert search_posts("handover").json["items"] == []
+
+
+def test_post_is_found_by_its_file_name(search_posts, store, employee):
+    attachment = create_attachment(employee, file_name="勤務表.pdf")
+    post = create_post(store, employee, attachment_ids=[attachment.id])
+
+    assert get_ids(search_posts("勤務").json["items"]) == [str(post.id)]
+
+
+def test_removed_file_is_no_longer_found(client, search_posts, store, employee):
+    attachment = create_attachment(employee, file_name="勤務表.pdf")
+    post = create_post(store, employee, attachment_ids=[attachment.id])
+    headers = build_auth_headers(employee)
+
+    client.patch(f"/posts/{post.id}", json={"attachmentIds": []}, headers=headers)
+
+    assert search_posts("勤務").json["items"] == []
+
+
+def test_file_filter_keeps_only_posts_with_files(search_posts, store, employee):
+    post = create_post(store, employee, attachment_ids=[create_attachment(employee).id])
+    create_post(store, employee)
+
+    assert get_ids(search_posts("", hasFiles=True).json["items"]) == [str(post.id)]
 
 
 def test_blank_search_lists_the_feed(search_posts, store, employee):

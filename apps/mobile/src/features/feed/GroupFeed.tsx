@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import type { JoinedGroup } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
 import { FloatingButton } from "../../components/FloatingButton";
+import { LabeledDivider } from "../../components/LabeledDivider";
 import { QueryList } from "../../components/QueryList";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatNumber } from "../../lib/text";
@@ -36,6 +37,8 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
         );
       case "queuedPost":
         return <QueuedPostRow item={item.queueItem} />;
+      case "divider":
+        return <LabeledDivider text={item.text} color={item.color} />;
       case "post":
         return <PostRow post={item.post} />;
     }

@@ -1,6 +1,8 @@
-import { CountBadge } from "../../components/CountBadge";
-import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
+import { GroupCountBadge } from "../groups/GroupCountBadge";
+import { useAllGroupCounts, useTotalUnconfirmedCount } from "../groups/useGroupCounts";
 
 export function HomeTabBadge() {
-  return <CountBadge count={useTotalUnconfirmedCount()} tone="warningSolid" />;
+  const unconfirmedCount = useTotalUnconfirmedCount();
+  const unreadCount = useAllGroupCounts().reduce((total, counts) => total + counts.unreadCount, 0);
+  return <GroupCountBadge unconfirmedCount={unconfirmedCount} unreadCount={unreadCount} />;
 }

@@ -1,19 +1,24 @@
 import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import { usePageItems } from "../../api/pagination";
 import type { PostResponse } from "../../api/schema";
 import type { ListQuery } from "../../components/QueryList";
+import { selectCurrentUserId } from "../auth/authSlice";
 import { useListGroupCountsQuery } from "../groups/groupsApi";
 import { useGroupCounts } from "../groups/useGroupCounts";
 import { useUnconfirmedPosts } from "../posts/localConfirmations";
 import { useListPostsInfiniteQuery } from "../posts/postsApi";
 import type { QueueItem } from "../sendQueue/queueItem";
 import { useQueueItems } from "../sendQueue/useQueueItems";
+import { addUnreadDividers, type DividedPostItem } from "./unreadDividers";
+import { useReadMarker } from "./useReadMarker";
 
 const COLLAPSED_PIN_COUNT = 3;
 
 export type FeedItem =
-  | { type: "pinnedPost" | "post"; id: string; post: PostResponse }
+  | DividedPostItem
+  | { type: "pinnedPost"; id: string; post: PostResponse }
   | { type: "queuedPost"; id: string; queueItem: QueueItem<"post"> }
   | { type: "hiddenPinnedPosts"; id: string; count: number };
 
@@ -32,11 +37,19 @@ export function useFeed(groupId: string): Feed {
   const pinnedPosts = useUnconfirmedPosts(usePageItems(pinnedQuery)) ?? [];
   const queuedPosts = useQueueItems("post", groupId);
   const unconfirmedCount = useGroupCounts(groupId)?.unconfirmedCount ?? 0;
+  const readUntil = useReadMarker(groupId, posts?.[0]);
+  const currentUserId = useSelector(selectCurrentUserId);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const shownPinnedPosts = isExpanded ? pinnedPosts : pinnedPosts.slice(0, COLLAPSED_PIN_COUNT);
   const pinnedCount = pinnedQuery.hasNextPage ? unconfirmedCount : pinnedPosts.length;
-  const isReady = posts && !pinnedQuery.isLoading;
+  const shownPinnedIds = new Set(shownPinnedPosts.map((post) => post.id));
+  const otherPosts = posts?.filter((post) => !shownPinnedIds.has(post.id));
+  const items = otherPosts && [
+    ...buildPinnedItems(shownPinnedPosts, pinnedCount),
+    ...buildQueuedItems(queuedPosts, otherPosts),
+    ...addUnreadDividers(otherPosts, readUntil, currentUserId),
+  ];
 
   return {
     query: {
@@ -44,35 +57,24 @@ export function useFeed(groupId: string): Feed {
       refetch: () =>
         Promise.all([postsQuery.refetch(), pinnedQuery.refetch(), countsQuery.refetch()]),
     },
-    items: isReady ? buildFeedItems(posts, queuedPosts, shownPinnedPosts, pinnedCount) : undefined,
+    items: pinnedQuery.isLoading ? undefined : items,
     showMorePinnedPosts: () => (isExpanded ? pinnedQuery.fetchNextPage() : setIsExpanded(true)),
   };
 }
 
-function buildFeedItems(
-  posts: PostResponse[],
-  queuedPosts: QueueItem<"post">[],
-  shownPinnedPosts: PostResponse[],
-  pinnedCount: number,
-): FeedItem[] {
-  const items = shownPinnedPosts.map((post): FeedItem => ({
-    type: "pinnedPost",
-    id: post.id,
-    post,
-  }));
-  const shownPinnedIds = new Set(shownPinnedPosts.map((post) => post.id));
-
-  const hiddenCount = pinnedCount - shownPinnedPosts.length;
+function buildPinnedItems(shownPosts: PostResponse[], pinnedCount: number): FeedItem[] {
+  const items = shownPosts.map((post): FeedItem => ({ type: "pinnedPost", id: post.id, post }));
+  const hiddenCount = pinnedCount - shownPosts.length;
   if (hiddenCount > 0) {
     items.push({ type: "hiddenPinnedPosts", id: "hiddenPinnedPosts", count: hiddenCount });
   }
-  for (const queueItem of [...queuedPosts].reverse()) {
-    // After a lost response, the server lists a post that is still queued.
-    const isListed = posts.some((post) => post.clientId === queueItem.id);
-    if (!isListed) items.push({ type: "queuedPost", id: queueItem.id, queueItem });
-  }
-  for (const post of posts) {
-    if (!shownPinnedIds.has(post.id)) items.push({ type: "post", id: post.id, post });
-  }
   return items;
+}
+
+function buildQueuedItems(queuedPosts: QueueItem<"post">[], posts: PostResponse[]): FeedItem[] {
+  // After a lost response, the server lists a post that is still queued.
+  return queuedPosts
+    .filter((queueItem) => !posts.some((post) => post.clientId === queueItem.id))
+    .map((queueItem): FeedItem => ({ type: "queuedPost", id: queueItem.id, queueItem }))
+    .reverse();
 }

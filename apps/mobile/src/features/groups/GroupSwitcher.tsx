@@ -4,7 +4,6 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { JoinedGroup } from "../../api/schema";
-import { CountBadge } from "../../components/CountBadge";
 import { ListRow } from "../../components/ListRow";
 import { Logo } from "../../components/Logo";
 import { ListSectionTitle } from "../../components/SectionTitle";
@@ -17,6 +16,7 @@ import { radius, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { groupSelected } from "./currentGroupSlice";
+import { GroupCountBadge } from "./GroupCountBadge";
 import { useListGroupsQuery } from "./groupsApi";
 import { GroupTile } from "./GroupTile";
 import { useCurrentGroup } from "./useCurrentGroup";
@@ -90,7 +90,7 @@ function GroupRow({ group, onPress }: { group: JoinedGroup; onPress: () => void 
           expiresAt ? `Until ${formatDay(expiresAt)}` : formatCount(group.memberCount, "member")
         }
         leading={<GroupTile group={group} size={42} />}
-        trailing={counts && <CountBadge count={counts.unconfirmedCount} tone="warningSolid" />}
+        trailing={counts && <GroupCountBadge {...counts} />}
         aria-selected={isCurrent}
         onPress={onPress}
       />

@@ -3,13 +3,16 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { PostResponse } from "../../api/schema";
+import { HighlightedText } from "../../components/HighlightedText";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
+import { getMatchExcerpt } from "../../lib/textMatches";
 import { spacing } from "../../theme/tokens";
 
 interface PostPreviewProps extends PropsWithChildren {
   post: PostResponse;
   header: ReactNode;
+  searchText?: string;
   style: StyleProp<ViewStyle>;
 }
 
@@ -17,8 +20,9 @@ interface PostPreviewProps extends PropsWithChildren {
  * The title and first lines of a post, which a press anywhere opens. For a screen reader the title
  * is the link, which keeps the controls in `header` and `children` reachable.
  */
-export function PostPreview({ post, header, style, children }: PostPreviewProps) {
+export function PostPreview({ post, header, searchText, style, children }: PostPreviewProps) {
   const navigation = useNavigation();
+  const body = searchText ? getMatchExcerpt(post.body, searchText) : post.body;
   const openPost = () => navigation.navigate("PostDetail", { postId: post.id });
 
   return (
@@ -26,10 +30,10 @@ export function PostPreview({ post, header, style, children }: PostPreviewProps)
       {header}
       <View style={styles.texts}>
         <Text role="link" variant="title" suppressHighlighting onPress={openPost}>
-          {post.title}
+          <HighlightedText text={post.title} searchText={searchText} />
         </Text>
         <Text color="onSurfaceVariant" numberOfLines={2}>
-          {post.body}
+          <HighlightedText text={body} searchText={searchText} />
         </Text>
       </View>
       {children}

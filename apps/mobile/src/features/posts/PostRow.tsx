@@ -15,11 +15,18 @@ import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
 import { useLocallyConfirmedPost } from "./localConfirmations";
+import { MatchingFileNames } from "./MatchingFileNames";
 import { PostByline } from "./PostByline";
 import { PostPreview } from "./PostPreview";
 import { TagLabels } from "./TagLabels";
 
-export const PostRow = memo(function PostRow(props: { post: PostResponse }) {
+interface PostRowProps {
+  post: PostResponse;
+  /** The words to highlight. */
+  searchText?: string;
+}
+
+export const PostRow = memo(function PostRow({ searchText, ...props }: PostRowProps) {
   const styles = useStyles();
   const post = useLocallyConfirmedPost(props.post);
 
@@ -32,7 +39,13 @@ export const PostRow = memo(function PostRow(props: { post: PostResponse }) {
   }
 
   return (
-    <PostPreview post={post} header={<PostByline post={post} />} style={styles.row}>
+    <PostPreview
+      post={post}
+      header={<PostByline post={post} />}
+      searchText={searchText}
+      style={styles.row}
+    >
+      {!!searchText && <MatchingFileNames post={post} searchText={searchText} />}
       <SplitRow>
         <TagLabels post={post} />
         <View style={styles.marks}>

@@ -32,19 +32,24 @@ function getSavedPostTags(post: PostResponse | undefined): CacheTag[] {
   return post ? getPostChangeTags({ postId: post.id, groupId: post.groupId }) : [];
 }
 
+export const feedEndpoint = {
+  infiniteQueryOptions: cursorPagination,
+  query({ queryArg, pageParam }: { queryArg: FeedFilter; pageParam: Cursor }) {
+    const { groupId, ...filter } = queryArg;
+    return { url: `/groups/${groupId}/posts`, params: { ...filter, cursor: pageParam } };
+  },
+  providesTags(
+    data: { pages: PostPage[] } | undefined,
+    _: unknown,
+    filter: FeedFilter,
+  ): CacheTag[] {
+    return [{ type: "Feed", id: filter.groupId }, ...getPostPageTags(data?.pages)];
+  },
+};
+
 export const postsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listPosts: build.infiniteQuery<PostPage, FeedFilter, Cursor>({
-      infiniteQueryOptions: cursorPagination,
-      query: ({ queryArg: { groupId, ...filter }, pageParam }) => ({
-        url: `/groups/${groupId}/posts`,
-        params: { ...filter, cursor: pageParam },
-      }),
-      providesTags: (data, _, { groupId }) => [
-        { type: "Feed", id: groupId },
-        ...getPostPageTags(data?.pages),
-      ],
-    }),
+    listPosts: build.infiniteQuery<PostPage, FeedFilter, Cursor>(feedEndpoint),
     getPost: build.query<PostResponse, { postId: string }>({
       query: ({ postId }) => ({ url: `/posts/${postId}` }),
       providesTags: (_post, _error, { postId }) => [{ type: "Post", id: postId }],
