@@ -16,10 +16,8 @@ from kairan.reminders.schemas import SendRemindersRequest
 from kairan.users.models import IS_ON_PRIVATE_TIME, User
 
 # Applies to a `Post` and a `Membership` of its group.
-IS_PENDING = ~(
-    exists()
-    .where(Confirmation.post_id == Post.id, Confirmation.user_id == Membership.user_id)
-    .correlate_except(Confirmation)
+IS_PENDING = ~exists().where(
+    Confirmation.post_id == Post.id, Confirmation.user_id == Membership.user_id
 )
 
 
@@ -52,9 +50,10 @@ def count_follow_up_posts(manager: User) -> int:
 
 
 def select_follow_up_keys(manager: User) -> Select[datetime, UUID]:
-    pending_ids = select_member_ids(Post.group_id).where(
-        IS_PENDING, Membership.user_id != manager.id
-    )
+    member_ids = select_member_ids(Post.group_id).where(Membership.user_id != manager.id)
+    confirmed_ids = select(Confirmation.user_id).filter_by(post_id=Post.id).correlate(Post)
+    # EXCEPT reads a post's confirmations once; NOT EXISTS would probe the index for each member.
+    pending_ids = member_ids.except_(confirmed_ids)
     return select(DUE_ORDER, Post.id).where(
         Post.group_id.in_(select_managed_group_ids(manager.id)),
         Post.requires_confirm,
