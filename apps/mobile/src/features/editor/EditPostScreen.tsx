@@ -9,11 +9,13 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
+import { MentionPicker } from "../mentions/MentionPicker";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
 import { DueTimeField } from "./DueTimeField";
 import type { PostFormValues } from "./postForm";
 import { PostTextFields } from "./PostTextFields";
 import { TagsField } from "./TagsField";
+import { useBodyMentions } from "./useBodyMentions";
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const postQuery = useGetPostQuery({ postId: route.params.postId });
@@ -33,6 +35,7 @@ function EditPostForm({ post }: { post: PostResponse }) {
     defaultValues: { ...post, tagNames: post.tags.map((tag) => tag.name) },
   });
   const { isDirty, isSubmitting } = form.formState;
+  const bodyMentions = useBodyMentions(form);
 
   const submitForm = form.handleSubmit(async ({ title, body, tagNames, confirmDueAt }) => {
     const { error } = await updatePost({ postId: post.id, title, body, tagNames, confirmDueAt });
@@ -60,10 +63,11 @@ function EditPostForm({ post }: { post: PostResponse }) {
         }
       >
         <ScrollContent>
-          <PostTextFields />
+          <PostTextFields bodyController={bodyMentions.controller} />
           <TagsField />
           <Card>{post.requiresConfirm && <DueTimeField />}</Card>
         </ScrollContent>
+        <MentionPicker {...bodyMentions} />
         <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
       </Screen>
     </FormProvider>

@@ -11,6 +11,7 @@ import { useAppDispatch } from "../../device/appServices";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { groupSelected } from "../groups/currentGroupSlice";
 import { useListGroupsQuery } from "../groups/groupsApi";
+import { MentionPicker } from "../mentions/MentionPicker";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { DueTimeField } from "./DueTimeField";
 import type { PostFormValues } from "./postForm";
@@ -19,6 +20,7 @@ import { convertToQueueItem } from "./queuedPost";
 import { RequireConfirmationField } from "./RequireConfirmationField";
 import { TagsField } from "./TagsField";
 import { TargetField } from "./TargetField";
+import { useBodyMentions } from "./useBodyMentions";
 
 interface PostComposerProps extends PropsWithChildren {
   form: UseFormReturn<PostFormValues>;
@@ -38,6 +40,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
   });
   const { data: groups = [] } = useListGroupsQuery();
   const group = groups.find(({ id }) => id === groupId);
+  const bodyMentions = useBodyMentions(form);
 
   const submitForm = form.handleSubmit((values) => {
     // The first press of a double tap has already closed the screen.
@@ -61,7 +64,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
         <OfflineBanner text="Offline – you can still post" />
         <TargetField groups={groups} />
         <ScrollContent>
-          <PostTextFields />
+          <PostTextFields bodyController={bodyMentions.controller} />
           <TagsField />
           <Card>
             {group?.isManager && <RequireConfirmationField />}
@@ -69,6 +72,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
           </Card>
           {children}
         </ScrollContent>
+        <MentionPicker {...bodyMentions} />
       </Screen>
     </FormProvider>
   );

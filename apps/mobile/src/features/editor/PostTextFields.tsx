@@ -1,3 +1,4 @@
+import { useImperativeHandle } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -8,11 +9,13 @@ import { Text } from "../../components/Text";
 import { countCharacters, formatNumber } from "../../lib/text";
 import { validateRequiredText } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
+import { MentionInput } from "../mentions/MentionInput";
+import type { MentionController } from "../mentions/useMentionInput";
 import type { PostFormValues } from "./postForm";
 
 const LIMITS = fieldLimits.CreatePostRequest;
 
-export function PostTextFields() {
+export function PostTextFields({ bodyController }: { bodyController: MentionController }) {
   const title = useController<PostFormValues, "title">({
     name: "title",
     rules: {
@@ -23,6 +26,8 @@ export function PostTextFields() {
     name: "body",
     rules: { validate: (text) => validateRequiredText(text, LIMITS.body, "Write a few words.") },
   });
+  // Lets the form focus the body when it is invalid.
+  useImperativeHandle(body.field.ref, () => bodyController.inputRef.current);
   const bodyLength = countCharacters(body.field.value);
 
   return (
@@ -36,12 +41,10 @@ export function PostTextFields() {
         onChangeText={(text) => title.field.onChange(text.replace(/[\r\n]+/g, " "))}
       />
       <FieldError message={title.fieldState.error?.message} />
-      <GrowingTextInput
-        ref={body.field.ref}
+      <MentionInput
+        controller={bodyController}
         aria-label="Post text"
         placeholder="What should the team know?"
-        value={body.field.value}
-        onChangeText={body.field.onChange}
         style={styles.body}
       />
       <FieldError message={body.fieldState.error?.message} />

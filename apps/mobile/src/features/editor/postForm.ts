@@ -1,12 +1,14 @@
-import type { CreatePostRequest } from "../../api/schema";
+import type { CreatePostRequest, Mention } from "../../api/schema";
 
-export type PostFormValues = Required<Omit<CreatePostRequest, "clientId" | "attachmentIds">>;
+export type PostFormValues = Required<
+  Omit<CreatePostRequest, "clientId" | "attachmentIds" | "mentionedUserIds">
+> & { mentions: Mention[] };
 
 export const EMPTY_POST: Omit<PostFormValues, "groupId"> = {
   title: "",
   body: "",
   tagNames: [],
-  mentionedUserIds: [],
+  mentions: [],
   requiresConfirm: false,
   confirmDueAt: null,
 };

@@ -1,20 +1,24 @@
-import type { CreatePostRequest } from "../../api/schema";
+import type { CreatePostRequest, Mention } from "../../api/schema";
+import { getMentionedUserIds } from "../mentions/mentionRanges";
 import type { Sender } from "../sendQueue/queueItem";
 import { postsApi } from "./postsApi";
 
 declare global {
   interface QueuePayloads {
     /** The item's `id`, `targetId` and `text` supply the other fields. */
-    post: Omit<CreatePostRequest, "clientId" | "groupId" | "body">;
+    post: Omit<CreatePostRequest, "clientId" | "groupId" | "body" | "mentionedUserIds"> & {
+      mentions?: Mention[];
+    };
   }
 }
 
 export const postSender: Sender<"post"> = {
   kind: "post",
   send:
-    ({ id: clientId, targetId: groupId, text: body, payload }) =>
+    ({ id: clientId, targetId: groupId, text: body, payload: { mentions = [], ...fields } }) =>
     async (dispatch) => {
-      const request = { ...payload, clientId, groupId, body };
+      const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
+      const request = { ...fields, clientId, groupId, body, mentionedUserIds };
       const post = await dispatch(
         postsApi.endpoints.createPost.initiate(request, { track: false }),
       ).unwrap();
