@@ -77,11 +77,8 @@ def decode_upright_pixels(source: Image.Image) -> Image.Image:
     """Return `source` as RGB or RGBA, with no metadata except its color profile."""
     ImageOps.exif_transpose(source, in_place=True)
     mode = "RGBA" if source.has_transparency_data else "RGB"
-    if source.mode == mode:
-        source.info = {"icc_profile": source.info.get("icc_profile")}
-        return source
     image = source.convert(mode)
-    image.info = {}
+    image.info = {"icc_profile": source.info.get("icc_profile") if source.mode == mode else None}
     return image
 
 

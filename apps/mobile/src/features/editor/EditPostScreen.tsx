@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { FormProvider, useForm } from "react-hook-form";
 
+import { getErrorMessage } from "../../api/apiError";
 import type { PostResponse } from "../../api/schema";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -8,10 +9,17 @@ import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
+import { showToast } from "../../components/toast";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
+import { useAppDispatch } from "../../device/appServices";
+import { deleteLocalFiles } from "../attachments/localFiles";
+import { uploadFiles } from "../attachments/uploadThunks";
 import { MentionPicker } from "../mentions/MentionPicker";
+import { getMentionedUserIds } from "../mentions/mentionRanges";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
 import { DueTimeField } from "./DueTimeField";
+import { EditorToolbar } from "./EditorToolbar";
+import { FilesField } from "./FilesField";
 import type { PostFormValues } from "./postForm";
 import { PostTextFields } from "./PostTextFields";
 import { TagsField } from "./TagsField";
@@ -30,16 +38,28 @@ export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>)
 
 function EditPostForm({ post }: { post: PostResponse }) {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const [updatePost] = useUpdatePostMutation();
   const form = useForm<PostFormValues>({
-    defaultValues: { ...post, tagNames: post.tags.map((tag) => tag.name) },
+    defaultValues: { ...post, tagNames: post.tags.map((tag) => tag.name), files: post.attachments },
   });
   const { isDirty, isSubmitting } = form.formState;
   const bodyMentions = useBodyMentions(form);
 
-  const submitForm = form.handleSubmit(async ({ title, body, tagNames, confirmDueAt }) => {
-    const { error } = await updatePost({ postId: post.id, title, body, tagNames, confirmDueAt });
-    if (!error) navigation.goBack();
+  const submitForm = form.handleSubmit(async (values) => {
+    const { title, body, tagNames, confirmDueAt, mentions, files } = values;
+    const attachmentIds = await dispatch(uploadFiles(files)).catch((error: unknown) =>
+      showToast("error", getErrorMessage(error)),
+    );
+    if (!attachmentIds) return;
+
+    const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
+    const changes = { title, body, tagNames, confirmDueAt, attachmentIds, mentionedUserIds };
+    const { error } = await updatePost({ postId: post.id, ...changes });
+    if (error) return;
+    void dispatch(deleteLocalFiles(files));
+    // The user may have left during a slow upload.
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (
@@ -64,10 +84,12 @@ function EditPostForm({ post }: { post: PostResponse }) {
       >
         <ScrollContent>
           <PostTextFields bodyController={bodyMentions.controller} />
+          <FilesField />
           <TagsField />
           <Card>{post.requiresConfirm && <DueTimeField />}</Card>
         </ScrollContent>
         <MentionPicker {...bodyMentions} />
+        <EditorToolbar onMention={bodyMentions.controller.startMention} />
         <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
       </Screen>
     </FormProvider>

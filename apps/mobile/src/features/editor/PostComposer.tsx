@@ -14,6 +14,8 @@ import { useListGroupsQuery } from "../groups/groupsApi";
 import { MentionPicker } from "../mentions/MentionPicker";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { DueTimeField } from "./DueTimeField";
+import { EditorToolbar } from "./EditorToolbar";
+import { FilesField } from "./FilesField";
 import type { PostFormValues } from "./postForm";
 import { PostTextFields } from "./PostTextFields";
 import { convertToQueueItem } from "./queuedPost";
@@ -65,6 +67,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
         <TargetField groups={groups} />
         <ScrollContent>
           <PostTextFields bodyController={bodyMentions.controller} />
+          <FilesField />
           <TagsField />
           <Card>
             {group?.isManager && <RequireConfirmationField />}
@@ -73,6 +76,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
           {children}
         </ScrollContent>
         <MentionPicker {...bodyMentions} />
+        <EditorToolbar onMention={bodyMentions.controller.startMention} />
       </Screen>
     </FormProvider>
   );

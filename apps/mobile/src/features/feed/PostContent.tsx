@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { PostResponse } from "../../api/schema";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
+import { AttachmentList } from "../attachments/AttachmentList";
 import { MentionText } from "../mentions/MentionText";
 import { needsConfirmation } from "../posts/confirmationRules";
 import { ConfirmRequestLine } from "../posts/ConfirmRequestLine";
@@ -20,6 +21,7 @@ export function PostContent({ post }: { post: PostResponse }) {
       <Text selectable variant="bodyLarge" color="onSurfaceVariant">
         <MentionText text={post.body} mentions={post.mentions} />
       </Text>
+      <AttachmentList files={post.attachments} />
       <TagLabels post={post} />
     </View>
   );

@@ -13,6 +13,8 @@ import { Text } from "../../components/Text";
 import { formatCount, formatNumber } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
+import { DocumentCount } from "../attachments/DocumentCount";
+import { ImageGrid } from "../attachments/ImageGrid";
 import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
 import { useLocallyConfirmedPost } from "./localConfirmations";
 import { MatchingFileNames } from "./MatchingFileNames";
@@ -46,9 +48,11 @@ export const PostRow = memo(function PostRow({ searchText, ...props }: PostRowPr
       style={styles.row}
     >
       {!!searchText && <MatchingFileNames post={post} searchText={searchText} />}
+      <ImageGrid files={post.attachments} />
       <SplitRow>
         <TagLabels post={post} />
         <View style={styles.marks}>
+          <DocumentCount files={post.attachments} />
           {post.commentCount > 0 && (
             <View accessible role="img" aria-label={formatCount(post.commentCount, "comment")}>
               <IconText icon={MessageSquareIcon} text={formatNumber(post.commentCount)} />

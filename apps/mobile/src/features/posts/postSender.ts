@@ -1,4 +1,6 @@
 import type { CreatePostRequest, Mention } from "../../api/schema";
+import type { DraftFile } from "../attachments/localFiles";
+import { uploadFiles } from "../attachments/uploadThunks";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import type { Sender } from "../sendQueue/queueItem";
 import { postsApi } from "./postsApi";
@@ -8,6 +10,7 @@ declare global {
     /** The item's `id`, `targetId` and `text` supply the other fields. */
     post: Omit<CreatePostRequest, "clientId" | "groupId" | "body" | "mentionedUserIds"> & {
       mentions?: Mention[];
+      files?: DraftFile[];
     };
   }
 }
@@ -15,10 +18,12 @@ declare global {
 export const postSender: Sender<"post"> = {
   kind: "post",
   send:
-    ({ id: clientId, targetId: groupId, text: body, payload: { mentions = [], ...fields } }) =>
+    ({ id: clientId, targetId: groupId, text: body, payload }) =>
     async (dispatch) => {
+      const { mentions = [], files = [], ...fields } = payload;
+      const attachmentIds = await dispatch(uploadFiles(files));
       const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
-      const request = { ...fields, clientId, groupId, body, mentionedUserIds };
+      const request = { ...fields, clientId, groupId, body, attachmentIds, mentionedUserIds };
       const post = await dispatch(
         postsApi.endpoints.createPost.initiate(request, { track: false }),
       ).unwrap();
