@@ -6,10 +6,12 @@ from flask_openapi3.models.info import Info
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kairan.admin import routes as admin_routes
+from kairan.api_keys import routes as api_key_routes
 from kairan.attachments import routes as attachment_routes
 from kairan.auth import routes as auth_routes
 from kairan.auth.authentication import authenticate_request
 from kairan.comments import routes as comment_routes
+from kairan.companion import routes as companion_routes
 from kairan.confirmations import routes as confirmation_routes
 from kairan.core.database import db, parse_database_url
 from kairan.core.encryption import TextCipher
@@ -29,6 +31,7 @@ from kairan.groups import routes as group_routes
 from kairan.health import routes as health_routes
 from kairan.help_stores import routes as help_store_routes
 from kairan.inbox import routes as inbox_routes
+from kairan.integrations import routes as integration_routes
 from kairan.invites import routes as invite_routes
 from kairan.member_admin import routes as member_admin_routes
 from kairan.organizations.commands import create_organization
@@ -46,9 +49,11 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = (
     admin_routes.blueprint,
+    api_key_routes.blueprint,
     attachment_routes.blueprint,
     auth_routes.blueprint,
     comment_routes.blueprint,
+    companion_routes.blueprint,
     confirmation_routes.blueprint,
     download_routes.blueprint,
     free_group_routes.blueprint,
@@ -57,6 +62,7 @@ BLUEPRINTS = (
     health_routes.blueprint,
     help_store_routes.blueprint,
     inbox_routes.blueprint,
+    integration_routes.blueprint,
     invite_routes.blueprint,
     member_admin_routes.blueprint,
     people_routes.blueprint,
@@ -74,7 +80,10 @@ def create_app(settings: Settings, services: Services) -> ApiApp:
     app = ApiApp(
         "kairan",
         info=Info(title="Kairan", version="1.0.0"),
-        security_schemes={"accessToken": {"type": "http", "scheme": "bearer"}},
+        security_schemes={
+            "accessToken": {"type": "http", "scheme": "bearer"},
+            "apiKey": {"type": "http", "scheme": "bearer"},
+        },
         validation_error_model=ErrorResponse,
         validation_error_callback=raise_invalid_field,
         doc_ui=False,

@@ -16,6 +16,9 @@ MESSAGE_TEMPLATES = {
     "too_long": "{label}: choose at most {max_length:,}.",
     "greater_than_equal": "{label} must be at least {ge}.",
     "less_than_equal": "{label} can be at most {le}.",
+    "float_type": "{label} must be a number.",
+    "float_parsing": "{label} must be a plain number, such as 78.5.",
+    "extra_forbidden": "This field isn't known. Check its spelling.",
     "timezone_aware": "{label} needs a time zone.",
     "value_error": "{error}",
 }

@@ -38,6 +38,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_challenges")),
     )
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("secret_suffix", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_api_keys_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_api_keys_secret_hash")),
+    )
+    op.create_index(op.f("ix_api_keys_org_id"), "api_keys", ["org_id"], unique=False)
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -64,6 +78,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("help_code", name=op.f("uq_groups_help_code")),
     )
     op.create_index(op.f("ix_groups_org_id"), "groups", ["org_id"], unique=False)
+    op.create_table(
+        "link_settings",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("mystery_shopper_url", sa.LargeBinary(), nullable=True),
+        sa.Column("survey_results_url", sa.LargeBinary(), nullable=True),
+        sa.Column("supervisor_url", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_link_settings_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_link_settings")),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -131,6 +156,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "external_links",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("survey_answer_url", sa.LargeBinary(), nullable=True),
+        sa.Column("survey_results_url", sa.LargeBinary(), nullable=True),
+        sa.Column("summary_json", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_external_links_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_external_links")),
+    )
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -259,6 +293,20 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.LargeBinary(), nullable=False),
+        sa.Column("url", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_reports_org_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["groups.id"], name=op.f("fk_reports_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("org_id", "external_id", name=op.f("uq_reports_org_id_external_id")),
     )
     op.create_table(
         "tags",
@@ -404,6 +452,7 @@ def downgrade() -> None:
     )
     op.drop_table("comments")
     op.drop_table("tags")
+    op.drop_table("reports")
     op.drop_index(
         "ix_posts_requiring_confirmation",
         table_name="posts",
@@ -420,14 +469,18 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_table("external_links")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
     op.drop_table("attachments")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("link_settings")
     op.drop_index(op.f("ix_groups_org_id"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_api_keys_org_id"), table_name="api_keys")
+    op.drop_table("api_keys")
     op.drop_table("sign_in_challenges")
     op.drop_index(op.f("ix_pending_pushes_created_at"), table_name="pending_pushes")
     op.drop_table("pending_pushes")

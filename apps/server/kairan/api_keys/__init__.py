@@ -1,0 +1,1 @@
+"""The write-only keys with which the companion tools deliver."""

@@ -1,0 +1,1 @@
+"""Links to the companion tools, and the reports and survey results that the tools deliver."""

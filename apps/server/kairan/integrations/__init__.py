@@ -1,0 +1,1 @@
+"""The endpoints to which the companion tools deliver. See docs/integrations.md."""
