@@ -18,7 +18,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   getConfirmations: { priority: "detail" },
   getPost: {
     priority: "detail",
-    listedBy: ["listPosts", "listUnconfirmedPosts", "listFollowUpPosts"],
+    listedBy: ["listPosts", "listUnconfirmedPosts", "listFollowUpPosts", "searchPosts"],
   },
   listComments: { priority: "detail" },
 };

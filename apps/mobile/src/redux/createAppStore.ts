@@ -17,6 +17,7 @@ import { createOfflineCacheMiddleware } from "../features/offlineCache/offlineCa
 import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
 import { CACHED_ENDPOINTS } from "./cachedEndpoints";
 import { errorToastMiddleware } from "./errorToastMiddleware";
+import { fileCleanupMiddleware } from "./fileCleanupMiddleware";
 import { reachabilityMiddleware } from "./reachabilityMiddleware";
 import { createRootReducer } from "./rootReducer";
 import { SENDERS } from "./senders";
@@ -52,6 +53,7 @@ export function createAppStore(apiUrl: string, device: DeviceServices): AppSetup
         baseApi.middleware,
         errorToastMiddleware,
         reachabilityMiddleware,
+        fileCleanupMiddleware,
         createOfflineCacheMiddleware(CACHED_ENDPOINTS),
         createSendQueueMiddleware(SENDERS),
       ),

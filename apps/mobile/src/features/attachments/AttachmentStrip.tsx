@@ -21,7 +21,7 @@ const TILE_SIZE = 76;
 
 interface AttachmentStripProps {
   files: DraftFile[];
-  onRemove: (file: DraftFile) => void;
+  onRemove?: (file: DraftFile) => void;
   /** Adds a last tile that picks more files. */
   onAdd?: () => void;
 }
@@ -37,7 +37,11 @@ export function AttachmentStrip({ files, onRemove, onAdd }: AttachmentStripProps
       contentContainerStyle={styles.strip}
     >
       {files.map((file) => (
-        <FileTile key={getFileKey(file)} file={file} onRemove={() => onRemove(file)} />
+        <FileTile
+          key={getFileKey(file)}
+          file={file}
+          onRemove={onRemove && (() => onRemove(file))}
+        />
       ))}
       {onAdd && (
         <Touchable aria-label="Add a photo or document" onPress={onAdd} style={styles.addTile}>
@@ -48,7 +52,7 @@ export function AttachmentStrip({ files, onRemove, onAdd }: AttachmentStripProps
   );
 }
 
-function FileTile({ file, onRemove }: { file: DraftFile; onRemove: () => void }) {
+function FileTile({ file, onRemove }: { file: DraftFile; onRemove?: () => void }) {
   const styles = useStyles();
   const hasFailed = useSelector(
     (state: RootState) => selectUpload(state, getFileKey(file))?.status === "failed",
@@ -63,11 +67,13 @@ function FileTile({ file, onRemove }: { file: DraftFile; onRemove: () => void })
           <IconText icon={CircleAlertIcon} text="Failed" color="error" />
         </View>
       )}
-      <Touchable aria-label={`Remove ${file.fileName}`} onPress={onRemove} style={styles.remove}>
-        <View style={styles.removeBadge}>
-          <Icon icon={XIcon} size={12} color="surface" />
-        </View>
-      </Touchable>
+      {onRemove && (
+        <Touchable aria-label={`Remove ${file.fileName}`} onPress={onRemove} style={styles.remove}>
+          <View style={styles.removeBadge}>
+            <Icon icon={XIcon} size={12} color="surface" />
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useSelector, useStore } from "react-redux";
 
 import { useAppDispatch } from "../../device/appServices";
+import { deleteLocalFiles } from "../attachments/localFiles";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { itemQueued } from "../sendQueue/sendQueueSlice";
 import { DiscardDraftButton } from "./DiscardDraftButton";
@@ -38,6 +39,7 @@ export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>)
   }
 
   function discardDraft(): void {
+    void dispatch(deleteLocalFiles(form.getValues("files")));
     dispatch(draftRemoved(groupId));
     navigation.goBack();
   }

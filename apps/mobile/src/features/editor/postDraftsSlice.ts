@@ -17,8 +17,11 @@ export const postDraftsSlice = createSlice({
       delete state.drafts[groupId];
     },
   },
-  selectors: { selectPostDraft: (state, groupId: string) => state.drafts[groupId] },
+  selectors: {
+    selectPostDrafts: (state) => state.drafts,
+    selectPostDraft: (state, groupId: string) => state.drafts[groupId],
+  },
 });
 
 export const { draftSaved, draftRemoved } = postDraftsSlice.actions;
-export const { selectPostDraft } = postDraftsSlice.selectors;
+export const { selectPostDrafts, selectPostDraft } = postDraftsSlice.selectors;

@@ -4,7 +4,7 @@ import { EMPTY_POST, type PostFormValues } from "./postForm";
 
 export function convertToQueueItem(
   clientId: string,
-  { groupId, body, ...payload }: PostFormValues,
+  { groupId, body, files, ...payload }: PostFormValues,
   group: JoinedGroup | undefined,
 ): NewQueueItem<"post"> {
   return {
@@ -13,10 +13,17 @@ export function convertToQueueItem(
     targetId: groupId,
     label: group ? `Post to ${group.name}` : "Post",
     text: body,
+    files,
     payload: { ...payload, requiresConfirm: payload.requiresConfirm && !!group?.isManager },
   };
 }
 
 export function convertToFormValues(item: QueueItem<"post">): PostFormValues {
-  return { ...EMPTY_POST, ...item.payload, groupId: item.targetId, body: item.text };
+  return {
+    ...EMPTY_POST,
+    ...item.payload,
+    groupId: item.targetId,
+    body: item.text,
+    files: item.files,
+  };
 }

@@ -11,6 +11,7 @@ import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { PostByline } from "../posts/PostByline";
+import { QueuedFiles } from "../sendQueue/QueuedFiles";
 import type { QueueItem } from "../sendQueue/queueItem";
 import { QueueStatusText } from "../sendQueue/QueueStatusText";
 import { useListTagsQuery } from "../tags/tagsApi";
@@ -35,6 +36,7 @@ export const QueuedPostRow = memo(function QueuedPostRow({ item }: { item: Queue
           {item.text}
         </Text>
       </View>
+      <QueuedFiles item={item} />
       <SplitRow>
         <View style={styles.tags}>
           {tagNames.map((name) => (

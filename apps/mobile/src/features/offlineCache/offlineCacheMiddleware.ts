@@ -4,7 +4,7 @@ import { QueryStatus } from "@reduxjs/toolkit/query";
 import { isNotFoundError } from "../../api/apiError";
 import { baseApi } from "../../api/baseApi";
 import type { AppDispatch, AppThunk } from "../../device/appServices";
-import { addEntry, removeEntry, removeRecords } from "./cacheEntries";
+import { addEntry, isQueryAbout, removeEntry, removeRecords } from "./cacheEntries";
 import type { CachePolicies, CachePolicy } from "./cachePolicy";
 import { findCachedData } from "./findCachedData";
 import { cacheEntriesChanged, selectCacheEntries } from "./offlineCacheSlice";
@@ -20,6 +20,8 @@ interface CachedQuery {
 /** Copies query results into the cache, and fills a query from it until its response arrives. */
 export function createOfflineCacheMiddleware(policies: CachePolicies): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
+  // A response can arrive after its group or room was lost, and must not return to the cache.
+  const lostIds = new Set<string>();
 
   listener.startListening({
     predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
@@ -40,7 +42,7 @@ export function createOfflineCacheMiddleware(policies: CachePolicies): Middlewar
         if (isNotFoundError(result.error)) {
           dispatch(cacheEntriesChanged(removeEntry(selectCacheEntries(getState()), key)));
         } else if (result.fulfilledTimeStamp) {
-          dispatch(saveResult(query, result.data, result.fulfilledTimeStamp));
+          dispatch(saveResult(query, result.data, result.fulfilledTimeStamp, lostIds));
         } else if (hasNewStatus && result.status === QueryStatus.rejected) {
           dispatch(fillFromCache(query, Infinity));
         } else if (hasNewStatus && result.data === undefined) {
@@ -53,15 +55,25 @@ export function createOfflineCacheMiddleware(policies: CachePolicies): Middlewar
   return listener.middleware;
 }
 
-function saveResult(query: CachedQuery, data: unknown, fetchedAt: number): AppThunk {
+function saveResult(
+  query: CachedQuery,
+  data: unknown,
+  fetchedAt: number,
+  lostIds: Set<string>,
+): AppThunk {
   return (dispatch, getState) => {
     const { key, endpointName, argument, policy } = query;
     let entries = selectCacheEntries(getState());
     const previousData = entries.find((entry) => entry.key === key)?.data;
-    if (data === previousData) return;
+    if (data === previousData || [...lostIds].some((id) => isQueryAbout(key, id))) return;
 
-    const lostIds = policy.definesAccess ? findMissingIds(previousData, data) : [];
-    if (lostIds.length > 0) entries = removeRecords(entries, lostIds);
+    if (policy.definesAccess) {
+      const ids = getRecordIds(data);
+      const missingIds = getRecordIds(previousData).filter((id) => !ids.includes(id));
+      if (missingIds.length > 0) entries = removeRecords(entries, missingIds);
+      for (const id of missingIds) lostIds.add(id);
+      for (const id of ids) lostIds.delete(id);
+    }
 
     // A policy is looked up by endpoint name, so its argument type is unknown here.
     const priority =
@@ -72,9 +84,8 @@ function saveResult(query: CachedQuery, data: unknown, fetchedAt: number): AppTh
   };
 }
 
-function findMissingIds(previousData: unknown, data: unknown): string[] {
-  const ids = new Set(getRecords(data).map((record) => record.id));
-  return getRecords(previousData).flatMap(({ id }) => (id && !ids.has(id) ? id : []));
+function getRecordIds(data: unknown): string[] {
+  return getRecords(data).flatMap((record) => record.id ?? []);
 }
 
 function fillFromCache(query: CachedQuery, maxPageCount: number): AppThunk {

@@ -11,6 +11,7 @@ import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
+import { QueuedFiles } from "../sendQueue/QueuedFiles";
 import { isItemOfKind, type QueueItem, type QueueItemKind } from "../sendQueue/queueItem";
 import { QueueStatusText } from "../sendQueue/QueueStatusText";
 import { OutboxActions } from "./OutboxActions";
@@ -47,6 +48,7 @@ export const OutboxRow = memo(function OutboxRow({ item }: { item: QueueItem }) 
           </Text>
         )}
       </View>
+      <QueuedFiles item={item} />
       <QueueStatusText item={item} />
       <OutboxActions item={item} />
     </View>

@@ -1,16 +1,16 @@
 import type { CreatePostRequest, Mention } from "../../api/schema";
-import type { DraftFile } from "../attachments/localFiles";
-import { uploadFiles } from "../attachments/uploadThunks";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import type { Sender } from "../sendQueue/queueItem";
 import { postsApi } from "./postsApi";
 
 declare global {
   interface QueuePayloads {
-    /** The item's `id`, `targetId` and `text` supply the other fields. */
-    post: Omit<CreatePostRequest, "clientId" | "groupId" | "body" | "mentionedUserIds"> & {
+    /** The item's `id`, `targetId`, `text` and `attachmentIds` supply the other fields. */
+    post: Omit<
+      CreatePostRequest,
+      "clientId" | "groupId" | "body" | "attachmentIds" | "mentionedUserIds"
+    > & {
       mentions?: Mention[];
-      files?: DraftFile[];
     };
   }
 }
@@ -18,10 +18,9 @@ declare global {
 export const postSender: Sender<"post"> = {
   kind: "post",
   send:
-    ({ id: clientId, targetId: groupId, text: body, payload }) =>
+    ({ id: clientId, targetId: groupId, text: body, attachmentIds, payload }) =>
     async (dispatch) => {
-      const { mentions = [], files = [], ...fields } = payload;
-      const attachmentIds = await dispatch(uploadFiles(files));
+      const { mentions = [], ...fields } = payload;
       const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
       const request = { ...fields, clientId, groupId, body, attachmentIds, mentionedUserIds };
       const post = await dispatch(

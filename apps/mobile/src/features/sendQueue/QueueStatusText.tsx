@@ -28,5 +28,8 @@ export function QueueStatusText({
 function describeProgress(item: QueueItem): string {
   if (item.status === "delayed") return "No answer yet. Trying again soon";
   if (item.status !== "sending") return "Waiting to send";
-  return "Sending…";
+  const fileNumber = item.attachmentIds.length + 1;
+  return fileNumber > item.files.length
+    ? "Sending…"
+    : `Sending file ${fileNumber} of ${item.files.length}…`;
 }

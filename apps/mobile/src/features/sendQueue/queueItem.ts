@@ -1,4 +1,5 @@
 import type { AppThunk } from "../../device/appServices";
+import type { DraftFile } from "../attachments/localFiles";
 
 declare global {
   /** The payload type of each kind of item. A feature adds its kind beside its `Sender`. */
@@ -19,6 +20,8 @@ export interface NewQueueItem<Kind extends QueueItemKind = QueueItemKind> {
   label: string;
   /** The item's text, which the Outbox shows and can edit. */
   text: string;
+  /** The queue uploads these before it calls the sender. */
+  files?: DraftFile[];
   payload: QueuePayloads[Kind];
 }
 
@@ -26,6 +29,9 @@ export interface NewQueueItem<Kind extends QueueItemKind = QueueItemKind> {
 export type QueueItemStatus = "waiting" | "sending" | "delayed" | "editing" | "failed";
 
 export interface QueueItem<Kind extends QueueItemKind = QueueItemKind> extends NewQueueItem<Kind> {
+  files: DraftFile[];
+  /** The ids of the files uploaded so far. Complete when the sender receives the item. */
+  attachmentIds: string[];
   createdAt: string;
   status: QueueItemStatus;
   failureCount: number;

@@ -9,14 +9,13 @@ import type { AppDispatch } from "../../device/appServices";
 import { selectIsSignedIn } from "../auth/authSlice";
 import { selectIsOnline } from "../connectivity/connectivitySlice";
 import type { QueueItem, Sender } from "./queueItem";
-import { discardItem } from "./queueThunks";
+import { deliverItem } from "./queueThunks";
 import { getRetryDelayMs, isDeferral, isRefusal } from "./retryPolicy";
 import {
   attemptStarted,
   delayElapsed,
   itemDelayed,
   itemFailed,
-  requestStarted,
   selectQueueItem,
   selectQueueItems,
 } from "./sendQueueSlice";
@@ -35,8 +34,9 @@ export function createSendQueueMiddleware(senders: Sender[]): Middleware {
       const sender = senders.find(({ kind }) => kind === item.kind);
       if (!sender) throw new Error(`senders has no entry for the kind "${item.kind}"`);
 
+      api.dispatch(attemptStarted(item.id));
       try {
-        await sendItem(api, item, sender);
+        await api.dispatch(deliverItem(item.id, sender));
       } catch (error) {
         await handleFailure(
           api,
@@ -59,13 +59,6 @@ function selectNextItem(state: RootState): QueueItem | undefined {
     if (item.status !== "failed") blockedTargetIds.add(item.targetId);
   }
   return undefined;
-}
-
-async function sendItem({ dispatch }: ListenerApi, item: QueueItem, sender: Sender): Promise<void> {
-  dispatch(attemptStarted(item.id));
-  dispatch(requestStarted(item.id));
-  await dispatch(sender.send(item));
-  dispatch(discardItem(item.id));
 }
 
 async function handleFailure(

@@ -38,7 +38,9 @@ export const sendQueueSlice = createSlice({
     itemQueued: {
       prepare: (item: AnyNewQueueItem) => ({
         payload: {
+          files: [],
           ...item,
+          attachmentIds: [],
           ...FIRST_ATTEMPT,
           mayBeDelivered: false,
           createdAt: new Date().toISOString(),
@@ -50,6 +52,9 @@ export const sendQueueSlice = createSlice({
     },
     attemptStarted(state, { payload: id }: PayloadAction<string>) {
       updateItem(state, id, ["waiting"], { status: "sending" });
+    },
+    fileUploaded(state, { payload }: PayloadAction<{ id: string; attachmentId: string }>) {
+      findItem(state, payload.id)?.attachmentIds.push(payload.attachmentId);
     },
     requestStarted(state, { payload: id }: PayloadAction<string>) {
       updateItem(state, id, ["sending"], { mayBeDelivered: true });
@@ -64,7 +69,9 @@ export const sendQueueSlice = createSlice({
       state,
       { payload }: PayloadAction<Pick<QueueItem, "id" | "errorMessage" | "mayBeDelivered">>,
     ) {
-      updateItem(state, payload.id, ["sending"], { ...payload, status: "failed" });
+      // The server deletes unattached files after a week, so a later retry cannot rely on them.
+      const changes: Partial<QueueItem> = { ...payload, status: "failed", attachmentIds: [] };
+      updateItem(state, payload.id, ["sending"], changes);
     },
     itemRetried(state, { payload: id }: PayloadAction<string>) {
       updateItem(state, id, ["failed", "delayed"], FIRST_ATTEMPT);
@@ -76,7 +83,11 @@ export const sendQueueSlice = createSlice({
       updateItem(state, id, ["editing"], { status: "waiting" });
     },
     itemEdited(state, { payload }: PayloadAction<{ id: string } & Partial<NewQueueItem>>) {
-      updateItem(state, payload.id, ["editing", "failed"], { ...payload, ...FIRST_ATTEMPT });
+      updateItem(state, payload.id, ["editing", "failed"], {
+        ...payload,
+        ...FIRST_ATTEMPT,
+        attachmentIds: [],
+      });
     },
     itemRemoved(state, { payload: id }: PayloadAction<string>) {
       state.items = state.items.filter((item) => item.id !== id);
@@ -106,6 +117,7 @@ export const sendQueueSlice = createSlice({
 export const {
   itemQueued,
   attemptStarted,
+  fileUploaded,
   requestStarted,
   itemDelayed,
   delayElapsed,

@@ -1,0 +1,94 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildGroup, buildPage, buildPost } from "../../testing/builders";
+import {
+  buildErrorResponse,
+  buildNetworkError,
+  buildPendingResponse,
+  mockEndpoint,
+} from "../../testing/mockServer";
+import { renderApp, renderScreen } from "../../testing/renderScreen";
+import { buildDeviceServices } from "../../testing/testDeviceServices";
+
+const post = buildPost({ groupId: "group-help" });
+const helpStore = buildGroup({ id: "group-help", name: "Old Town", membershipKind: "help" });
+let device;
+
+const readStoredText = () => [...device.stateStorage.values.values()].join();
+
+async function openFeed(group = helpStore) {
+  mockEndpoint("get", "/groups", buildPage([group, buildGroup()]));
+  mockEndpoint("get", "/groups/group-help/posts", ({ query }) =>
+    buildPage(query.needsConfirmation ? [] : [post]),
+  );
+  const app = await renderApp(device);
+  await screen.findByText(post.title);
+  return app;
+}
+
+beforeEach(() => {
+  device = buildDeviceServices();
+});
+
+it("draws Home from the cache before any response", async () => {
+  await (await openFeed()).closeApp();
+  mockEndpoint("get", "/*", buildPendingResponse);
+
+  await renderApp(device);
+
+  expect(await screen.findByText(post.title)).toBeOnTheScreen();
+});
+
+it("replaces a cached feed with the response", async () => {
+  await (await openFeed()).closeApp();
+  mockEndpoint("get", "/groups/group-help/posts", buildPage([]));
+
+  await renderApp(device);
+
+  expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen();
+});
+
+it("opens offline a post that was only seen in a feed", async () => {
+  await (await openFeed()).closeApp();
+  mockEndpoint("get", "/*", buildNetworkError);
+  const { setOnline } = await renderApp(device);
+  await setOnline(false);
+
+  await userEvent.press(await screen.findByText(post.title));
+
+  expect(await screen.findByRole("heading", { name: post.title })).toBeOnTheScreen();
+  expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
+});
+
+it("erases the posts of a group that the user has lost", async () => {
+  const { emitServerEvent, closeApp } = await openFeed();
+  mockEndpoint("get", "/groups", buildPage([buildGroup()]));
+
+  await emitServerEvent("group:changed", { groupId: helpStore.id });
+
+  await screen.findByText(/^No posts yet/);
+  await closeApp();
+  expect(readStoredText()).not.toContain(post.title);
+});
+
+it("erases the posts of an expired help membership without the server", async () => {
+  await (
+    await openFeed({ ...helpStore, membershipExpiresAt: new Date().toISOString() })
+  ).closeApp();
+  mockEndpoint("get", "/*", buildNetworkError);
+
+  await (await renderApp(device)).closeApp();
+
+  expect(readStoredText()).not.toContain(post.title);
+});
+
+it("erases a post that the server no longer shows", async () => {
+  mockEndpoint("get", `/posts/${post.id}`, post);
+  const { emitServerEvent } = await renderScreen("PostDetail", { postId: post.id }, device);
+  await waitFor(() => expect(readStoredText()).toContain(post.title));
+  mockEndpoint("get", `/posts/${post.id}`, buildErrorResponse(404, "not_found"));
+
+  await emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
+
+  await waitFor(() => expect(readStoredText()).not.toContain(post.title));
+});

@@ -1,0 +1,92 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { signOut } from "../features/auth/sessionThunks";
+import { buildGroup, buildPage, buildPost } from "../testing/builders";
+import { API_URL, buildNetworkError, mockEndpoint } from "../testing/mockServer";
+import { renderApp } from "../testing/renderScreen";
+import { keepDataFresh } from "./keepDataFresh";
+import { watchConnectivity } from "./watchConnectivity";
+
+const post = buildPost();
+const stopFunctions = [];
+
+async function startApp() {
+  AppState.currentState = "active";
+  const app = await renderApp();
+  stopFunctions.push(
+    watchConnectivity(app.store, app.services.apiClient),
+    keepDataFresh(app.store),
+  );
+  const [, appStateListener] = AppState.addEventListener.mock.lastCall;
+  await screen.findByText(/^No posts yet/);
+  return { ...app, enterForeground: () => act(async () => appStateListener("active")) };
+}
+
+function reportReachability(isInternetReachable) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  return act(async () => listener({ isInternetReachable }));
+}
+
+afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
+
+it("checks reachability against our own server", async () => {
+  await startApp();
+
+  expect(NetInfo.configure.mock.lastCall[0]).toMatchObject({
+    reachabilityUrl: `${API_URL}/health`,
+    useNativeReachability: false,
+  });
+});
+
+it("keeps the banner while a check is undecided", async () => {
+  await startApp();
+
+  await reportReachability(false);
+  await reportReachability(null);
+
+  expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
+});
+
+it("refetches the feed after a reconnect", async () => {
+  await startApp();
+  await reportReachability(false);
+  mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));
+
+  await reportReachability(true);
+
+  expect(await screen.findByText(post.title)).toBeOnTheScreen();
+});
+
+it("refetches the feed on a return to the foreground", async () => {
+  const { enterForeground } = await startApp();
+  mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));
+
+  await enterForeground();
+
+  expect(await screen.findByText(post.title)).toBeOnTheScreen();
+});
+
+it("closes a help store's feed when its membership expires offline", async () => {
+  const helpStore = buildGroup({ id: "help", membershipExpiresAt: new Date().toISOString() });
+  mockEndpoint("get", "/groups", buildPage([helpStore, buildGroup({ name: "Old Town" })]));
+  await startApp();
+  mockEndpoint("get", "/*", buildNetworkError);
+
+  await reportReachability(false);
+
+  expect(await screen.findByRole("button", { name: /^Old Town, switch/ })).toBeOnTheScreen();
+});
+
+it("sends a sign-out made offline once the server is reachable", async () => {
+  mockEndpoint("post", "/auth/sign-out", buildNetworkError);
+  const { store } = await startApp();
+  await reportReachability(false);
+  await act(() => store.dispatch(signOut()));
+  const requests = mockEndpoint("post", "/auth/sign-out");
+
+  await reportReachability(true);
+
+  await waitFor(() => expect(requests[0].body).toEqual({ refreshToken: "refresh-1" }));
+});

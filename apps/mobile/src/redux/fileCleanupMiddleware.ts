@@ -1,0 +1,28 @@
+import { createListenerMiddleware } from "@reduxjs/toolkit";
+
+import type { AppDispatch } from "../device/appServices";
+import { deleteUnusedLocalFiles, type DraftFile } from "../features/attachments/localFiles";
+import { selectIsSignedIn } from "../features/auth/authSlice";
+import { selectPostDrafts } from "../features/editor/postDraftsSlice";
+import { selectQueueItems } from "../features/sendQueue/sendQueueSlice";
+
+/** Must cover every persisted slice that holds local files. */
+function selectUsedFiles(state: RootState): DraftFile[] {
+  const drafts = Object.values(selectPostDrafts(state));
+  return [...selectQueueItems(state), ...drafts].flatMap(({ files }) => files);
+}
+
+const listener = createListenerMiddleware<RootState, AppDispatch>();
+
+listener.startListening({
+  predicate(_action, state, previousState) {
+    // After a failed read of the storage, the queue has no owner and its files are unknown.
+    const isQueueLoaded = previousState.sendQueue.ownerId !== undefined;
+    return isQueueLoaded && selectIsSignedIn(state) && !selectIsSignedIn(previousState);
+  },
+  effect: (_action, { dispatch, getState }) =>
+    dispatch(deleteUnusedLocalFiles(selectUsedFiles(getState()))),
+});
+
+/** When a session starts, deletes the picked files that a form or another user left behind. */
+export const fileCleanupMiddleware = listener.middleware;
