@@ -1,5 +1,6 @@
 from dev.demo.comments import seed_comments
 from dev.demo.people import seed_people
+from dev.demo.post_files import seed_post_files
 from dev.demo.posts import seed_posts
 from dev.demo.read_markers import seed_read_markers
 from kairan.core.database import db
@@ -8,6 +9,7 @@ from kairan.core.database import db
 def seed_demo_data() -> None:
     chain = seed_people()
     seed_posts(chain)
+    seed_post_files(chain)
     seed_comments(chain)
     seed_read_markers()
     db.session.commit()
