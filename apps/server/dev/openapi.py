@@ -5,12 +5,16 @@ from collections import defaultdict
 from typing import Any
 
 from pydantic import create_model
+from pydantic.json_schema import models_json_schema
 
 from dev.app import create_dev_app
 from dev.settings import get_database_url
 from kairan.app import BLUEPRINTS
 from kairan.core.routing import ApiApp, is_public
 from kairan.events.schemas import Event
+from kairan.rooms.schemas import MessageAccepted, MessageRefused, SendMessageRequest
+
+REF_TEMPLATE = "#/components/schemas/{model}"
 
 # `Any`, because the document is free-form JSON.
 JsonObject = dict[str, Any]
@@ -18,7 +22,7 @@ JsonObject = dict[str, Any]
 
 def build_openapi_document(app: ApiApp) -> JsonObject:
     components = app.api_doc["components"]
-    schemas = build_event_schemas() | components["schemas"]
+    schemas = build_event_schemas() | build_send_schemas() | components["schemas"]
     return {
         **app.api_doc,
         "security": [{"accessToken": []}],
@@ -45,10 +49,21 @@ def build_event_schemas() -> JsonObject:
     events = sorted(Event.__subclasses__(), key=lambda event: event.event_name)
     fields: JsonObject = {event.event_name: event for event in events}
     events_model = create_model("ServerEvents", **fields)
-    schema = events_model.model_json_schema(
-        ref_template="#/components/schemas/{model}", mode="serialization"
-    )
+    schema = events_model.model_json_schema(ref_template=REF_TEMPLATE, mode="serialization")
     return {**schema.pop("$defs"), "ServerEvents": schema}
+
+
+def build_send_schemas() -> JsonObject:
+    """Describe the payload of the client's `message:send` and its two acknowledgements."""
+    _, schema = models_json_schema(
+        [
+            (SendMessageRequest, "validation"),
+            (MessageAccepted, "serialization"),
+            (MessageRefused, "serialization"),
+        ],
+        ref_template=REF_TEMPLATE,
+    )
+    return dict(schema["$defs"])
 
 
 if __name__ == "__main__":

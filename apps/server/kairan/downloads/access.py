@@ -8,6 +8,7 @@ from kairan.attachments.queries import IS_AVATAR, is_unattached
 from kairan.core.database import db
 from kairan.core.errors import NotFoundError
 from kairan.posts.attaching import IS_ON_READABLE_POST
+from kairan.rooms.access import IS_ON_READABLE_MESSAGE
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
 
@@ -20,6 +21,7 @@ def select_readable_attachment() -> Select[Attachment]:
         # One clause for each kind of record that carries files.
         or_(
             IS_ON_READABLE_POST,
+            IS_ON_READABLE_MESSAGE,
             IS_AVATAR.where(User.org_id == bindparam("viewer_org_id")),
             and_(Attachment.owner_id == VIEWER_ID, is_unattached()),
         ),

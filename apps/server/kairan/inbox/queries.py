@@ -8,6 +8,7 @@ from kairan.core.database import db
 from kairan.core.pagination import paginate_descending
 from kairan.inbox.schemas import NoticeFilter, NoticePage, NoticeQuery, NoticeResponse, NoticeSource
 from kairan.inbox.sources.comments import resolve_comments
+from kairan.inbox.sources.messages import resolve_messages
 from kairan.inbox.sources.posts import resolve_posts
 from kairan.notices.models import Notice, NoticeType
 from kairan.users.models import User
@@ -15,6 +16,7 @@ from kairan.users.queries import USER_SUMMARY_COLUMNS
 
 SOURCE_RESOLVERS = (
     resolve_comments,
+    resolve_messages,
     resolve_posts,
 )
 

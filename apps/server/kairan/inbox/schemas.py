@@ -43,8 +43,16 @@ class CommentNoticeSource(Schema):
     deleted: bool
 
 
+class MessageNoticeSource(Schema):
+    kind: Literal["message"] = "message"
+    room_id: UUID
+    room_name: str | None
+    excerpt: str
+    deleted: bool
+
+
 # Each member has a resolver in `sources`, and a presenter in the app.
-NoticeSource = PostNoticeSource | CommentNoticeSource
+NoticeSource = PostNoticeSource | CommentNoticeSource | MessageNoticeSource
 
 
 class NoticeResponse(Schema):

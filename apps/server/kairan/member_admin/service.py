@@ -16,6 +16,7 @@ from kairan.invites.service import expire_invites_created_by, validate_home_grou
 from kairan.member_admin.access import lock_organization
 from kairan.member_admin.queries import get_home_membership
 from kairan.member_admin.schemas import UpdateMemberRequest
+from kairan.rooms import service as room_service
 from kairan.users.access import require_hq_admin
 from kairan.users.models import AuthSession, Role, User
 from kairan.users.queries import select_hq_admin_ids
@@ -84,6 +85,7 @@ def deactivate_account(member: User) -> None:
         else:
             membership.state = MembershipState.ENDED
     expire_invites_created_by(member)
+    room_service.transfer_ownership(member.id)
     revoke_sessions(AuthSession.user_id == member.id)
     for membership in memberships:
         publish_group_change(membership.group_id)

@@ -7,6 +7,7 @@ from kairan.core.errors import NotFoundError
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership, MembershipKind
 from kairan.groups.queries import HOME_STORE_NAME
 from kairan.profile.schemas import ColleagueProfile, CurrentUser
+from kairan.rooms.queries import select_room_peer_ids
 from kairan.users.models import Organization, Role, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 from kairan.users.schemas import UserSummary
@@ -56,6 +57,7 @@ def select_viewer_ids(user: User) -> SelectBase:
 
     # Ended memberships count, because the posts of a former member stay in the feed.
     group_ids = select(Membership.group_id).where(Membership.user_id == user.id).correlate(None)
-    return select(Membership.user_id).where(
+    member_ids = select(Membership.user_id).where(
         Membership.group_id.in_(group_ids), IS_ACTIVE_MEMBERSHIP
     )
+    return member_ids.union(select_room_peer_ids(user.id))

@@ -309,6 +309,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "external_id", name=op.f("uq_reports_org_id_external_id")),
     )
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.LargeBinary(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_rooms_created_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_rooms_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+    )
+    op.create_index(op.f("ix_rooms_created_by"), "rooms", ["created_by"], unique=False)
+    op.create_table(
         "tags",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -374,6 +387,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "user",
+                "tombstone",
+                "room_renamed",
+                "members_added",
+                "member_removed",
+                "member_left",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.LargeBinary(), nullable=True),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("mentioned_user_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted_message_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_messages_attachment_id")
+        ),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_messages_room_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "room_id", "sequence_number", name=op.f("uq_messages_room_id_sequence_number")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "room_id",
+            "client_id",
+            name=op.f("uq_messages_sender_id_room_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_attachment_id"),
+        "messages",
+        ["attachment_id"],
+        unique=False,
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_files",
+        "messages",
+        ["room_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.create_table(
         "post_attachments",
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("attachment_id", sa.Uuid(), nullable=False),
@@ -433,9 +505,24 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reminders_user_id")),
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_reminders")),
     )
+    op.create_table(
+        "room_members",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("joined_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("muted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_room_members_room_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_members_user_id")),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_room_members")),
+    )
+    op.create_index(op.f("ix_room_members_user_id"), "room_members", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_room_members_user_id"), table_name="room_members")
+    op.drop_table("room_members")
     op.drop_table("reminders")
     op.drop_index(op.f("ix_push_devices_session_id"), table_name="push_devices")
     op.drop_table("push_devices")
@@ -443,6 +530,17 @@ def downgrade() -> None:
     op.drop_table("post_tags")
     op.drop_index(op.f("ix_post_attachments_attachment_id"), table_name="post_attachments")
     op.drop_table("post_attachments")
+    op.drop_index(
+        "ix_messages_files",
+        table_name="messages",
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_attachment_id"),
+        table_name="messages",
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_confirmations_user_id_post_id"), table_name="confirmations")
     op.drop_table("confirmations")
     op.drop_index(
@@ -452,6 +550,8 @@ def downgrade() -> None:
     )
     op.drop_table("comments")
     op.drop_table("tags")
+    op.drop_index(op.f("ix_rooms_created_by"), table_name="rooms")
+    op.drop_table("rooms")
     op.drop_table("reports")
     op.drop_index(
         "ix_posts_requiring_confirmation",

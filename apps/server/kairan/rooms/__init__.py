@@ -1,0 +1,1 @@
+"""Talk rooms, their members and their messages."""

@@ -1,0 +1,161 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from kairan.core.clock import get_current_time
+from tests.support.clients import build_auth_headers, connect_socket, count_statements
+from tests.support.factories import (
+    create_employee,
+    create_help_membership,
+    create_hq_group,
+    create_store,
+    update_record,
+)
+from tests.support.groups import call_api, list_values
+from tests.support.rooms import (
+    add_members,
+    create_message,
+    create_room,
+    get_room,
+    list_messages,
+    remove_member,
+)
+
+
+def post_room(client, user, *members, **fields):
+    member_ids = [str(member.id) for member in members]
+    return call_api(client, user, "POST", "/rooms", memberIds=member_ids, **fields)
+
+
+def rename_room(client, user, room_id, name):
+    return call_api(client, user, "PATCH", f"/rooms/{room_id}", name=name)
+
+
+def test_one_person_without_a_name_opens_the_existing_room(client, room_id, employee, colleague):
+    direct_room_id = create_room(employee, colleague)
+
+    room = post_room(client, colleague, employee, name=" ").json
+
+    assert room["id"] == direct_room_id != room_id
+    assert [member["displayName"] for member in room["previewMembers"]] == ["Ren Sato"]
+
+
+def test_simultaneous_requests_open_one_room(app, employee, colleague):
+    options = {"json": {"memberIds": [str(colleague.id)]}, "headers": build_auth_headers(employee)}
+
+    with ThreadPoolExecutor() as executor:
+        responses = executor.map(lambda _: app.test_client().post("/rooms", **options), range(4))
+
+    assert len({response.json["id"] for response in responses}) == 1
+
+
+def test_room_needs_another_person(client, employee):
+    assert post_room(client, employee, employee).status_code == 422
+
+
+def test_only_hq_picks_outside_their_groups(client, employee, hq_admin, other_store):
+    stranger = create_employee(other_store)
+
+    assert post_room(client, employee, stranger).status_code == 422
+    assert post_room(client, hq_admin, stranger).status_code == 201
+
+
+def test_nobody_picks_from_another_organization(client, hq_admin):
+    stranger = create_employee(create_store(create_hq_group()))
+
+    assert post_room(client, hq_admin, stranger).status_code == 422
+
+
+def test_room_outlives_a_help_membership(client, store, other_store, employee):
+    helper = create_employee(other_store)
+    membership = create_help_membership(store, helper)
+    room_id = create_room(employee, helper)
+
+    update_record(membership, expires_at=get_current_time())
+
+    assert post_room(client, helper, employee).json["id"] == room_id
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(60, 201), (61, 422)])
+def test_name_length_limit(client, employee, colleague, length, expected_status):
+    assert post_room(client, employee, colleague, name="🍙" * length).status_code == expected_status
+
+
+def test_room_holds_200_members(client, store, employee):
+    members = [create_employee(store) for _ in range(200)]
+
+    full_room = post_room(client, employee, *members[:199]).json
+
+    assert len(full_room["memberIds"]) == 200
+    assert "200" in post_room(client, employee, *members).json["message"]
+    assert "200" in add_members(client, employee, full_room["id"], members[199]).json["message"]
+
+
+def test_list_is_ordered_by_last_message(client, room_id, employee, outsider):
+    newer_room_id = create_room(employee, outsider)
+
+    create_message(room_id, employee)
+
+    assert list_values(client, employee, "/rooms", "id") == [room_id, newer_room_id]
+
+
+def test_list_statement_count_does_not_grow(client, store, employee, colleague):
+    create_message(create_room(employee, colleague), employee)
+    expected_count = count_statements(client, "/rooms", employee)
+
+    for _ in range(5):
+        create_message(create_room(employee, create_employee(store)), employee)
+
+    assert count_statements(client, "/rooms", employee) == expected_count
+
+
+def test_changes_add_system_lines_and_reach_members(client, room_id, employee, colleague, outsider):
+    listener = connect_socket(colleague)
+
+    rename_room(client, employee, room_id, "Market crew")
+    add_members(client, employee, room_id, outsider)
+    remove_member(client, employee, room_id, outsider)
+    remove_member(client, employee, room_id, employee)
+
+    kinds = [message["kind"] for message in listener.get_payloads("message:new")]
+    assert kinds == ["room_renamed", "members_added", "member_removed", "member_left"]
+    assert listener.get_payloads("room:updated") == [{"roomId": room_id}] * 4
+    assert get_room(client, colleague, room_id)["name"] == "Market crew"
+
+
+def test_change_without_effect_adds_no_line(client, room_id, employee, colleague, outsider):
+    rename_room(client, employee, room_id, "Weekend crew")
+    add_members(client, employee, room_id, colleague)
+    remove_member(client, employee, room_id, outsider)
+
+    assert list_messages(client, employee, room_id) == []
+
+
+def test_only_the_creator_manages_the_room(client, room_id, employee, colleague, outsider):
+    assert rename_room(client, colleague, room_id, "Mine").status_code == 403
+    assert add_members(client, colleague, room_id, outsider).status_code == 403
+    assert remove_member(client, colleague, room_id, employee).status_code == 403
+
+
+def test_longest_standing_member_takes_over(client, outsider, room_id, employee, colleague):
+    add_members(client, employee, room_id, outsider)
+
+    remove_member(client, employee, room_id, employee)
+
+    assert get_room(client, outsider, room_id)["createdBy"] == str(colleague.id)
+
+
+def test_deactivated_creator_is_replaced(client, room_id, employee, colleague, manager):
+    call_api(client, manager, "POST", f"/members/{employee.id}/deactivate")
+
+    assert get_room(client, colleague, room_id)["createdBy"] == str(colleague.id)
+    assert list_values(client, colleague, f"/rooms/{room_id}/members", "isActive") == [True, False]
+
+
+def test_status_change_reaches_a_member_from_another_group(client, hq_admin, employee):
+    create_room(hq_admin, employee)
+    listener = connect_socket(hq_admin)
+
+    call_api(client, employee, "PUT", "/me/status", status="private")
+
+    assert listener.get_payloads("user:changed")[0]["user"]["status"] == "private"
