@@ -29,13 +29,13 @@ const FEATURES = [
   "editor",
   "outbox",
   "team",
-  "feed",
   "push",
   "notices",
   "helpStores",
   "freeGroups",
   "companion",
   "admin",
+  "feed",
   "profile",
 ];
 

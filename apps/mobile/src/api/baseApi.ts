@@ -12,6 +12,7 @@ export const CACHE_TAGS = [
   "FollowUp",
   "GroupCounts",
   "Groups",
+  "Invites",
   "Post",
   "Tags",
   "UnconfirmedPosts",

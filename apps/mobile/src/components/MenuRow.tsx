@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 
+import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 import { Text } from "./Text";
@@ -10,6 +11,8 @@ export interface MenuRowProps {
   title: string;
   subtitle?: string;
   value?: string;
+  /** The number of items that wait for the user. */
+  badgeCount?: number;
   /** Null for a row that acts at once instead of opening a screen. */
   trailingIcon?: LucideIcon | null;
   isDestructive?: boolean;
@@ -20,6 +23,7 @@ export interface MenuRowProps {
 export function MenuRow({
   icon,
   value,
+  badgeCount = 0,
   trailingIcon = ChevronRightIcon,
   isDestructive = false,
   ...rowProps
@@ -39,6 +43,7 @@ export function MenuRow({
               {value}
             </Text>
           )}
+          <CountBadge count={badgeCount} tone="warningSolid" />
           {trailingIcon && <Icon icon={trailingIcon} size={18} color="onSurfaceMuted" />}
         </>
       }

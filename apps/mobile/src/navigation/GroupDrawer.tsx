@@ -1,11 +1,16 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 
 import { GroupSwitcher } from "../features/groups/GroupSwitcher";
+import { PendingHelpStores } from "../features/helpStores/PendingHelpStores";
 import { radius } from "../theme/tokens";
 import { MainTabs } from "./MainTabs";
 
 export const GroupDrawer = createDrawerNavigator({
-  drawerContent: ({ navigation }) => <GroupSwitcher onClose={() => navigation.closeDrawer()} />,
+  drawerContent: ({ navigation }) => (
+    <GroupSwitcher onClose={() => navigation.closeDrawer()}>
+      <PendingHelpStores onOpen={() => navigation.closeDrawer()} />
+    </GroupSwitcher>
+  ),
   screenOptions: {
     headerShown: false,
     drawerType: "front",

@@ -2,7 +2,6 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useSelector } from "react-redux";
 
-import { AdminScreen } from "../features/admin/AdminScreen";
 import { GalleryScreen } from "../features/attachments/GalleryScreen";
 import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
@@ -18,13 +17,12 @@ import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
 import { OutboxScreen } from "../features/outbox/OutboxScreen";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { TagFeedScreen } from "../features/search/TagFeedScreen";
+import { ADMIN_SCREENS } from "./adminScreens";
+import { FORM_OPTIONS } from "./formOptions";
 import { GroupDrawer } from "./GroupDrawer";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
 const useIsSignedOut = () => !useIsSignedIn();
-
-// A native modal would cover the sheets and toasts, so a form only borrows its animation.
-const FORM_OPTIONS = { animation: "slide_from_bottom" } as const;
 
 export const RootStack = createNativeStackNavigator({
   // Inside the navigator, so that the content of a sheet can navigate.
@@ -43,7 +41,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Main: GroupDrawer,
-        Admin: AdminScreen,
+        ...ADMIN_SCREENS,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
         EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },

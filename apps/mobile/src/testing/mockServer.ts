@@ -1,6 +1,7 @@
 import { http, HttpResponse, type JsonBodyType } from "msw";
 import { setupServer } from "msw/native";
 
+import { buildAdminOverview } from "./adminBuilders";
 import { buildCurrentUser, buildGroup, buildPage } from "./builders";
 
 export const API_URL = "http://127.0.0.1:9";
@@ -19,6 +20,8 @@ const DEFAULT_RESPONSES = {
   "/me": buildCurrentUser(),
   "/me/follow-up-count": { postCount: 0 },
   "/me/group-counts": buildPage([]),
+  "/me/help-memberships": buildPage([]),
+  "/admin/overview": buildAdminOverview(),
   "/groups": buildPage([buildGroup()]),
   "/groups/:groupId/members": buildPage([]),
   "/groups/:groupId/posts": buildPage([]),

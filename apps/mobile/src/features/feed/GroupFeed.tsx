@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import PencilLineIcon from "lucide-react-native/icons/pencil-line";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import type { JoinedGroup } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
@@ -9,6 +10,8 @@ import { LabeledDivider } from "../../components/LabeledDivider";
 import { QueryList } from "../../components/QueryList";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatNumber } from "../../lib/text";
+import { spacing } from "../../theme/tokens";
+import { SetupCallout } from "../admin/SetupCallout";
 import { PinnedPostCard } from "../posts/PinnedPostCard";
 import { PostRow } from "../posts/PostRow";
 import { QueuedPostRow } from "./QueuedPostRow";
@@ -51,7 +54,12 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
         items={items}
         renderItem={renderItem}
         getItemType={(item) => item.type}
-        ListHeaderComponent={<ShortcutCards />}
+        ListHeaderComponent={
+          <>
+            <ShortcutCards />
+            {group.type === "hq" && <SetupCallout style={styles.setupCallout} />}
+          </>
+        }
         emptyView={
           <EmptyView
             icon={PencilLineIcon}
@@ -65,3 +73,7 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  setupCallout: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,11 +1,13 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import SettingsIcon from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { JoinedGroup } from "../../api/schema";
 import { HeaderBar } from "../../components/HeaderBar";
 import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
 import { Logo } from "../../components/Logo";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
@@ -53,6 +55,14 @@ export function GroupHeader({ below }: { below?: ReactNode }) {
           )}
         </View>
       </Touchable>
+      {group?.type === "free" && (
+        <IconButton
+          icon={SettingsIcon}
+          label="Group settings"
+          color="onHeader"
+          onPress={() => navigation.navigate("GroupSettings", { groupId: group.id })}
+        />
+      )}
       {user && (
         <Touchable
           aria-label="Your profile"

@@ -1,11 +1,16 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
+import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import HandshakeIcon from "lucide-react-native/icons/handshake";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { PropsWithChildren } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { JoinedGroup } from "../../api/schema";
 import { ListRow } from "../../components/ListRow";
 import { Logo } from "../../components/Logo";
+import { MenuRow } from "../../components/MenuRow";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../device/appServices";
@@ -21,6 +26,7 @@ import { useListGroupsQuery } from "./groupsApi";
 import { GroupTile } from "./GroupTile";
 import { useCurrentGroup } from "./useCurrentGroup";
 import { useGroupCounts } from "./useGroupCounts";
+import { useMembershipExpiry } from "./useMembershipExpiry";
 
 const SECTIONS: { title: string; includesGroup: (group: JoinedGroup) => boolean }[] = [
   { title: "Your team", includesGroup: (group) => group.type === "hq" },
@@ -32,8 +38,9 @@ const SECTIONS: { title: string; includesGroup: (group: JoinedGroup) => boolean 
   { title: "Free groups", includesGroup: (group) => group.type === "free" },
 ];
 
-/** The content of the drawer. */
-export function GroupSwitcher({ onClose }: { onClose: () => void }) {
+/** The content of the drawer. `children` follow the groups. */
+export function GroupSwitcher({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
@@ -41,6 +48,12 @@ export function GroupSwitcher({ onClose }: { onClose: () => void }) {
   const isOpen = useDrawerStatus() === "open";
   const { data: user } = useGetCurrentUserQuery();
   const { data: groups = [] } = useListGroupsQuery();
+  useMembershipExpiry();
+
+  function openScreen(name: "JoinHelpStore" | "NewFreeGroup"): void {
+    onClose();
+    navigation.navigate(name);
+  }
 
   function selectGroup(group: JoinedGroup): void {
     dispatch(groupSelected(group.id));
@@ -70,7 +83,22 @@ export function GroupSwitcher({ onClose }: { onClose: () => void }) {
             </View>
           ),
         )}
+        {children}
       </ScrollView>
+      <View style={styles.footer}>
+        <MenuRow
+          icon={HandshakeIcon}
+          title="Join a help store"
+          trailingIcon={null}
+          onPress={() => openScreen("JoinHelpStore")}
+        />
+        <MenuRow
+          icon={PlusIcon}
+          title="New free group"
+          trailingIcon={null}
+          onPress={() => openScreen("NewFreeGroup")}
+        />
+      </View>
     </View>
   );
 }
@@ -109,6 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.xs,
   },
   organizationName: { flex: 1, fontSize: 20 },
+  footer: { paddingTop: spacing.xs, borderTopWidth: 1, borderColor: colors.outline },
   highlight: {
     position: "absolute",
     top: 0,

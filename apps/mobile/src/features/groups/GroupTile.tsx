@@ -1,10 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
+import ArchiveIcon from "lucide-react-native/icons/archive";
 import BuildingIcon from "lucide-react-native/icons/building";
 import HandshakeIcon from "lucide-react-native/icons/handshake";
 import StoreIcon from "lucide-react-native/icons/store";
 import UsersRoundIcon from "lucide-react-native/icons/users-round";
 
-import type { GroupType, JoinedGroup } from "../../api/schema";
+import type { GroupResponse, GroupType, JoinedGroup } from "../../api/schema";
 import { IconTile } from "../../components/IconTile";
 import { pickAccent } from "../../theme/pickAccent";
 
@@ -14,7 +15,13 @@ export const GROUP_ICONS: Record<GroupType, LucideIcon> = {
   hq: BuildingIcon,
 };
 
-export function GroupTile({ group, size }: { group: JoinedGroup; size: number }) {
+interface GroupTileProps {
+  group: GroupResponse & Partial<JoinedGroup>;
+  size: number;
+}
+
+export function GroupTile({ group, size }: GroupTileProps) {
+  if (group.archived) return <IconTile icon={ArchiveIcon} tone="slate" size={size} />;
   if (group.membershipKind === "help") {
     return <IconTile icon={HandshakeIcon} tone="orange" size={size} />;
   }

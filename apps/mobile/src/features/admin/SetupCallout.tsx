@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import StoreIcon from "lucide-react-native/icons/store";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+
+import { useGetAdminOverviewQuery } from "./adminApi";
+import { Callout } from "./Callout";
+import { InviteManagerCallout } from "./invites/InviteManagerCallout";
+
+/** Leads an HQ admin to create a store and invite its manager. Renders nothing after that. */
+export function SetupCallout({ style }: { style?: StyleProp<ViewStyle> }) {
+  const navigation = useNavigation();
+  const { data: overview } = useGetAdminOverviewQuery();
+
+  if (overview?.unstaffedStore) {
+    return (
+      <View style={style}>
+        <InviteManagerCallout store={overview.unstaffedStore} />
+      </View>
+    );
+  }
+  if (overview?.storeCount !== 0) return null;
+
+  return (
+    <View style={style}>
+      <Callout
+        icon={StoreIcon}
+        title="Set up your first store"
+        message="Name it and invite its manager, who then brings in the team."
+        action={{ label: "Create a store", onPress: () => navigation.navigate("NewStore") }}
+      />
+    </View>
+  );
+}

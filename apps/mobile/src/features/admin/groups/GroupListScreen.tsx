@@ -1,0 +1,94 @@
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePageItems } from "../../../api/pagination";
+import type { AdministeredGroup } from "../../../api/schema";
+import { Icon } from "../../../components/Icon";
+import { ListRow } from "../../../components/ListRow";
+import { NoResultsView } from "../../../components/NoResultsView";
+import { QueryList } from "../../../components/QueryList";
+import { RoundCheck } from "../../../components/RoundCheck";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { SearchField } from "../../../components/SearchField";
+import { formatCount } from "../../../lib/text";
+import { spacing } from "../../../theme/tokens";
+import { GroupTile } from "../../groups/GroupTile";
+import { useNameSearch } from "../../people/useNameSearch";
+import { type GroupFilter, useListAdministeredGroupsInfiniteQuery } from "../adminApi";
+
+interface GroupListScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  filter: GroupFilter;
+  emptyView: ReactElement;
+  /** The group that has a check, in a list from which one is chosen. */
+  checkedGroupId?: string;
+  onSelect: (group: AdministeredGroup) => void;
+}
+
+/** A searchable list of the groups that the user administers. `children` float above it. */
+export function GroupListScreen({
+  title,
+  subtitle,
+  filter,
+  emptyView,
+  checkedGroupId,
+  onSelect,
+  children,
+}: GroupListScreenProps) {
+  const { searchText, inputProps, clearSearch } = useNameSearch();
+  const groupsQuery = useListAdministeredGroupsInfiniteQuery({ ...filter, searchText });
+  const groups = usePageItems(groupsQuery);
+  const searchLabel = filter.type === "store" ? "Search stores" : "Search groups";
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          below={<SearchField {...inputProps} label={searchLabel} />}
+        />
+      }
+    >
+      <QueryList
+        key={searchText}
+        query={groupsQuery}
+        items={groups}
+        ListHeaderComponent={<View style={styles.topMargin} />}
+        renderItem={({ item: group }) => (
+          <ListRow
+            title={group.name}
+            subtitle={describeGroup(group)}
+            leading={<GroupTile group={group} size={42} />}
+            trailing={
+              group.id === checkedGroupId ? (
+                <RoundCheck isChecked />
+              ) : (
+                <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
+              )
+            }
+            aria-selected={group.id === checkedGroupId}
+            onPress={() => onSelect(group)}
+          />
+        )}
+        emptyView={
+          searchText ? <NoResultsView searchText={searchText} onClear={clearSearch} /> : emptyView
+        }
+      />
+      {children}
+    </Screen>
+  );
+}
+
+function describeGroup(group: AdministeredGroup): string {
+  const size = formatCount(group.memberCount, "member");
+  if (group.archived) return `Archived · ${size}`;
+  return group.type === "store" && !group.hasManager ? `${size} · No manager yet` : size;
+}
+
+const styles = StyleSheet.create({
+  topMargin: { height: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import PlusIcon from "lucide-react-native/icons/plus";
+import TicketIcon from "lucide-react-native/icons/ticket";
+
+import { usePageItems } from "../../../api/pagination";
+import { EmptyView } from "../../../components/EmptyView";
+import { FloatingButton } from "../../../components/FloatingButton";
+import { QueryList } from "../../../components/QueryList";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ListSectionTitle } from "../../../components/SectionTitle";
+import { InviteRow } from "./InviteRow";
+import { useListInvitesInfiniteQuery } from "./invitesApi";
+
+export function InvitesScreen() {
+  const navigation = useNavigation();
+  const invitesQuery = useListInvitesInfiniteQuery();
+  const invites = usePageItems(invitesQuery);
+
+  return (
+    <Screen header={<ScreenHeader title="Invite codes" />}>
+      <QueryList
+        query={invitesQuery}
+        items={invites}
+        renderItem={({ item: invite, index }) => (
+          <>
+            {index === 0 && <ListSectionTitle title="Active, newest first" />}
+            <InviteRow invite={invite} />
+          </>
+        )}
+        emptyView={
+          <EmptyView
+            icon={TicketIcon}
+            title="No active invites"
+            message="New people need an invite code the first time they sign in."
+          />
+        }
+      />
+      <FloatingButton
+        icon={PlusIcon}
+        label="New invite"
+        showsLabel
+        onPress={() => navigation.navigate("NewInvite", {})}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import UserRoundPlusIcon from "lucide-react-native/icons/user-round-plus";
+import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
+import UsersRoundIcon from "lucide-react-native/icons/users-round";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePageItems } from "../../../api/pagination";
+import { EmptyView } from "../../../components/EmptyView";
+import { FloatingButton } from "../../../components/FloatingButton";
+import { Icon } from "../../../components/Icon";
+import { ListRow } from "../../../components/ListRow";
+import { NoResultsView } from "../../../components/NoResultsView";
+import { QueryList } from "../../../components/QueryList";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { SearchField } from "../../../components/SearchField";
+import { spacing } from "../../../theme/tokens";
+import { useNameSearch } from "../../people/useNameSearch";
+import { UserAvatar } from "../../users/UserAvatar";
+import { ROLE_NAMES } from "../../users/userTexts";
+import { ChoiceChips } from "../ChoiceChips";
+import type { StoreReference } from "../groups/storeReference";
+import { type MemberFilter, useSearchMembersInfiniteQuery } from "./membersApi";
+
+const FILTERS: Record<string, MemberFilter> = {
+  Active: {},
+  Managers: { role: "manager" },
+  Deactivated: { state: "deactivated" },
+};
+
+export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreReference }>) {
+  const { store } = route.params;
+  const navigation = useNavigation();
+  const { searchText, inputProps, clearSearch } = useNameSearch();
+  const [filterName, setFilterName] = useState("Active");
+  const membersQuery = useSearchMembersInfiniteQuery({
+    ...FILTERS[filterName],
+    homeStoreId: store?.id,
+    searchText,
+  });
+  const members = usePageItems(membersQuery);
+
+  function renderEmptyView(): ReactElement {
+    if (searchText) return <NoResultsView searchText={searchText} onClear={clearSearch} />;
+    if (filterName === "Deactivated") {
+      return (
+        <EmptyView
+          icon={UserRoundXIcon}
+          tone="slate"
+          title="Nobody is deactivated"
+          message="People who have left appear here, in case they come back."
+        />
+      );
+    }
+    return (
+      <EmptyView
+        icon={UsersRoundIcon}
+        title="Nobody here yet"
+        message="People appear here once they've joined with an invite code."
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Members"
+          subtitle={store?.name}
+          below={<SearchField {...inputProps} label="Search name, store or e-mail" />}
+        />
+      }
+    >
+      <View style={styles.filters}>
+        <ChoiceChips
+          label="Show"
+          options={Object.keys(FILTERS)}
+          selectedOption={filterName}
+          onSelect={setFilterName}
+        />
+      </View>
+      <QueryList
+        key={`${filterName} ${searchText}`}
+        query={membersQuery}
+        items={members}
+        renderItem={({ item: member }) => (
+          <ListRow
+            title={member.displayName}
+            subtitle={`${ROLE_NAMES[member.role]} · ${member.homeStoreName}`}
+            leading={<UserAvatar user={member} size={40} />}
+            trailing={<Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />}
+            onPress={() => navigation.navigate("MemberAccount", { userId: member.id })}
+          />
+        )}
+        emptyView={renderEmptyView()}
+      />
+      <FloatingButton
+        icon={UserRoundPlusIcon}
+        label="Invite"
+        showsLabel
+        onPress={() => navigation.navigate("NewInvite", { store })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});
