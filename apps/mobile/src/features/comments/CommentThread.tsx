@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { useSelector } from "react-redux";
 
@@ -16,13 +16,19 @@ import { CommentList } from "./CommentList";
 import { queueComment } from "./commentSender";
 import { useThreadScrolling } from "./useThreadScrolling";
 
-interface CommentThreadProps extends PropsWithChildren {
+export interface CommentThreadProps {
   post: PostResponse;
   targetCommentId?: string;
+  onScroll: ScrollViewProps["onScroll"];
 }
 
 /** Scrolls `children`, which show `post`, together with its comments and the composer. */
-export function CommentThread({ post, targetCommentId, children }: CommentThreadProps) {
+export function CommentThread({
+  post,
+  targetCommentId,
+  onScroll,
+  children,
+}: PropsWithChildren<CommentThreadProps>) {
   const dispatch = useAppDispatch();
   const { data: members } = useListMembersQuery(post.groupId);
   const draft = useSelector((state: RootState) => selectComposerDraft(state, post.id));
@@ -32,7 +38,12 @@ export function CommentThread({ post, targetCommentId, children }: CommentThread
   const { scrollViewProps, contentRef, targetRowRef } = useThreadScrolling(controller.inputRef);
 
   return (
-    <ScrollContent {...scrollViewProps} contentContainerStyle={styles.content}>
+    <ScrollContent
+      {...scrollViewProps}
+      onScroll={onScroll}
+      scrollEventThrottle={100}
+      contentContainerStyle={styles.content}
+    >
       <View ref={contentRef} collapsable={false}>
         <View style={styles.post}>
           {children}

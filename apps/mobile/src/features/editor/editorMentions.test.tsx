@@ -25,6 +25,17 @@ it("sends the id of the chosen one of two members with one name", async () => {
   );
 });
 
+it("starts a mention from the toolbar, after a space", async () => {
+  mockEndpoint("get", "/groups/:groupId/members", buildPage([tom]));
+  await renderScreen("NewPost", { groupId: HOME_STORE_ID });
+  await fillField("Post text", "Ask");
+
+  await pressButton("Mention someone");
+  await pressButton("Mention Tom Becker");
+
+  expect(screen.getByLabelText("Post text")).toHaveDisplayValue("Ask @Tom Becker ");
+});
+
 it.each([
   ["Ask @Tom Becker today", [tom.id]],
   ["Ask anyone", []],

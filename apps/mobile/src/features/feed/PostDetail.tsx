@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSelector } from "react-redux";
 
-import type { PostResponse } from "../../api/schema";
 import { BottomBar } from "../../components/BottomBar";
 import { EmptyView } from "../../components/EmptyView";
 import { spacing } from "../../theme/tokens";
 import { selectCurrentUserId } from "../auth/authSlice";
-import { CommentThread } from "../comments/CommentThread";
+import { CommentThread, type CommentThreadProps } from "../comments/CommentThread";
 import { ConfirmationSection } from "../confirmations/ConfirmationSection";
 import { ConfirmBar } from "../confirmations/ConfirmBar";
 import { RemindControls } from "../confirmations/RemindControls";
@@ -16,7 +15,7 @@ import { countPendingMembers } from "../posts/confirmationRules";
 import { useLocallyConfirmedPost } from "../posts/localConfirmations";
 import { PostContent } from "./PostContent";
 
-export function PostDetail(props: { post: PostResponse; targetCommentId?: string }) {
+export function PostDetail(props: CommentThreadProps) {
   const post = useLocallyConfirmedPost(props.post);
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -32,7 +31,7 @@ export function PostDetail(props: { post: PostResponse; targetCommentId?: string
 
   return (
     <>
-      <CommentThread post={post} targetCommentId={props.targetCommentId}>
+      <CommentThread {...props} post={post}>
         <PostContent post={post} />
         {post.progress && <ConfirmationSection post={post} />}
         {canRemind && hasConfirmBar && <View style={styles.controls}>{remindControls}</View>}

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
 
 import { isNotFoundError } from "../../api/apiError";
 import { QueryFallback } from "../../components/QueryFallback";
@@ -9,6 +10,9 @@ import { useGetPostQuery } from "../posts/postsApi";
 import { PostDetail } from "./PostDetail";
 import { PostMenuButton } from "./PostMenuButton";
 
+// Beyond this scroll offset, the header takes over the title of the post.
+const TITLE_SCROLL_OFFSET = 64;
+
 type PostDetailParams = {
   postId: string;
   /** Scrolls to this comment. */
@@ -16,6 +20,7 @@ type PostDetailParams = {
 };
 
 export function PostDetailScreen({ route }: StaticScreenProps<PostDetailParams>) {
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const postQuery = useGetPostQuery({ postId: route.params.postId });
   const post = isNotFoundError(postQuery.error) ? undefined : postQuery.currentData;
 
@@ -23,7 +28,7 @@ export function PostDetailScreen({ route }: StaticScreenProps<PostDetailParams>)
     <Screen
       header={
         <ScreenHeader
-          title="Post"
+          title={isTitleHidden && post?.title ? post.title : "Post"}
           subtitle={post?.groupName}
           action={post && <PostMenuButton post={post} />}
         />
@@ -31,7 +36,13 @@ export function PostDetailScreen({ route }: StaticScreenProps<PostDetailParams>)
     >
       <OfflineBanner />
       {post ? (
-        <PostDetail post={post} targetCommentId={route.params.commentId} />
+        <PostDetail
+          post={post}
+          targetCommentId={route.params.commentId}
+          onScroll={(event) =>
+            setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+          }
+        />
       ) : (
         <QueryFallback query={postQuery} />
       )}

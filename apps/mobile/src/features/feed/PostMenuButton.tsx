@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import CopyIcon from "lucide-react-native/icons/copy";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import PencilIcon from "lucide-react-native/icons/pencil";
+import ShareIcon from "lucide-react-native/icons/share";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { ActivityIndicator } from "react-native-paper";
 import { useSelector } from "react-redux";
 
 import type { PostResponse } from "../../api/schema";
@@ -11,17 +13,22 @@ import { ActionSheet } from "../../components/ActionSheet";
 import { copyText } from "../../components/copyText";
 import { HeaderIconButton } from "../../components/HeaderIconButton";
 import { PromptSheet } from "../../components/PromptSheet";
+import { useTheme } from "../../theme/useTheme";
 import { selectCurrentUserId } from "../auth/authSlice";
+import { useConfirmationExport } from "../confirmations/useConfirmationExport";
 import { useDeletePostMutation } from "../posts/postsApi";
 
 export function PostMenuButton({ post }: { post: PostResponse }) {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
   const [deletePost, { isLoading: isDeleting }] = useDeletePostMutation();
+  const { exportConfirmations, isExporting } = useConfirmationExport();
   const closeSheet = () => setOpenSheet(null);
 
   if (post.deleted) return null;
+  if (isExporting) return <ActivityIndicator aria-label="Exporting" color={colors.onHeader} />;
 
   return (
     <>
@@ -38,6 +45,14 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
               title: "Copy text",
               onPress: () => copyText(`${post.title}\n\n${post.body}`),
             },
+            post.canManage &&
+              post.requiresConfirm && {
+                icon: ShareIcon,
+                title: "Export confirmations",
+                subtitle: "A CSV file for a spreadsheet",
+                onPress: () =>
+                  exportConfirmations(`/posts/${post.id}/confirmations/export`, post.title),
+              },
             isAuthor && {
               icon: PencilIcon,
               title: "Edit post",

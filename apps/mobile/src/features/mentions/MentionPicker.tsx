@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import type { UserSummary } from "../../api/schema";
 import { createStyles } from "../../theme/createStyles";
+import { radius, spacing } from "../../theme/tokens";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { UserRow } from "../users/UserRow";
 import { ROLE_NAMES } from "../users/userTexts";
@@ -61,7 +62,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 0,
     flexShrink: 0,
     maxHeight: MAX_HEIGHT,
-    borderTopWidth: 1,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    boxShadow: `0 2px 12px -4px ${colors.shadow}`,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
