@@ -5,6 +5,7 @@ import type { ApiClient } from "./apiClient";
 import { type ApiError, convertToApiError } from "./apiError";
 
 export const CACHE_TAGS = [
+  "ApiKeys",
   "Comments",
   "Confirmations",
   "CurrentUser",
@@ -13,6 +14,7 @@ export const CACHE_TAGS = [
   "GroupCounts",
   "Groups",
   "Invites",
+  "Links",
   "Post",
   "Tags",
   "UnconfirmedPosts",

@@ -1,7 +1,8 @@
 import { tokenize } from "linkifyjs";
-import { Linking, Text as NativeText } from "react-native";
+import { Text as NativeText } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
+import { openExternalUrl } from "./openExternalUrl";
 
 const ALLOWED_LINK_PATTERN = /^(https?|mailto):/i;
 
@@ -13,7 +14,7 @@ export function LinkedText({ text }: { text: string }) {
     const href = token.toHref("https");
     if (!token.isLink || !ALLOWED_LINK_PATTERN.test(href)) return token.toString();
     return (
-      <NativeText key={index} role="link" onPress={() => Linking.openURL(href)} style={styles.link}>
+      <NativeText key={index} role="link" onPress={() => openExternalUrl(href)} style={styles.link}>
         {token.toString()}
       </NativeText>
     );

@@ -16,6 +16,7 @@ export interface MenuRowProps {
   /** Null for a row that acts at once instead of opening a screen. */
   trailingIcon?: LucideIcon | null;
   isDestructive?: boolean;
+  role?: "link";
   onPress: () => void;
 }
 

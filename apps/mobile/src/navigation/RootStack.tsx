@@ -7,6 +7,10 @@ import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
 import { JoinScreen } from "../features/auth/JoinScreen";
 import { SignInScreen } from "../features/auth/SignInScreen";
+import { CompanionToolsScreen } from "../features/companion/CompanionToolsScreen";
+import { LinkSettingsScreen } from "../features/companion/LinkSettingsScreen";
+import { NewApiKeyScreen } from "../features/companion/NewApiKeyScreen";
+import { SurveySummaryScreen } from "../features/companion/SurveySummaryScreen";
 import { FollowUpScreen } from "../features/confirmations/FollowUpScreen";
 import { ToConfirmScreen } from "../features/confirmations/ToConfirmScreen";
 import { EditPostScreen } from "../features/editor/EditPostScreen";
@@ -42,15 +46,19 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Main: GroupDrawer,
         ...ADMIN_SCREENS,
+        CompanionTools: CompanionToolsScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
         EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
         FollowUp: FollowUpScreen,
         Gallery: { screen: GalleryScreen, options: { animation: "fade", gestureEnabled: false } },
+        LinkSettings: { screen: LinkSettingsScreen, options: FORM_OPTIONS },
+        NewApiKey: { screen: NewApiKeyScreen, options: FORM_OPTIONS },
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
         PostDetail: PostDetailScreen,
         Search: SearchScreen,
+        SurveySummary: SurveySummaryScreen,
         TagFeed: TagFeedScreen,
         ToConfirm: ToConfirmScreen,
       },

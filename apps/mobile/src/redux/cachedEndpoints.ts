@@ -10,6 +10,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   listUnconfirmedPosts: { priority: "unconfirmed" },
   listPosts: { priority: getFeedPriority },
 
+  getExternalLinks: { priority: "list" },
   getFollowUpCount: { priority: "list" },
   listFollowUpPosts: { priority: "list" },
   listMembers: { priority: "list" },

@@ -3,6 +3,7 @@ import type { AppSocket } from "../api/socket";
 import type { AppDispatch } from "../device/appServices";
 import { subscribeToAuthEvents } from "../features/auth/authEvents";
 import { subscribeToCommentEvents } from "../features/comments/commentEvents";
+import { subscribeToCompanionEvents } from "../features/companion/companionEvents";
 import { subscribeToConfirmationEvents } from "../features/confirmations/confirmationEvents";
 import { subscribeToGroupEvents } from "../features/groups/groupEvents";
 import { subscribeToPostEvents } from "../features/posts/postEvents";
@@ -13,6 +14,7 @@ export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch
 
   subscribeToAuthEvents(socket, dispatch);
   subscribeToCommentEvents(socket, dispatch);
+  subscribeToCompanionEvents(socket, dispatch);
   subscribeToConfirmationEvents(socket, dispatch);
   subscribeToGroupEvents(socket, dispatch);
   subscribeToPostEvents(socket, dispatch);

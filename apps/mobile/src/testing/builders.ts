@@ -4,6 +4,7 @@ import type { Page } from "../api/pagination";
 import type {
   AttachmentResponse,
   CurrentUser,
+  ExternalLinksResponse,
   GroupMember,
   JoinedGroup,
   PostResponse,
@@ -125,6 +126,17 @@ export function buildTag(fields?: Partial<TagResponse>): TagResponse {
     color: "red",
     postCount: 1,
     latestPostTitle: "New allergen sheet",
+    ...fields,
+  };
+}
+
+export function buildExternalLinks(fields?: Partial<ExternalLinksResponse>): ExternalLinksResponse {
+  return {
+    mysteryShopperUrl: null,
+    surveyResultsUrl: null,
+    supervisorUrl: null,
+    surveyAnswerUrl: null,
+    summary: null,
     ...fields,
   };
 }

@@ -2,7 +2,7 @@ import { http, HttpResponse, type JsonBodyType } from "msw";
 import { setupServer } from "msw/native";
 
 import { buildAdminOverview } from "./adminBuilders";
-import { buildCurrentUser, buildGroup, buildPage } from "./builders";
+import { buildCurrentUser, buildExternalLinks, buildGroup, buildPage } from "./builders";
 
 export const API_URL = "http://127.0.0.1:9";
 
@@ -18,6 +18,7 @@ export interface RecordedRequest {
 // What the tabs and the post screens always request, for an employee in an empty store.
 const DEFAULT_RESPONSES = {
   "/me": buildCurrentUser(),
+  "/me/external-links": buildExternalLinks(),
   "/me/follow-up-count": { postCount: 0 },
   "/me/group-counts": buildPage([]),
   "/me/help-memberships": buildPage([]),
@@ -26,6 +27,7 @@ const DEFAULT_RESPONSES = {
   "/groups/:groupId/members": buildPage([]),
   "/groups/:groupId/posts": buildPage([]),
   "/groups/:groupId/tags": buildPage([]),
+  "/link-settings": { mysteryShopperUrl: null, surveyResultsUrl: null, supervisorUrl: null },
   "/posts/:postId/comments": buildPage([]),
 };
 

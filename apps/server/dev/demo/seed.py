@@ -1,4 +1,5 @@
 from dev.demo.comments import seed_comments
+from dev.demo.companion import seed_companion_tools
 from dev.demo.people import seed_people
 from dev.demo.post_files import seed_post_files
 from dev.demo.posts import seed_posts
@@ -11,5 +12,6 @@ def seed_demo_data() -> None:
     seed_posts(chain)
     seed_post_files(chain)
     seed_comments(chain)
+    seed_companion_tools(chain)
     seed_read_markers()
     db.session.commit()

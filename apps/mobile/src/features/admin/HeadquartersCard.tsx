@@ -1,6 +1,11 @@
 import { Card } from "../../components/Card";
+import { CompanionToolsRow } from "../companion/CompanionToolsRow";
 
 /** The rows of Admin that only HQ admins see. */
 export function HeadquartersCard() {
-  return <Card title="Headquarters"></Card>;
+  return (
+    <Card title="Headquarters">
+      <CompanionToolsRow />
+    </Card>
+  );
 }

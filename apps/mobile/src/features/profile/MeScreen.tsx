@@ -2,6 +2,7 @@ import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
 import { AdminCard } from "../admin/AdminCard";
+import { ToolsCard } from "../companion/ToolsCard";
 import { JoinHelpStoreRow } from "../helpStores/JoinHelpStoreRow";
 import { ProfileHeader } from "./ProfileHeader";
 import { SignOutRow } from "./SignOutRow";
@@ -11,6 +12,7 @@ export function MeScreen() {
     <Screen header={<ProfileHeader />} background="background">
       <ScrollContent>
         <AdminCard />
+        <ToolsCard />
         <Card title="Account">
           <JoinHelpStoreRow />
           <SignOutRow />
