@@ -1,5 +1,7 @@
 """Routes for the browser preview and the end-to-end tests. They answer only on loopback."""
 
+import subprocess
+import sys
 from ipaddress import ip_address
 from uuid import UUID
 
@@ -40,5 +42,13 @@ def create_dev_blueprint(mailer: ConsoleMailer, push_sender: FakePushSender) -> 
     def create_organization() -> dict[str, str]:
         invite = organization_service.create_organization(request.get_json()["name"])
         return {"inviteCode": invite.code}
+
+    @blueprint.post("/commands/create-organization")
+    @mark_public
+    def run_create_organization_command() -> dict[str, str]:
+        """Run the operator's command on this server's database, whose address a test lacks."""
+        command = [sys.executable, "-m", "flask", "--app", "dev.wsgi", "create-organization"]
+        name = request.get_json()["name"]
+        return {"output": subprocess.check_output([*command, "--", name], text=True)}
 
     return blueprint

@@ -1,5 +1,8 @@
 from dev.demo.comments import seed_comments
 from dev.demo.companion import seed_companion_tools
+from dev.demo.free_groups import seed_free_groups
+from dev.demo.help_stores import seed_help_stores
+from dev.demo.invites import seed_invites
 from dev.demo.people import seed_people
 from dev.demo.post_files import seed_post_files
 from dev.demo.posts import seed_posts
@@ -12,6 +15,9 @@ def seed_demo_data() -> None:
     seed_posts(chain)
     seed_post_files(chain)
     seed_comments(chain)
+    seed_help_stores(chain)
+    seed_free_groups(chain)
+    seed_invites(chain)
     seed_companion_tools(chain)
     seed_read_markers()
     db.session.commit()

@@ -1,0 +1,152 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
+
+import type { AdministeredTag, Role } from "../../api/schema";
+import {
+  buildAdminOverview,
+  buildGroupDetails,
+  buildInvite,
+  buildMemberAccount,
+} from "../../testing/adminBuilders";
+import { buildCurrentUser, buildPage } from "../../testing/builders";
+import { mockEndpoint } from "../../testing/mockServer";
+import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
+
+function mockRole(role: Role) {
+  mockEndpoint("get", "/me", buildCurrentUser({ role }));
+}
+
+function mockStoreList() {
+  mockEndpoint(
+    "get",
+    "/admin/groups",
+    buildPage([buildGroupDetails({ id: "group-airport", name: "Airport" })]),
+  );
+}
+
+async function chooseOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
+describe("the Admin menu", () => {
+  it("shows a manager their own store and nothing of headquarters", async () => {
+    mockRole("manager");
+    await renderScreen("Admin");
+
+    expect(await screen.findByText("Store and help code")).toBeOnTheScreen();
+    expect(screen.queryAllByText(/^(Stores|Headquarters)$/)).toEqual([]);
+  });
+
+  it("leads an HQ admin without stores to create one", async () => {
+    mockRole("hq_admin");
+    mockEndpoint("get", "/admin/overview", buildAdminOverview({ storeCount: 0 }));
+    await renderScreen("Admin");
+
+    await pressButton("Create a store");
+
+    expect(await screen.findByLabelText("Store name")).toBeOnTheScreen();
+  });
+});
+
+describe("a member's account", () => {
+  function renderAccount(role: Role) {
+    mockEndpoint("get", "/members/user-tom", buildMemberAccount({ id: "user-tom", role }));
+    return renderScreen("MemberAccount", { userId: "user-tom" });
+  }
+
+  it("offers a manager no action on another manager", async () => {
+    mockRole("manager");
+    await renderAccount("manager");
+
+    expect(await screen.findByText("tom@shop.example")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button", { name: /Role|Transfer|Deactivate/ })).toEqual([]);
+  });
+
+  it("asks for a store when an HQ admin is demoted", async () => {
+    mockRole("hq_admin");
+    mockStoreList();
+    const requests = mockEndpoint("patch", "/members/user-tom", buildMemberAccount());
+    await renderAccount("hq_admin");
+
+    await pressButton(/^Role/);
+    await chooseOption(/^Manager/);
+    await pressButton(/^Airport/);
+    await pressButton("Transfer");
+
+    await waitFor(() =>
+      expect(requests[0]?.body).toEqual({ role: "manager", homeStoreId: "group-airport" }),
+    );
+  });
+});
+
+describe("invites", () => {
+  beforeEach(() => {
+    mockRole("hq_admin");
+    mockEndpoint("get", "/invites/invite-1", buildInvite());
+  });
+
+  it("need a store", async () => {
+    await renderScreen("NewInvite", {});
+    await screen.findByText("Choose a store");
+
+    await pressButton("Create invite");
+
+    expect(await screen.findByText("Choose the store that they join.")).toBeOnTheScreen();
+  });
+
+  it("keep the form's choices while the store is chosen", async () => {
+    mockStoreList();
+    const requests = mockEndpoint("post", "/invites", buildInvite());
+    await renderScreen("NewInvite", { role: "manager" });
+
+    await chooseOption("5");
+    await pressButton("Choose a store");
+    await pressButton(/^Airport/);
+    await pressButton("Create invite");
+
+    expect(await screen.findByText("K7QM 4XPD")).toBeOnTheScreen();
+    expect(requests[0]?.body).toMatchObject({
+      groupId: "group-airport",
+      role: "manager",
+      usesLeft: 5,
+    });
+  });
+
+  it("are shared with the link that fills in the code", async () => {
+    const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    await renderScreen("InviteDetail", { inviteId: "invite-1" });
+
+    await pressButton("Share");
+
+    expect(shareSpy).toHaveBeenCalledWith({
+      message: expect.stringContaining("kairan://invite/K7QM4XPD"),
+    });
+  });
+});
+
+describe("a tag", () => {
+  const tag: AdministeredTag = { id: "tag-1", name: "Menu", color: "blue", postCount: 3 };
+
+  it("is saved with its new name and color", async () => {
+    const requests = mockEndpoint("patch", "/tags/tag-1", tag);
+    await renderScreen("EditTag", { tag });
+
+    await fillField("Tag name", "Drinks");
+    await chooseOption("Pink");
+    await pressButton("Save");
+
+    await screen.findByRole("button", { name: /switch group/ });
+    expect(requests[0]?.body).toEqual({ name: "Drinks", color: "pink" });
+  });
+
+  it("is deleted without a question about unsaved changes", async () => {
+    mockEndpoint("delete", "/tags/tag-1");
+    await renderScreen("EditTag", { tag });
+
+    await fillField("Tag name", "Drinks");
+    await pressButton("Delete tag");
+    await pressButton("Delete");
+
+    expect(await screen.findByRole("button", { name: /switch group/ })).toBeOnTheScreen();
+  });
+});
