@@ -7,7 +7,9 @@ from kairan.core.errors import InvalidFieldError
 MAX_FILE_NAME_LENGTH = 255
 DEFAULT_STEM = "File"
 
-DIRECTORY_PREFIX = re.compile(r".*[/\\]")
+# Only in a name that starts like a path: cloud drives allow names such as "Shifts 1/9.pdf".
+DIRECTORY_PREFIX = re.compile(r"^([A-Za-z]:|\.*)[/\\](.*[/\\])?")
+PATH_SEPARATOR = re.compile(r"[/\\]")
 # Control characters, zero-width spaces, and the direction marks that can disguise an extension.
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x1f\x7f-\x9f\u200b\u200e\u200f\u2028-\u202e\u2066-\u2069\ufeff]"
@@ -25,7 +27,7 @@ def build_file_name(sent_name: str, file_type: FileType) -> str:
         message = f"A file name can be at most {MAX_FILE_NAME_LENGTH} characters."
         raise InvalidFieldError("fileName", message)
 
-    name = DIRECTORY_PREFIX.sub("", name).strip().rstrip(".")
+    name = PATH_SEPARATOR.sub("-", DIRECTORY_PREFIX.sub("", name.strip())).rstrip(".")
     if name.lower().endswith(file_type.extensions):
         return name
     stem = name.rpartition(".")[0] if name.lower().endswith(KNOWN_EXTENSIONS) else name

@@ -149,6 +149,7 @@ def test_oversized_body_is_refused_without_being_read(client, employee):
         ("レシ\u3099.pdf", "レジ.pdf"),
         ("C:\\Users\\Ren\\menu.pdf", "menu.pdf"),
         ("../../menu.pdf", "menu.pdf"),
+        ("Shifts 1/9.pdf", "Shifts 1-9.pdf"),
         ("me\x00nu\u202e.pdf", "menu.pdf"),
         ("..", "File.pdf"),
     ],
