@@ -19,11 +19,12 @@ test("a post with files", async ({ openApp, manager }) => {
   await captureScreen(page, "editor-file-sources");
 
   await page.getByLabel("Dismiss").click({ position: { x: 10, y: 200 } });
+  await page.getByRole("dialog").waitFor({ state: "detached" });
   const longName = "冬のドリンク レシピと盛り付けの手順（2027年1月 改訂版・全店舗共通）.pdf";
   await pickFiles(page, "Choose a document", SHELF, SHELF, DRINKS, SHELF, buildPdf(longName));
   await getText(page, "7 of 10").waitFor();
   await getButton(page, "Post").click();
-  await page.getByRole("link", { name: TITLE }).waitFor();
+  await getText(page, "All sent").waitFor();
   await captureScreen(page, "home-photos");
 
   await openPost(page, TITLE);

@@ -16,6 +16,7 @@ async function publishFiles(page: Page, ...files: ReturnType<typeof buildPdf>[])
   await pickFiles(page, "Choose a document", ...files);
   await getText(page, `${files.length} of 10`).waitFor();
   await getButton(page, "Post").click();
+  await getText(page, "All sent").waitFor();
 }
 
 test("check 11: a 30 MB image shows a size error and nothing uploads", async ({
@@ -74,6 +75,10 @@ test("a reader swipes and zooms in the gallery", async ({ openApp, manager, empl
   await photo.dblclick({ force: true });
 
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
+
+  await getButton(page, "Previous photo").click();
+
+  await expect(getText(page, "1 of 2")).toBeVisible();
 });
 
 test("an author replaces the file of a post", async ({ openApp, manager }) => {

@@ -27,6 +27,15 @@ def list_stored_files(media_directory):
     return list(media_directory.glob("*/*"))
 
 
+def post_multipart_body(client, user, body):
+    return client.post(
+        "/attachments",
+        input_stream=body,
+        content_type="multipart/form-data; boundary=x",
+        headers=build_auth_headers(user),
+    )
+
+
 def test_upload_returns_the_attachment(client, employee):
     response = upload_file(client, employee)
 
@@ -123,15 +132,23 @@ def test_size_limit_applies_to_the_original(client, employee, content, size_byte
 def test_oversized_body_is_refused_without_being_read(client, employee):
     body = BytesIO(bytes(30 * MEGABYTE))
 
-    response = client.post(
-        "/attachments",
-        input_stream=body,
-        content_type="multipart/form-data; boundary=x",
-        headers=build_auth_headers(employee),
-    )
+    response = post_multipart_body(client, employee, body)
 
     assert (response.status_code, body.tell()) == (413, 0)
     assert "10 MB" in response.json["message"]
+
+
+def test_no_transaction_is_open_while_the_body_is_read(client, employee):
+    transaction_states = set()
+
+    class RecordingStream(BytesIO):
+        def readinto(self, buffer):
+            transaction_states.add(db.session().in_transaction())
+            return super().readinto(buffer)
+
+    post_multipart_body(client, employee, RecordingStream(b"--x--"))
+
+    assert transaction_states == {False}
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import PlusIcon from "lucide-react-native/icons/plus";
 import XIcon from "lucide-react-native/icons/x";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -26,11 +27,15 @@ interface AttachmentStripProps {
   onAdd?: () => void;
 }
 
-/** The files of a form, in a row that scrolls sideways. */
+/** The files of a form, in a row that scrolls to the newest one. */
 export function AttachmentStrip({ files, onRemove, onAdd }: AttachmentStripProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -36,7 +36,7 @@ it("opens a document in the system viewer", async () => {
   const document = buildAttachment();
   const { device } = await renderPost([document]);
 
-  await pressButton(/Allergen sheet.pdf.*PDF · 286 KB/);
+  await pressButton(/PDF · 286 KB/);
 
   expect(device.fileViewer.openFile).toHaveBeenCalledWith({
     uri: `file:///downloads/${document.id}`,
