@@ -10,6 +10,7 @@ from kairan.api_keys import routes as api_key_routes
 from kairan.attachments import routes as attachment_routes
 from kairan.auth import routes as auth_routes
 from kairan.auth.authentication import authenticate_request
+from kairan.broadcasts import routes as broadcast_routes
 from kairan.comments import routes as comment_routes
 from kairan.companion import routes as companion_routes
 from kairan.confirmations import routes as confirmation_routes
@@ -53,6 +54,7 @@ BLUEPRINTS = (
     api_key_routes.blueprint,
     attachment_routes.blueprint,
     auth_routes.blueprint,
+    broadcast_routes.blueprint,
     comment_routes.blueprint,
     companion_routes.blueprint,
     confirmation_routes.blueprint,

@@ -17,7 +17,7 @@ from kairan.notices.models import Notice
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.schemas import CreatePostRequest
 from kairan.posts.service import create_post
-from kairan.posts.tagging import find_or_create_tag_ids
+from kairan.posts.tagging import add_missing_tags
 from kairan.users.models import User
 
 ALLERGEN_PENDING_NAMES = ("Ren Sato", "Lucía Vega", "Hana Mori")
@@ -49,7 +49,7 @@ def seed_store_posts(store: Group, staff: list[User]) -> None:
     generator = random.Random(store.name)
     manager, *employees = staff
     for tag_name in post_texts.TAG_NAMES:
-        find_or_create_tag_ids(store.id, [tag_name])
+        add_missing_tags([store.id], [tag_name])
 
     for index, text in enumerate(post_texts.ROUTINE_POSTS):
         age = timedelta(hours=5 + 5 * index**2, minutes=generator.randrange(60))

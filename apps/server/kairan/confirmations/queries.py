@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, false, func, or_, select
+from sqlalchemy import Select, SelectBase, and_, false, func, or_, select
 
 from kairan.confirmations.models import REMINDER_INTERVAL, Reminder
 from kairan.confirmations.schemas import ConfirmationsResponse, ConfirmedMember, PendingMember
@@ -12,6 +12,7 @@ from kairan.core.pagination import PageQuery, paginate_ascending
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, IS_GROUP_MANAGER, Membership
 from kairan.groups.queries import GROUP_MEMBER_COLUMNS, select_member_ids
+from kairan.posts.access import include_hq_admins
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.queries import is_unconfirmed_by
 from kairan.posts.responses import build_post_page
@@ -44,7 +45,8 @@ def select_member_rows(post_ids: PostIds) -> Select[*tuple[Any, ...]]:
         .join_from(Post, Membership, Membership.group_id == Post.group_id)
         .join(User, User.id == Membership.user_id)
         .outerjoin(
-            Confirmation, and_(Confirmation.post_id == Post.id, Confirmation.user_id == User.id)
+            Confirmation,
+            and_(Confirmation.post_id == Post.original_id, Confirmation.user_id == User.id),
         )
         .outerjoin(Reminder, and_(Reminder.post_id == Post.id, Reminder.user_id == User.id))
         .where(Post.id.in_(post_ids), IS_ACTIVE_MEMBERSHIP)
@@ -73,10 +75,11 @@ def get_unconfirmed_page(viewer: User, query: PageQuery) -> PostPage:
     return build_post_page(viewer, paginate_ascending(keys, query))
 
 
-def select_event_recipient_ids(post: Post, actor: User) -> Select[UUID]:
-    """Select the members who track the confirmations of `post`, and `actor`."""
-    return (
+def select_event_recipient_ids(post: Post, actor: User) -> SelectBase:
+    """Select the users who track the confirmations of `post`, and `actor`."""
+    member_ids = (
         select_member_ids(post.group_id)
         .join(User, User.id == Membership.user_id)
         .where(or_(IS_GROUP_MANAGER, User.id == post.author_id, User.id == actor.id))
     )
+    return include_hq_admins(post, member_ids)

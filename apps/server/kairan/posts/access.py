@@ -1,18 +1,32 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, SelectBase, and_, bindparam, or_, select
 
 from kairan.core.database import db
 from kairan.core.errors import ApiError, ForbiddenError, NotFoundError
 from kairan.groups.access import select_managed_group_ids, select_readable_group_ids
+from kairan.groups.models import Group, GroupType
 from kairan.groups.queries import select_member_ids
 from kairan.posts.models import Post
-from kairan.users.access import VIEWER_ID
-from kairan.users.models import User
+from kairan.users.access import VIEWER_ID, require_hq_admin
+from kairan.users.models import Role, User
 
-VIEWER_CAN_READ_POST = Post.group_id.in_(select_readable_group_ids(VIEWER_ID))
-VIEWER_CAN_MANAGE_POST = Post.group_id.in_(select_managed_group_ids(VIEWER_ID))
+# Every group that is not archived for an HQ admin, and none for anyone else.
+VIEWER_HQ_GROUP_IDS = (
+    select(Group.id)
+    .join(User, User.org_id == Group.org_id)
+    .where(User.id == VIEWER_ID, User.role == Role.HQ_ADMIN, ~Group.archived)
+    .correlate(None)
+)
+VIEWER_ADMINISTERS_BROADCAST = and_(
+    Post.broadcast_id.is_not(None), Post.group_id.in_(VIEWER_HQ_GROUP_IDS)
+)
+VIEWER_IS_RECIPIENT = Post.group_id.in_(select_readable_group_ids(VIEWER_ID))
+VIEWER_CAN_READ_POST = or_(VIEWER_IS_RECIPIENT, VIEWER_ADMINISTERS_BROADCAST)
+VIEWER_CAN_MANAGE_POST = or_(
+    Post.group_id.in_(select_managed_group_ids(VIEWER_ID)), VIEWER_ADMINISTERS_BROADCAST
+)
 
 READABLE_POST = select(Post).where(Post.id == bindparam("post_id"), VIEWER_CAN_READ_POST)
 
@@ -25,9 +39,21 @@ def get_readable_post(user: User, post_id: UUID) -> Post:
     return post
 
 
-def select_reader_ids(post: Post) -> Select[UUID]:
+def select_reader_ids(post: Post) -> SelectBase:
     """Select the users who can read `post`."""
-    return select_member_ids(post.group_id)
+    return include_hq_admins(post, select_member_ids(post.group_id))
+
+
+def include_hq_admins(post: Post, user_ids: Select[UUID]) -> SelectBase:
+    """Select `user_ids` and, if `post` is a copy of a broadcast, the organization's HQ admins."""
+    if post.broadcast_id is None:
+        return user_ids
+    hq_group_id = (
+        select(Group.id)
+        .join(User, User.org_id == Group.org_id)
+        .where(User.id == post.author_id, Group.type == GroupType.HQ)
+    )
+    return user_ids.union_all(select_member_ids(hq_group_id.scalar_subquery()))
 
 
 def can_manage_post(user: User, post: Post) -> bool:
@@ -40,9 +66,18 @@ def require_post_manager(user: User, post: Post) -> None:
         raise ForbiddenError("Only this group's managers can do this.")
 
 
-def require_author(user: User, post: Post) -> None:
-    if post.author_id != user.id:
+def require_edit_permission(user: User, post: Post) -> None:
+    if post.broadcast_id:
+        require_hq_admin(user)
+    elif post.author_id != user.id:
         raise ForbiddenError("Only the author can edit this post.")
+
+
+def require_delete_permission(user: User, post: Post) -> None:
+    if post.broadcast_id:
+        require_hq_admin(user)
+    else:
+        require_author_or_manager(user, post)
 
 
 def require_author_or_manager(user: User, post: Post) -> None:

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, exists, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, cast, delete, exists, func, insert, select
 
 from kairan.attachments.models import Attachment
 from kairan.attachments.queries import ATTACHMENT_COLUMNS
@@ -12,6 +12,7 @@ from kairan.attachments.schemas import AttachmentResponse
 from kairan.attachments.service import lock_own_attachments
 from kairan.core.database import db
 from kairan.posts.access import VIEWER_CAN_READ_POST
+from kairan.posts.copies import is_copy_of, select_copy_ids
 from kairan.posts.models import Post, PostAttachment
 from kairan.users.models import User
 
@@ -29,17 +30,29 @@ ATTACHMENT_ROWS = (
 )
 
 
-def add_post_attachments(post: Post, owner: User, attachment_ids: Sequence[UUID]) -> None:
-    """Attach uploads of `owner` to `post` in order, in the caller's transaction."""
-    lock_own_attachments(owner, attachment_ids)
-    db.session.add_all(
-        PostAttachment(post_id=post.id, attachment_id=attachment_id, position=position)
-        for position, attachment_id in enumerate(attachment_ids)
+def add_post_attachments(
+    post: Post, owner: User, attachment_ids: Sequence[UUID], previous_ids: Sequence[UUID] = ()
+) -> None:
+    """Attach files to every copy of `post` in order, in the caller's transaction.
+
+    Each must be an upload of `owner` or among `previous_ids`, the files before an edit.
+    """
+    if not attachment_ids:
+        return
+    lock_own_attachments(owner, set(attachment_ids) - set(previous_ids))
+    position = func.array_position(cast(attachment_ids, ARRAY(Uuid)), Attachment.id)
+    rows = (
+        select(Post.id, Attachment.id, position)
+        .join_from(Post, Attachment, Attachment.id.in_(attachment_ids))
+        .where(is_copy_of(post))
     )
+    columns = ["post_id", "attachment_id", "position"]
+    db.session.execute(insert(PostAttachment).from_select(columns, rows))
 
 
 def remove_post_attachments(post: Post) -> None:
-    db.session.execute(delete(PostAttachment).filter_by(post_id=post.id))
+    copy_ids = select_copy_ids(post)
+    db.session.execute(delete(PostAttachment).where(PostAttachment.post_id.in_(copy_ids)))
 
 
 def list_attachment_ids(post: Post) -> list[UUID]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.database import CreationTime, Model, PrimaryKey
@@ -29,10 +29,14 @@ class Post(Model):
         Index(
             "ix_posts_requiring_confirmation",
             "group_id",
-            "id",
+            "original_id",
             # Lets the search for unconfirmed posts skip the table, whose rows are wide.
-            postgresql_include=["created_at", "confirm_due_at"],
+            postgresql_include=["id", "created_at", "confirm_due_at"],
             postgresql_where=text("requires_confirm"),
+        ),
+        Index(None, "broadcast_id", "group_id", postgresql_where=text("broadcast_id IS NOT NULL")),
+        Index(
+            "ix_posts_broadcasts", "created_at", "id", postgresql_where=text("id = broadcast_id")
         ),
     )
 
@@ -40,6 +44,13 @@ class Post(Model):
     client_id: Mapped[str]
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The id of the first copy, in every copy of a broadcast.
+    broadcast_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id"))
+    to_all_stores: Mapped[bool] = mapped_column(default=False)
+    # Confirmations refer to this id, so that one confirmation holds for every copy.
+    original_id: Mapped[UUID] = mapped_column(
+        Computed("coalesce(broadcast_id, id)", persisted=True)
+    )
     title: Mapped[str] = mapped_column(EncryptedText)
     body: Mapped[str] = mapped_column(EncryptedText)
     search_text: Mapped[str] = mapped_column(EncryptedText, deferred=True)

@@ -23,5 +23,7 @@ def get_feed_page(viewer: User, group: Group, query: FeedQuery) -> PostPage:
 
 
 def is_unconfirmed_by(user: User) -> ColumnElement[bool]:
-    confirmation = exists().where(Confirmation.post_id == Post.id, Confirmation.user_id == user.id)
+    confirmation = exists().where(
+        Confirmation.post_id == Post.original_id, Confirmation.user_id == user.id
+    )
     return and_(Post.requires_confirm, ~confirmation)

@@ -12,7 +12,7 @@ from kairan.core.pagination import IdPage
 from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
 from kairan.mentions.queries import build_mentions_column
-from kairan.posts.access import VIEWER_CAN_MANAGE_POST
+from kairan.posts.access import VIEWER_CAN_MANAGE_POST, VIEWER_IS_RECIPIENT
 from kairan.posts.attaching import get_attachments_by_post_id
 from kairan.posts.models import Comment, Confirmation, Post, PostTag, Tag
 from kairan.posts.schemas import PostPage, PostResponse
@@ -31,14 +31,14 @@ TAGS = (
 COMMENT_COUNT = select(func.count()).where(Comment.post_id == Post.id, ~Comment.deleted)
 
 VIEWER_CONFIRMED_AT = select(Confirmation.confirmed_at).where(
-    Confirmation.post_id == Post.id, Confirmation.user_id == VIEWER_ID
+    Confirmation.post_id == Post.original_id, Confirmation.user_id == VIEWER_ID
 )
 
 MEMBER_COUNT = select_member_count(Post.group_id).scalar_subquery()
 CONFIRMED_COUNT = (
     select_member_count(Post.group_id)
     .join(Confirmation, Confirmation.user_id == Membership.user_id)
-    .where(Confirmation.post_id == Post.id)
+    .where(Confirmation.post_id == Post.original_id)
     .scalar_subquery()
 )
 PROGRESS = case(
@@ -55,6 +55,9 @@ POST_ROWS = (
         Post.client_id,
         Post.group_id,
         Group.name.label("group_name"),
+        Post.broadcast_id,
+        Post.to_all_stores,
+        VIEWER_IS_RECIPIENT.label("is_recipient"),
         Post.author_id,
         DictBundle("author", *USER_SUMMARY_COLUMNS),
         Post.title,

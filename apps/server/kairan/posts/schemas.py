@@ -33,9 +33,8 @@ class FeedQuery(PageQuery):
     )
 
 
-class CreatePostRequest(Schema):
+class NewPostFields(Schema):
     client_id: ClientId
-    group_id: UUID
     title: PostTitle
     body: PostBody
     tag_names: TagNames = Field(default_factory=list)
@@ -46,6 +45,10 @@ class CreatePostRequest(Schema):
         default=None,
         description="Applies with `requiresConfirm`. May be past, as for a post queued offline.",
     )
+
+
+class CreatePostRequest(NewPostFields):
+    group_id: UUID
 
 
 class UpdatePostRequest(Schema):
@@ -77,6 +80,9 @@ class PostResponse(Schema):
     client_id: str
     group_id: UUID
     group_name: str
+    broadcast_id: UUID | None
+    to_all_stores: bool
+    is_recipient: bool = Field(description="False for an HQ admin who reads a store's copy.")
     author_id: UUID
     author: UserSummary
     title: str
@@ -115,3 +121,11 @@ class PostChangedEvent(Event):
 
     post_id: UUID
     group_id: UUID
+
+
+class BroadcastChangedEvent(Event):
+    """The copies of a broadcast changed. Takes the place of a `post:changed` for each store."""
+
+    event_name = "broadcast:changed"
+
+    broadcast_id: UUID

@@ -17,7 +17,7 @@ from kairan.users.models import IS_ON_PRIVATE_TIME, User
 
 # Applies to a `Post` and a `Membership` of its group.
 IS_PENDING = ~exists().where(
-    Confirmation.post_id == Post.id, Confirmation.user_id == Membership.user_id
+    Confirmation.post_id == Post.original_id, Confirmation.user_id == Membership.user_id
 )
 
 
@@ -51,7 +51,7 @@ def count_follow_up_posts(manager: User) -> int:
 
 def select_follow_up_keys(manager: User) -> Select[datetime, UUID]:
     member_ids = select_member_ids(Post.group_id).where(Membership.user_id != manager.id)
-    confirmed_ids = select(Confirmation.user_id).filter_by(post_id=Post.id).correlate(Post)
+    confirmed_ids = select(Confirmation.user_id).filter_by(post_id=Post.original_id).correlate(Post)
     # EXCEPT reads a post's confirmations once; NOT EXISTS would probe the index for each member.
     pending_ids = member_ids.except_(confirmed_ids)
     return select(DUE_ORDER, Post.id).where(

@@ -265,6 +265,14 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("broadcast_id", sa.Uuid(), nullable=True),
+        sa.Column("to_all_stores", sa.Boolean(), nullable=False),
+        sa.Column(
+            "original_id",
+            sa.Uuid(),
+            sa.Computed("coalesce(broadcast_id, id)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("title", sa.LargeBinary(), nullable=False),
         sa.Column("body", sa.LargeBinary(), nullable=False),
         sa.Column("search_text", sa.LargeBinary(), nullable=False),
@@ -276,9 +284,24 @@ def upgrade() -> None:
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["broadcast_id"], ["posts.id"], name=op.f("fk_posts_broadcast_id")),
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_posts_group_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
         sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_posts_broadcast_id_group_id"),
+        "posts",
+        ["broadcast_id", "group_id"],
+        unique=False,
+        postgresql_where=sa.text("broadcast_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_posts_broadcasts",
+        "posts",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("id = broadcast_id"),
     )
     op.create_index(
         op.f("ix_posts_group_id_created_at_id"),
@@ -289,9 +312,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_posts_requiring_confirmation",
         "posts",
-        ["group_id", "id"],
+        ["group_id", "original_id"],
         unique=False,
-        postgresql_include=["created_at", "confirm_due_at"],
+        postgresql_include=["id", "created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.create_table(
@@ -556,10 +579,18 @@ def downgrade() -> None:
     op.drop_index(
         "ix_posts_requiring_confirmation",
         table_name="posts",
-        postgresql_include=["created_at", "confirm_due_at"],
+        postgresql_include=["id", "created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.drop_index(op.f("ix_posts_group_id_created_at_id"), table_name="posts")
+    op.drop_index(
+        "ix_posts_broadcasts", table_name="posts", postgresql_where=sa.text("id = broadcast_id")
+    )
+    op.drop_index(
+        op.f("ix_posts_broadcast_id_group_id"),
+        table_name="posts",
+        postgresql_where=sa.text("broadcast_id IS NOT NULL"),
+    )
     op.drop_table("posts")
     op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
     op.drop_index("ix_notices_unread", table_name="notices", postgresql_where=sa.text("NOT read"))

@@ -1,0 +1,79 @@
+"""The steps of publishing that a single post and a broadcast share."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.dialects.postgresql import insert
+
+from kairan.core.database import db
+from kairan.events.service import publish_event
+from kairan.groups.models import Membership
+from kairan.notices.models import NoticeType
+from kairan.notices.service import NoticeBatch, add_notices_from_select, deliver_notices
+from kairan.posts.access import include_hq_admins
+from kairan.posts.attaching import add_post_attachments
+from kairan.posts.copies import select_recipient_ids, select_recipients
+from kairan.posts.mentioning import set_post_mentions
+from kairan.posts.models import Confirmation, Post
+from kairan.posts.schemas import BroadcastChangedEvent, NewPostFields, PostChangedEvent
+from kairan.posts.search import build_search_text
+from kairan.posts.tagging import add_post_tags
+from kairan.users.models import User
+
+
+def select_post_id(author: User, client_id: str) -> Select[UUID]:
+    return select(Post.id).filter_by(author_id=author.id, client_id=client_id)
+
+
+def insert_post(author: User, group_id: UUID, fields: NewPostFields) -> Post | None:
+    """Insert the post, or return None if `author` has already used `fields.client_id`."""
+    return db.session.scalar(
+        insert(Post)
+        .values(
+            client_id=fields.client_id,
+            group_id=group_id,
+            author_id=author.id,
+            title=fields.title,
+            body=fields.body,
+            search_text=build_search_text(fields.title, fields.body, fields.attachment_ids),
+            requires_confirm=fields.requires_confirm,
+            confirm_due_at=fields.confirm_due_at if fields.requires_confirm else None,
+        )
+        .on_conflict_do_nothing()
+        .returning(Post)
+    )
+
+
+def complete_post(author: User, post: Post, fields: NewPostFields) -> None:
+    """Add the tags, files and notices of every inserted copy of `post`, commit, and announce it."""
+    add_post_tags(post, fields.tag_names)
+    add_post_attachments(post, author, fields.attachment_ids)
+    if post.requires_confirm:
+        # The author counts as a member, so without their confirmation 100% would be unreachable.
+        db.session.add(Confirmation(post_id=post.id, user_id=author.id, post_version=post.version))
+
+    notice_batches = []
+    if post.broadcast_id:
+        notice_batches.append(add_post_notices(post, NoticeType.BROADCAST))
+    elif post.requires_confirm:
+        notice_batches.append(add_post_notices(post, NoticeType.CONFIRM_REQUEST))
+    if fields.mentioned_user_ids:
+        notice_batches.append(set_post_mentions(post, fields.mentioned_user_ids))
+    db.session.commit()
+
+    publish_post_change(post)
+    deliver_notices(*notice_batches)
+
+
+def add_post_notices(post: Post, notice_type: NoticeType) -> NoticeBatch:
+    recipients = select_recipients(post).where(Membership.user_id != post.author_id)
+    return add_notices_from_select(notice_type, post.author_id, recipients)
+
+
+def publish_post_change(post: Post) -> None:
+    event = (
+        BroadcastChangedEvent(broadcast_id=post.broadcast_id)
+        if post.broadcast_id
+        else PostChangedEvent(post_id=post.id, group_id=post.group_id)
+    )
+    publish_event(event, include_hq_admins(post, select_recipient_ids(post)))
