@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, and_, or_
+from sqlalchemy import ForeignKey, Index, and_, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.clock import CURRENT_TIME
@@ -34,9 +34,10 @@ class User(Model):
     """A person. The home store is the group of their `home` membership."""
 
     __tablename__ = "users"
+    __table_args__ = (Index(None, "org_id", "search_name", "id"), Index(None, "org_id", "role"))
 
     id: Mapped[PrimaryKey]
-    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
     display_name: Mapped[str]
     search_name: Mapped[str] = create_search_column("display_name")
     email: Mapped[str] = mapped_column(EncryptedText, deferred=True)
