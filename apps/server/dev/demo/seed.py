@@ -7,6 +7,7 @@ from dev.demo.people import seed_people
 from dev.demo.post_files import seed_post_files
 from dev.demo.posts import seed_posts
 from dev.demo.read_markers import seed_read_markers
+from dev.demo.rooms import seed_rooms
 from kairan.core.database import db
 
 
@@ -19,5 +20,6 @@ def seed_demo_data() -> None:
     seed_free_groups(chain)
     seed_invites(chain)
     seed_companion_tools(chain)
+    seed_rooms(chain)
     seed_read_markers()
     db.session.commit()
