@@ -7,8 +7,8 @@ import { Provider as ReduxProvider } from "react-redux";
 import { CrashScreen } from "./components/CrashScreen";
 import { ToastProvider } from "./components/toast";
 import { type AppServices, AppServicesContext } from "./device/appServices";
+import { AppearanceProvider } from "./features/profile/AppearanceProvider";
 import type { AppStore } from "./redux/createAppStore";
-import { ThemeProvider } from "./theme/ThemeProvider";
 
 interface AppProvidersProps extends PropsWithChildren {
   store: AppStore;
@@ -21,11 +21,11 @@ export function AppProviders({ store, services, children }: AppProvidersProps) {
       <AppServicesContext value={services}>
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <ThemeProvider>
+            <AppearanceProvider>
               <ToastProvider>
                 <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
               </ToastProvider>
-            </ThemeProvider>
+            </AppearanceProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>
       </AppServicesContext>

@@ -15,6 +15,7 @@ export const CACHE_TAGS = [
   "Groups",
   "Invites",
   "Links",
+  "Notices",
   "Post",
   "Tags",
   "UnconfirmedPosts",

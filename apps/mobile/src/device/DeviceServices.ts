@@ -1,7 +1,9 @@
 import type { ComponentType } from "react";
 
 import type { TokenResponse } from "../api/schema";
+import type { Appearance } from "../theme/ThemeProvider";
 import type { FileServices } from "./FileServices";
+import type { PushService } from "./PushService";
 
 export interface TokenStorage {
   loadTokens(): Promise<TokenResponse | null>;
@@ -31,4 +33,9 @@ export interface DeviceServices extends FileServices {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Opens the app's page in the phone's settings, where permissions are granted. */
   openSystemSettings(): Promise<void>;
+  pushService: PushService;
+  /** Whether the app follows links, and the prefixes that precede a screen's path in one. */
+  linking: { enabled: boolean; prefixes: string[] };
+  /** Applies `appearance` to the keyboard, the pickers and other controls of the system. */
+  setAppearance(appearance: Appearance): void;
 }

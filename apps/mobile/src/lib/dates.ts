@@ -39,3 +39,11 @@ export function formatTimeInSentence(date: DateInput): string {
 export function formatTimestamp(date: DateInput): string {
   return capitalizeText(formatTimeInSentence(date));
 }
+
+/** "8:05", "Yesterday", "Thu" or "2 Jan". For the end of a list row. */
+export function formatShortTimestamp(date: DateInput): string {
+  const ageInDays = differenceInCalendarDays(new Date(), date);
+  if (ageInDays === 0) return formatTime(date);
+  if (ageInDays > 1 && ageInDays < DAYS_PER_WEEK) return format(date, "EEE");
+  return capitalizeText(formatDay(date));
+}

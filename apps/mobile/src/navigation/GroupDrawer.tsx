@@ -2,10 +2,17 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 
 import { GroupSwitcher } from "../features/groups/GroupSwitcher";
 import { PendingHelpStores } from "../features/helpStores/PendingHelpStores";
+import { PushListener } from "../features/notices/PushListener";
 import { radius } from "../theme/tokens";
 import { MainTabs } from "./MainTabs";
 
 export const GroupDrawer = createDrawerNavigator({
+  layout: ({ children }) => (
+    <>
+      {children}
+      <PushListener />
+    </>
+  ),
   drawerContent: ({ navigation }) => (
     <GroupSwitcher onClose={() => navigation.closeDrawer()}>
       <PendingHelpStores onOpen={() => navigation.closeDrawer()} />

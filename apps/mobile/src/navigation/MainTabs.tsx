@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import BellIcon from "lucide-react-native/icons/bell";
 import HouseIcon from "lucide-react-native/icons/house";
 import TagIcon from "lucide-react-native/icons/tag";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
 
 import { HomeScreen } from "../features/feed/HomeScreen";
 import { HomeTabBadge } from "../features/feed/HomeTabBadge";
+import { NoticesTabBadge } from "../features/notices/NoticesTabBadge";
+import { NotificationsScreen } from "../features/notices/NotificationsScreen";
 import { MeScreen } from "../features/profile/MeScreen";
 import { TagsScreen } from "../features/tags/TagsScreen";
 import { TabBar, TabIcon, TabLabel } from "./TabBar";
@@ -24,6 +27,15 @@ export const MainTabs = createBottomTabNavigator({
     Tags: {
       screen: TagsScreen,
       options: { tabBarIcon: ({ focused }) => <TabIcon icon={TagIcon} focused={focused} /> },
+    },
+    Notifications: {
+      screen: NotificationsScreen,
+      linking: "notifications",
+      options: {
+        tabBarIcon: ({ focused }) => (
+          <TabIcon icon={BellIcon} focused={focused} badge={<NoticesTabBadge />} />
+        ),
+      },
     },
     Me: {
       screen: MeScreen,

@@ -1,8 +1,10 @@
 import { createStaticNavigation, DefaultTheme, type InitialState } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
+import { useAppServices } from "../device/appServices";
 import { selectIsSessionRestored } from "../features/auth/authSlice";
 import type { Theme } from "../theme/themes";
 import { useTheme } from "../theme/useTheme";
@@ -13,6 +15,12 @@ const Navigation = createStaticNavigation(RootStack);
 export function RootNavigation({ initialState }: { initialState?: InitialState }) {
   const theme = useTheme();
   const isSessionRestored = useSelector(selectIsSessionRestored);
+  const { device } = useAppServices();
+  // A link that starts the app opens its screen over the tabs, so that Back has a target.
+  const linking = useMemo(
+    () => ({ ...device.linking, config: { initialRouteName: "Main" } }),
+    [device],
+  );
   if (!isSessionRestored) return null;
 
   return (
@@ -20,6 +28,7 @@ export function RootNavigation({ initialState }: { initialState?: InitialState }
       <StatusBar style="light" />
       <Navigation
         theme={buildNavigationTheme(theme)}
+        linking={linking}
         initialState={initialState}
         onReady={SplashScreen.hide}
       />

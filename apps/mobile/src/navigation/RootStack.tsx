@@ -19,8 +19,11 @@ import { NewPostScreen } from "../features/editor/NewPostScreen";
 import { PostDetailScreen } from "../features/feed/PostDetailScreen";
 import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
 import { OutboxScreen } from "../features/outbox/OutboxScreen";
+import { EditProfileScreen } from "../features/profile/EditProfileScreen";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { TagFeedScreen } from "../features/search/TagFeedScreen";
+import { ProfileSheet } from "../features/team/ProfileSheet";
+import { TeamScreen } from "../features/team/TeamScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
 import { FORM_OPTIONS } from "./formOptions";
 import { GroupDrawer } from "./GroupDrawer";
@@ -30,13 +33,18 @@ const useIsSignedOut = () => !useIsSignedIn();
 
 export const RootStack = createNativeStackNavigator({
   // Inside the navigator, so that the content of a sheet can navigate.
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  layout: ({ children }) => (
+    <BottomSheetModalProvider>
+      {children}
+      <ProfileSheet />
+    </BottomSheetModalProvider>
+  ),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {
       if: useIsSignedOut,
       screens: {
-        SignIn: SignInScreen,
+        SignIn: { screen: SignInScreen, linking: "invite/:inviteCode" },
         Code: CodeScreen,
         Join: JoinScreen,
       },
@@ -48,6 +56,7 @@ export const RootStack = createNativeStackNavigator({
         ...ADMIN_SCREENS,
         CompanionTools: CompanionToolsScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
+        EditProfile: { screen: EditProfileScreen, options: FORM_OPTIONS },
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
         EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
         FollowUp: FollowUpScreen,
@@ -56,10 +65,11 @@ export const RootStack = createNativeStackNavigator({
         NewApiKey: { screen: NewApiKeyScreen, options: FORM_OPTIONS },
         NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
-        PostDetail: PostDetailScreen,
+        PostDetail: { screen: PostDetailScreen, linking: "posts/:postId([0-9a-f-]{36})" },
         Search: SearchScreen,
         SurveySummary: SurveySummaryScreen,
         TagFeed: TagFeedScreen,
+        Team: TeamScreen,
         ToConfirm: ToConfirmScreen,
       },
     },

@@ -4,6 +4,7 @@ import type { FeedFilter } from "../features/posts/postsApi";
 /** The queries that are available offline and drawn before their response, by endpoint name. */
 export const CACHED_ENDPOINTS: CachePolicies = {
   getCurrentUser: { priority: "account" },
+  getUnreadNoticeCount: { priority: "account" },
   listGroupCounts: { priority: "account" },
   listGroups: { priority: "account", definesAccess: true },
 
@@ -14,6 +15,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   getFollowUpCount: { priority: "list" },
   listFollowUpPosts: { priority: "list" },
   listMembers: { priority: "list" },
+  listNotices: { priority: "list" },
   listTags: { priority: "list" },
 
   getConfirmations: { priority: "detail" },

@@ -15,6 +15,7 @@ import {
 import { removeExpiredGroups } from "../features/groups/removeExpiredGroups";
 import { createOfflineCacheMiddleware } from "../features/offlineCache/offlineCacheMiddleware";
 import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
+import { createPrivateTimeMiddleware } from "../features/users/privateTimeMiddleware";
 import { CACHED_ENDPOINTS } from "./cachedEndpoints";
 import { errorToastMiddleware } from "./errorToastMiddleware";
 import { fileCleanupMiddleware } from "./fileCleanupMiddleware";
@@ -55,6 +56,7 @@ export function createAppStore(apiUrl: string, device: DeviceServices): AppSetup
         reachabilityMiddleware,
         fileCleanupMiddleware,
         createOfflineCacheMiddleware(CACHED_ENDPOINTS),
+        createPrivateTimeMiddleware(),
         createSendQueueMiddleware(SENDERS),
       ),
   });

@@ -11,7 +11,10 @@ import { currentGroupSlice } from "../features/groups/currentGroupSlice";
 import { composerDraftsSlice } from "../features/mentions/composerDraftsSlice";
 import { offlineCacheSlice } from "../features/offlineCache/offlineCacheSlice";
 import { recentConfirmationsSlice } from "../features/posts/recentConfirmationsSlice";
+import { appearanceSlice } from "../features/profile/appearanceSlice";
+import { pushSlice } from "../features/push/pushSlice";
 import { sendQueueSlice } from "../features/sendQueue/sendQueueSlice";
+import { profileSheetSlice } from "../features/users/profileSheetSlice";
 import { persistSlice, persistUserSlice } from "./persistSlice";
 
 // The cache is large and changes with every response.
@@ -22,8 +25,11 @@ export function createRootReducer(storage: StateStorage) {
     baseApi,
     authSlice,
     connectivitySlice,
+    profileSheetSlice,
     uploadsSlice,
+    persistSlice(storage, appearanceSlice),
     persistSlice(storage, pendingSignOutsSlice),
+    persistSlice(storage, pushSlice),
     persistUserSlice(storage, composerDraftsSlice),
     persistUserSlice(storage, currentGroupSlice),
     persistUserSlice(storage, offlineCacheSlice, CACHE_THROTTLE_MS),

@@ -6,7 +6,9 @@ import { subscribeToCommentEvents } from "../features/comments/commentEvents";
 import { subscribeToCompanionEvents } from "../features/companion/companionEvents";
 import { subscribeToConfirmationEvents } from "../features/confirmations/confirmationEvents";
 import { subscribeToGroupEvents } from "../features/groups/groupEvents";
+import { subscribeToNoticeEvents } from "../features/notices/noticeEvents";
 import { subscribeToPostEvents } from "../features/posts/postEvents";
+import { subscribeToUserEvents } from "../features/users/userEvents";
 
 export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch): void {
   // The server does not replay the events that a disconnected socket missed.
@@ -17,5 +19,7 @@ export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch
   subscribeToCompanionEvents(socket, dispatch);
   subscribeToConfirmationEvents(socket, dispatch);
   subscribeToGroupEvents(socket, dispatch);
+  subscribeToNoticeEvents(socket, dispatch);
   subscribeToPostEvents(socket, dispatch);
+  subscribeToUserEvents(socket, dispatch);
 }

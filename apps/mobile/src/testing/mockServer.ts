@@ -27,6 +27,7 @@ const DEFAULT_RESPONSES = {
   "/groups/:groupId/members": buildPage([]),
   "/groups/:groupId/posts": buildPage([]),
   "/groups/:groupId/tags": buildPage([]),
+  "/notices/unread-count": { unreadCount: 0 },
   "/link-settings": { mysteryShopperUrl: null, surveyResultsUrl: null, supervisorUrl: null },
   "/posts/:postId/comments": buildPage([]),
 };

@@ -3,6 +3,7 @@ import { TextInput } from "react-native";
 import type { TokenResponse } from "../api/schema";
 import type { DateTimeInputProps, DeviceServices, TokenStorage } from "../device/DeviceServices";
 import { buildTokens } from "./builders";
+import { FakePushService } from "./FakePushService";
 import { InMemoryStateStorage } from "./InMemoryStateStorage";
 import { buildFileServices } from "./testFileServices";
 
@@ -34,6 +35,9 @@ export function buildDeviceServices(services?: Partial<DeviceServices>): DeviceS
     stateStorage: new InMemoryStateStorage(),
     DateTimeInput: FakeDateTimeInput,
     openSystemSettings: jest.fn(async () => {}),
+    pushService: new FakePushService(),
+    linking: { enabled: false, prefixes: [] },
+    setAppearance: jest.fn(),
     ...services,
   };
 }

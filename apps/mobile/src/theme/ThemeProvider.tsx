@@ -4,7 +4,13 @@ import { PaperProvider } from "react-native-paper";
 
 import { darkTheme, lightTheme } from "./themes";
 
-export function ThemeProvider({ children }: PropsWithChildren) {
-  const isDark = useColorScheme() === "dark";
+export type Appearance = "system" | "light" | "dark";
+
+export function ThemeProvider({
+  appearance,
+  children,
+}: PropsWithChildren<{ appearance: Appearance }>) {
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
   return <PaperProvider theme={isDark ? darkTheme : lightTheme}>{children}</PaperProvider>;
 }

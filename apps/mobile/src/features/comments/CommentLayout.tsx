@@ -10,7 +10,7 @@ import { Touchable } from "../../components/Touchable";
 import { formatTimestamp } from "../../lib/dates";
 import { type ColorName, MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { MentionText } from "../mentions/MentionText";
-import { UserAvatar } from "../users/UserAvatar";
+import { UserAvatarButton } from "../users/UserAvatarButton";
 import { UserName } from "../users/UserName";
 
 interface CommentLayoutProps extends PropsWithChildren {
@@ -30,7 +30,7 @@ export function CommentLayout({ comment, textColor, onOpenMenu, children }: Comm
 
   return (
     <Touchable accessible={false} role="none" onLongPress={handleLongPress} style={styles.row}>
-      <UserAvatar user={author} />
+      <UserAvatarButton user={author} />
       <View style={styles.body}>
         <View style={styles.header}>
           <UserName user={author} />

@@ -8,14 +8,14 @@ import { ListRow } from "../../components/ListRow";
 import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { UserAvatar } from "../users/UserAvatar";
+import { UserAvatarButton } from "../users/UserAvatarButton";
 
 export function ConfirmedMemberRow({ member }: { member: ConfirmedMember }) {
   return (
     <ListRow
       title={member.displayName}
       subtitle={capitalizeText(formatDayAndTime(member.confirmedAt))}
-      leading={<UserAvatar user={member} size={40} />}
+      leading={<UserAvatarButton user={member} size={40} />}
       trailing={
         <>
           <View style={styles.marks}>

@@ -9,6 +9,7 @@ import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
 import { FollowUpCard } from "./FollowUpCard";
 import { OutboxCard } from "./OutboxCard";
 import { ShortcutCard } from "./ShortcutCard";
+import { TeamCard } from "./TeamCard";
 
 export function ShortcutCards() {
   const navigation = useNavigation();
@@ -29,6 +30,7 @@ export function ShortcutCards() {
         onPress={() => navigation.navigate("ToConfirm")}
       />
       {role === "manager" && <FollowUpCard />}
+      <TeamCard />
       <OutboxCard />
     </ScrollView>
   );

@@ -7,7 +7,7 @@ import { Text } from "../../components/Text";
 import { formatTimestamp } from "../../lib/dates";
 import { createStyles } from "../../theme/createStyles";
 import { radius, spacing } from "../../theme/tokens";
-import { UserAvatar } from "../users/UserAvatar";
+import { UserAvatarButton } from "../users/UserAvatarButton";
 import { ConfirmRequestLine } from "./ConfirmRequestLine";
 import { PostPreview } from "./PostPreview";
 import { TagLabels } from "./TagLabels";
@@ -28,7 +28,7 @@ export const PinnedPostCard = memo(function PinnedPostCard({
     <PostPreview post={post} header={<ConfirmRequestLine post={post} />} style={styles.card}>
       <SplitRow>
         <View style={styles.author}>
-          <UserAvatar user={post.author} size={22} />
+          <UserAvatarButton user={post.author} size={22} />
           <Text variant="caption" color="onSurfaceVariant" style={styles.authorText}>
             {post.author.displayName} · {detail}
           </Text>

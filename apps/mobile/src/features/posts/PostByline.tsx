@@ -5,7 +5,7 @@ import { Text } from "../../components/Text";
 import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { UserAvatar } from "../users/UserAvatar";
+import { UserAvatarButton } from "../users/UserAvatarButton";
 import { UserName } from "../users/UserName";
 
 interface PostBylineProps {
@@ -16,7 +16,7 @@ interface PostBylineProps {
 export function PostByline({ post }: PostBylineProps) {
   return (
     <View style={styles.row}>
-      <UserAvatar user={post.author} />
+      <UserAvatarButton user={post.author} />
       <View style={styles.texts}>
         <UserName user={post.author} />
         <Text variant="caption" color="onSurfaceMuted">

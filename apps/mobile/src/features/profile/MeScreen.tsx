@@ -1,20 +1,33 @@
+import { useSelector } from "react-redux";
+
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
 import { AdminCard } from "../admin/AdminCard";
 import { ToolsCard } from "../companion/ToolsCard";
+import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { JoinHelpStoreRow } from "../helpStores/JoinHelpStoreRow";
+import { PushSettingsRow } from "../push/PushSettingsRow";
+import { selectPushPermission } from "../push/pushSlice";
+import { AppearanceRow } from "./AppearanceRow";
 import { ProfileHeader } from "./ProfileHeader";
 import { SignOutRow } from "./SignOutRow";
+import { StatusCard } from "./StatusCard";
 
 export function MeScreen() {
+  const supportsPush = useSelector(selectPushPermission) !== "unsupported";
+
   return (
     <Screen header={<ProfileHeader />} background="background">
+      <OfflineBanner text="Offline – changes need a connection" />
       <ScrollContent>
+        <StatusCard />
         <AdminCard />
         <ToolsCard />
         <Card title="Account">
           <JoinHelpStoreRow />
+          {supportsPush && <PushSettingsRow />}
+          <AppearanceRow />
           <SignOutRow />
         </Card>
       </ScrollContent>

@@ -1,6 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
+import PencilIcon from "lucide-react-native/icons/pencil";
 import { StyleSheet, View } from "react-native";
 
 import { HeaderBar } from "../../components/HeaderBar";
+import { HeaderIconButton } from "../../components/HeaderIconButton";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
@@ -8,6 +11,7 @@ import { UserAvatar } from "../users/UserAvatar";
 import { ROLE_NAMES } from "../users/userTexts";
 
 export function ProfileHeader() {
+  const navigation = useNavigation();
   const { data: user } = useGetCurrentUserQuery();
 
   return (
@@ -25,6 +29,11 @@ export function ProfileHeader() {
           )}
         </View>
       </View>
+      <HeaderIconButton
+        icon={PencilIcon}
+        label="Edit profile"
+        onPress={() => navigation.navigate("EditProfile")}
+      />
     </HeaderBar>
   );
 }

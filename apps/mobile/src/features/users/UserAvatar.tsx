@@ -9,6 +9,7 @@ import { createStyles } from "../../theme/createStyles";
 import { pickAccent } from "../../theme/pickAccent";
 import { radius } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
+import { AttachmentImage } from "../attachments/AttachmentImage";
 
 const INITIALS_RATIO = 0.38;
 
@@ -33,6 +34,7 @@ export function UserAvatar({ user, size = 36 }: UserAvatarProps) {
         <Text weight="bold" allowFontScaling={false} style={initialsStyle}>
           {getInitials(user.displayName)}
         </Text>
+        {user.avatarKey && <AttachmentImage attachmentId={user.avatarKey} />}
       </Tile>
       {user.status === "private" && (
         <View accessible role="img" aria-label="On private time" style={styles.moon}>

@@ -1,6 +1,7 @@
 import type { UserSummary } from "../../api/schema";
 import { ListRow, type ListRowProps } from "../../components/ListRow";
 import { UserAvatar } from "./UserAvatar";
+import { UserAvatarButton } from "./UserAvatarButton";
 import { describePrivateTime, ROLE_NAMES } from "./userTexts";
 
 interface UserRowProps extends Omit<ListRowProps, "title" | "leading"> {
@@ -10,13 +11,15 @@ interface UserRowProps extends Omit<ListRowProps, "title" | "leading"> {
 /** A person in a list. Private time replaces `subtitle`, which defaults to their role. */
 export function UserRow({ user, subtitle = ROLE_NAMES[user.role], ...rowProps }: UserRowProps) {
   const isPrivate = user.status === "private";
+  // A button inside a pressable row would be out of a screen reader's reach.
+  const Avatar = rowProps.onPress ? UserAvatar : UserAvatarButton;
   return (
     <ListRow
       {...rowProps}
       title={user.displayName}
       subtitle={isPrivate ? describePrivateTime(user) : subtitle}
       subtitleColor={isPrivate ? "privateTime" : rowProps.subtitleColor}
-      leading={<UserAvatar user={user} size={40} />}
+      leading={<Avatar user={user} size={40} />}
     />
   );
 }

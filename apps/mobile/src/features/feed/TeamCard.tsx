@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import UsersRoundIcon from "lucide-react-native/icons/users-round";
+
+import { formatCount } from "../../lib/text";
+import { useCurrentGroup } from "../groups/useCurrentGroup";
+import { ShortcutCard } from "./ShortcutCard";
+
+export function TeamCard() {
+  const navigation = useNavigation();
+  const group = useCurrentGroup();
+  if (!group) return null;
+
+  return (
+    <ShortcutCard
+      icon={UsersRoundIcon}
+      title="Team"
+      detail={formatCount(group.memberCount, "person", "people")}
+      onPress={() => navigation.navigate("Team", { groupId: group.id })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { isToday } from "date-fns/isToday";
+import AtSignIcon from "lucide-react-native/icons/at-sign";
+import BellIcon from "lucide-react-native/icons/bell";
+import CheckCheckIcon from "lucide-react-native/icons/check-check";
+
+import { usePageItems } from "../../api/pagination";
+import type { NoticeFilter, NoticeResponse } from "../../api/schema";
+import { EmptyView } from "../../components/EmptyView";
+import { QueryList } from "../../components/QueryList";
+import { ListSectionTitle } from "../../components/SectionTitle";
+import { PushPromptCard } from "../push/PushPromptCard";
+import { NoticeRow } from "./NoticeRow";
+import { useListNoticesInfiniteQuery } from "./noticesApi";
+import { useOpenNotice } from "./useOpenNotice";
+
+const EMPTY_VIEWS = {
+  all: {
+    icon: BellIcon,
+    title: "No notifications yet",
+    message: "Posts to confirm, mentions, comments and reminders will appear here.",
+  },
+  unread: {
+    icon: CheckCheckIcon,
+    title: "You're all caught up",
+    message: "What you've already read is under All.",
+  },
+  mentions: {
+    icon: AtSignIcon,
+    title: "No mentions yet",
+    message: "When someone writes @ and your name, you'll find it here.",
+  },
+};
+
+export function NoticeList({ filter }: { filter: NoticeFilter }) {
+  const noticesQuery = useListNoticesInfiniteQuery(filter);
+  const notices = usePageItems(noticesQuery);
+  const openNotice = useOpenNotice();
+
+  return (
+    <QueryList
+      query={noticesQuery}
+      items={notices}
+      ListHeaderComponent={<PushPromptCard />}
+      renderItem={({ item: notice, index }) => {
+        const previousNotice = notices?.[index - 1];
+        const title = getSectionTitle(notice);
+        const startsSection = !previousNotice || getSectionTitle(previousNotice) !== title;
+        return (
+          <>
+            {startsSection && <ListSectionTitle title={title} />}
+            <NoticeRow notice={notice} onPress={() => openNotice(notice)} />
+          </>
+        );
+      }}
+      emptyView={<EmptyView {...EMPTY_VIEWS[filter]} />}
+    />
+  );
+}
+
+function getSectionTitle(notice: NoticeResponse): string {
+  return isToday(notice.createdAt) ? "Today" : "Earlier";
+}

@@ -1,0 +1,7 @@
+import type { MessageNoticeSource } from "../../../api/schema";
+import type { SourcePresentation } from "./SourcePresentation";
+
+export function presentMessage(source: MessageNoticeSource): SourcePresentation {
+  if (source.deleted) return { detail: "This message was removed" };
+  return { detail: [source.roomName, source.excerpt].filter(Boolean).join(" · ") };
+}

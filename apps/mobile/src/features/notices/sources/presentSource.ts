@@ -1,0 +1,18 @@
+import type { NoticeResponse } from "../../../api/schema";
+import { presentComment } from "./presentComment";
+import { presentMessage } from "./presentMessage";
+import { presentPost } from "./presentPost";
+import type { SourcePresentation } from "./SourcePresentation";
+
+export function presentSource({ source }: NoticeResponse): SourcePresentation {
+  if (!source) return { detail: "This is no longer available to you" };
+
+  switch (source.kind) {
+    case "comment":
+      return presentComment(source);
+    case "message":
+      return presentMessage(source);
+    case "post":
+      return presentPost(source);
+  }
+}

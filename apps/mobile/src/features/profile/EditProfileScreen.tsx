@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import LockIcon from "lucide-react-native/icons/lock";
+import { useEffect } from "react";
+import { useForm } from "react-hook-form";
+
+import { fieldLimits } from "../../api/fieldLimits";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { FieldError } from "../../components/FieldError";
+import { FormField } from "../../components/FormField";
+import { IconText } from "../../components/IconText";
+import { ListRow } from "../../components/ListRow";
+import { QueryFallback } from "../../components/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScrollContent } from "../../components/ScrollContent";
+import { setServerError } from "../../components/setServerError";
+import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
+import { validateRequiredText } from "../../lib/validation";
+import { useGetCurrentUserQuery } from "../auth/authApi";
+import { useUpdateProfileMutation } from "./profileApi";
+import { ProfilePhotoField } from "./ProfilePhotoField";
+
+function validateName(name: string): string | undefined {
+  const limit = fieldLimits.UpdateProfileRequest.displayName;
+  return validateRequiredText(name, limit, "Enter the name your team knows you by.");
+}
+
+export function EditProfileScreen() {
+  const navigation = useNavigation();
+  const userQuery = useGetCurrentUserQuery();
+  const user = userQuery.data;
+  const form = useForm({ values: { displayName: user?.displayName ?? "" } });
+  const [updateProfile, { isLoading, isSuccess }] = useUpdateProfileMutation();
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const { error } = await updateProfile(values);
+    if (error) setServerError(form, error);
+  });
+
+  // The screen closes after the render that lifts the guard.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  const saveButton = user && (
+    <Button label="Save" variant="header" size="small" isLoading={isLoading} onPress={submitForm} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Edit profile" dismissButton="close" action={saveButton} />}
+    >
+      {user ? (
+        <ScrollContent>
+          <ProfilePhotoField user={user} />
+          <FormField
+            control={form.control}
+            name="displayName"
+            rules={{ validate: validateName }}
+            label="Your name"
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="done"
+            onSubmitEditing={() => submitForm()}
+          />
+          <FieldError message={form.formState.errors.root?.message} />
+          <Card>
+            <ListRow title="E-mail address" titleWeight="medium" subtitle={user.email} />
+          </Card>
+          <IconText
+            icon={LockIcon}
+            text="Only you, your store's managers and headquarters can see your address."
+          />
+        </ScrollContent>
+      ) : (
+        <QueryFallback query={userQuery} />
+      )}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { format } from "date-fns/format";
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import type { UserSummary } from "../../api/schema";
+import { IconText } from "../../components/IconText";
+import { Sheet } from "../../components/Sheet";
+import { Text } from "../../components/Text";
+import { useAppDispatch } from "../../device/appServices";
+import { spacing } from "../../theme/tokens";
+import { profileClosed, selectOpenProfile } from "../users/profileSheetSlice";
+import { UserAvatar } from "../users/UserAvatar";
+import { ROLE_NAMES } from "../users/userTexts";
+import { AvailabilityCard } from "./AvailabilityCard";
+import { ProfileAction } from "./ProfileAction";
+import { useGetColleagueProfileQuery } from "./teamApi";
+
+/** Mounted once, above every screen. `profileOpened` shows it. */
+export function ProfileSheet() {
+  const dispatch = useAppDispatch();
+  const summary = useSelector(selectOpenProfile);
+  const closeSheet = () => dispatch(profileClosed());
+  if (!summary) return null;
+
+  return (
+    <Sheet onClose={closeSheet}>
+      <ProfileContent summary={summary} onClose={closeSheet} />
+    </Sheet>
+  );
+}
+
+function ProfileContent({ summary, onClose }: { summary: UserSummary; onClose: () => void }) {
+  const { currentData: profile } = useGetColleagueProfileQuery({ userId: summary.id });
+  const user = profile ?? summary;
+  const isActive = profile?.isActive ?? true;
+
+  return (
+    <View style={styles.content}>
+      <View style={styles.identity}>
+        <UserAvatar user={user} size={72} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="headline">
+            {user.displayName}
+          </Text>
+          <Text color="onSurfaceVariant">
+            {isActive
+              ? [ROLE_NAMES[user.role], profile?.homeStoreName].filter(Boolean).join(" · ")
+              : "No longer on the team"}
+          </Text>
+          {profile?.isActive && (
+            <IconText
+              icon={CalendarIcon}
+              text={`Joined in ${format(profile.createdAt, "MMMM yyyy")}`}
+            />
+          )}
+        </View>
+      </View>
+      {isActive && <AvailabilityCard user={user} />}
+      {isActive && <ProfileAction user={user} onClose={onClose} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  texts: { flex: 1, gap: spacing.xxs },
+});
