@@ -1,4 +1,7 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
+import { useContext } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
 import { spacing } from "../theme/tokens";
@@ -20,8 +23,12 @@ interface FloatingButtonProps {
 
 export function FloatingButton({ icon, label, showsLabel = false, onPress }: FloatingButtonProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const marginBottom = isAboveTabBar ? 0 : insets.bottom;
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, { marginBottom }]}>
       <Icon icon={icon} size={22} color="onPrimary" />
       {showsLabel && (
         <Text weight="semibold" color="onPrimary">

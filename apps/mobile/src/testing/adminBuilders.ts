@@ -51,7 +51,7 @@ export function buildMemberAccount(fields?: Partial<MemberAccount>): MemberAccou
     email: "tom@shop.example",
     homeStoreId: HOME_STORE_ID,
     homeStoreName: "Harbor Street",
-    createdAt: "2020-01-01T00:00:00Z",
+    joinedAt: "2020-01-01T00:00:00Z",
     deactivatedAt: null,
     ...fields,
   };

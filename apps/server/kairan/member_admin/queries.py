@@ -19,7 +19,7 @@ ACCOUNTS = (
         User.email,
         Group.id.label("home_store_id"),
         Group.name.label("home_store_name"),
-        User.created_at,
+        Membership.joined_at,
         User.deactivated_at,
     )
     .join_from(User, Membership)

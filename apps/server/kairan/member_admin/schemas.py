@@ -34,7 +34,7 @@ class MemberAccount(UserSummary):
     email: str
     home_store_id: UUID
     home_store_name: str
-    created_at: datetime
+    joined_at: datetime
     deactivated_at: datetime | None
 
 

@@ -75,5 +75,5 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
 }
 
 const styles = StyleSheet.create({
-  setupCallout: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  setupCallout: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

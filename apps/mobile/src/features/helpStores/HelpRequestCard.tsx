@@ -34,7 +34,7 @@ export function HelpRequestCard({ request }: { request: HelpMembership }) {
       <Card>
         <ListRow
           title={user.displayName}
-          subtitle={`From ${request.homeStoreName}, to help at ${groupName}`}
+          subtitle={`Asks to help at ${groupName}\nFrom ${request.homeStoreName}`}
           leading={<UserAvatar user={user} size={40} />}
         />
         <LastDayRow expiresAt={expiresAt} onChange={setChosenExpiresAt} />

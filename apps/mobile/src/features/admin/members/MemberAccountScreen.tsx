@@ -57,7 +57,7 @@ function AccountDetails({ member }: { member: MemberAccount }) {
       <Card>
         <ListRow title={member.email} titleWeight="medium" leading={<Icon icon={MailIcon} />} />
         <ListRow
-          title={`Joined ${formatDay(member.createdAt)}`}
+          title={`At ${member.homeStoreName} since ${formatDay(member.joinedAt)}`}
           titleWeight="medium"
           leading={<Icon icon={CalendarIcon} />}
         />
