@@ -53,7 +53,8 @@ export function QueryList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={loadNextPage}
+      // FlashList reports the end again after each render, which offline would retry in a loop.
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

@@ -19,6 +19,11 @@ jest.mock("expo-crypto", () => ({
 jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
   jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web"),
 );
+// Its byte-by-byte encoder takes seconds for a megabyte in Jest's sandbox.
+jest.mock("expo-crypto/build/aes/web-utils", () => ({
+  ...jest.requireActual("expo-crypto/build/aes/web-utils"),
+  uint8ArrayToBase64: (bytes) => Buffer.from(bytes).toString("base64"),
+}));
 jest.mock("expo-secure-store", () => {
   const values = new Map();
   return {

@@ -18,6 +18,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   listNotices: { priority: "list" },
   listTags: { priority: "list" },
 
+  getColleagueProfile: { priority: "detail" },
   getConfirmations: { priority: "detail" },
   getPost: {
     priority: "detail",

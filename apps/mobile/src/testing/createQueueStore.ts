@@ -29,7 +29,7 @@ export function buildQueueItem(id: string, fields?: object): NewQueueItem<"post"
 /** The persisted queue under fake timers, with a sender whose attempts the test settles. */
 export async function createQueueStore(device: DeviceServices, maxFailureCount?: number) {
   const attempts: SendAttempt[] = [];
-  const apiClient = { sendRequest: jest.fn() };
+  const apiClient = { sendRequest: jest.fn(async () => ({ id: "uploaded" })) };
   const send = (item: QueueItem) => () =>
     new Promise<void>((resolve, rejectPromise) => {
       const reject = (status: number | null) =>

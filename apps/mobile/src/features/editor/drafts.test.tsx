@@ -6,7 +6,7 @@ import { fillField, pressButton, renderApp, renderScreen } from "../../testing/r
 let app;
 
 async function openTitleField() {
-  await screen.findByText(/^No posts yet/);
+  await screen.findByRole("button", { name: /^Outbox/ });
   await pressButton("Write a post");
   return screen.findByLabelText("Title");
 }

@@ -29,7 +29,7 @@ export const QueuedPostRow = memo(function QueuedPostRow({ item }: { item: Queue
     <Touchable accessible={false} role="article" onPress={openOutbox} style={styles.row}>
       {author && <PostByline post={{ author, createdAt: item.createdAt }} />}
       <View style={styles.texts}>
-        <Text role="link" variant="title" suppressHighlighting onPress={openOutbox}>
+        <Text role="button" variant="title" suppressHighlighting onPress={openOutbox}>
           {title}
         </Text>
         <Text color="onSurfaceVariant" numberOfLines={2}>

@@ -130,11 +130,13 @@ describe("a post whose response was lost", () => {
 
   it("is shown once when the feed lists it", async () => {
     const post = buildPost(requests[0].body);
-    mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));
+    mockEndpoint("get", "/groups/:groupId/posts", ({ query }) =>
+      buildPage(query.needsConfirmation ? [] : [post]),
+    );
 
     await app.emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
 
-    await waitFor(() => expect(screen.queryByText(/^Will post/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Will post/)).not.toBeOnTheScreen());
     expect(screen.getAllByText("Low on lids")).toHaveLength(1);
   });
 });

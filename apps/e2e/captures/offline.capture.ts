@@ -1,0 +1,67 @@
+import { callApi, createPost } from "../support/api";
+import { fillPost } from "../support/editor";
+import { buildPdf, buildPhoto, pickFiles } from "../support/files";
+import { test } from "../support/fixtures";
+import { getButton, getField, getText, openPost, openTab } from "../support/locators";
+import { goOffline, goOnline } from "../support/network";
+import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+
+const POST_TITLE = "New allergen sheet starts Monday";
+
+test("working offline", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("ren"));
+  await fillPost(page, "We're low on oat milk", "Two cartons left. Can we add a case on Monday?");
+  await getButton(page, "Add tag").click();
+  await getButton(page, "Deliveries").last().click();
+  await pickFiles(page, "Choose a document", buildPhoto(), buildPdf("Order form.pdf"));
+  await goOffline(page);
+  await captureScreen(page, "editor-offline");
+
+  await getButton(page, "Post").click();
+  await captureScreen(page, "home-offline");
+
+  await openPost(page, POST_TITLE);
+  await getButton(page, "I confirmed").click();
+  await captureScreen(page, "post-offline");
+
+  await getButton(page, "Back").click();
+  await getButton(page, /^Outbox/).click();
+  await captureScreen(page, "outbox");
+
+  await getButton(page, "Back").click();
+  await openTab(page, "Me");
+  await getButton(page, "Sign out").click();
+  await captureScreen(page, "sign-out-unsent");
+});
+
+test("a refused comment", async ({ openApp, store, manager, employee }) => {
+  const post = await createPost(manager, store);
+  const page = await openApp(employee);
+  await openPost(page, post.title);
+  await goOffline(page);
+  await getField(page, /comment/i).fill("Does the oat syrup change too?");
+  await getButton(page, /^Send/).click();
+  await callApi(manager, "DELETE", `/posts/${post.id}`);
+  await getButton(page, "Back").click();
+  await goOnline(page);
+  await getButton(page, "Outbox, 1 not sent").click();
+  await getText(page, /^Couldn't send/).waitFor({ state: "hidden" });
+  await captureScreen(page, "outbox-failed");
+
+  await getButton(page, "Edit").click();
+  await captureScreen(page, "outbox-edit");
+
+  await getButton(page, "Close").click();
+  await getButton(page, "Discard").click();
+  await captureScreen(page, "outbox-discard");
+
+  await getButton(page, "Discard comment").click();
+  await captureScreen(page, "outbox-empty");
+});
+
+test("discarding a draft", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await fillPost(page, "We're low on oat milk", "Two cartons left.");
+  await getButton(page, "Discard draft").click();
+  await captureScreen(page, "editor-discard-draft");
+});
