@@ -10,6 +10,7 @@ from kairan.inbox.schemas import NoticeFilter, NoticePage, NoticeQuery, NoticeRe
 from kairan.inbox.sources.comments import resolve_comments
 from kairan.inbox.sources.messages import resolve_messages
 from kairan.inbox.sources.posts import resolve_posts
+from kairan.inbox.sources.reports import resolve_reports
 from kairan.notices.models import Notice, NoticeType
 from kairan.users.models import User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
@@ -18,6 +19,7 @@ SOURCE_RESOLVERS = (
     resolve_comments,
     resolve_messages,
     resolve_posts,
+    resolve_reports,
 )
 
 FILTER_CONDITIONS: dict[NoticeFilter, ColumnElement[bool]] = {

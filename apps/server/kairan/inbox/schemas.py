@@ -51,8 +51,15 @@ class MessageNoticeSource(Schema):
     deleted: bool
 
 
+class ReportNoticeSource(Schema):
+    kind: Literal["report"] = "report"
+    store_name: str
+    title: str
+    url: str
+
+
 # Each member has a resolver in `sources`, and a presenter in the app.
-NoticeSource = PostNoticeSource | CommentNoticeSource | MessageNoticeSource
+NoticeSource = PostNoticeSource | CommentNoticeSource | MessageNoticeSource | ReportNoticeSource
 
 
 class NoticeResponse(Schema):

@@ -13,6 +13,8 @@ import { ApiKeyRow } from "./ApiKeyRow";
 import { useGetLinkSettingsQuery, useListApiKeysQuery } from "./companionApi";
 import { COMPANION_TOOLS } from "./companionTools";
 
+const SCHEME_AND_TRAILING_SLASH = /^https:\/\/|\/$/g;
+
 export function CompanionToolsScreen() {
   return (
     <Screen header={<ScreenHeader title="Companion tools" />} background="background">
@@ -39,7 +41,7 @@ function CompanionSettings() {
           <MenuRow
             key={field}
             {...tool}
-            subtitle={settings[field]?.replace("https://", "") ?? "Not linked"}
+            subtitle={settings[field]?.replace(SCHEME_AND_TRAILING_SLASH, "") ?? "Not linked"}
             onPress={() => navigation.navigate("LinkSettings", { focusedField: field })}
           />
         ))}

@@ -2,6 +2,7 @@ import type { NoticeResponse } from "../../../api/schema";
 import { presentComment } from "./presentComment";
 import { presentMessage } from "./presentMessage";
 import { presentPost } from "./presentPost";
+import { presentReport } from "./presentReport";
 import type { SourcePresentation } from "./SourcePresentation";
 
 export function presentSource({ source }: NoticeResponse): SourcePresentation {
@@ -14,5 +15,7 @@ export function presentSource({ source }: NoticeResponse): SourcePresentation {
       return presentMessage(source);
     case "post":
       return presentPost(source);
+    case "report":
+      return presentReport(source);
   }
 }
