@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import type { AttachmentResponse } from "../../api/schema";
@@ -30,7 +30,8 @@ function expireAccessToken() {
   );
 }
 
-const getImage = () => screen.UNSAFE_getByType(Image);
+const getImage = () =>
+  within(screen.getByRole("button", { name: "Photo" })).UNSAFE_getByType(Image);
 
 it("opens a document in the system viewer", async () => {
   const document = buildAttachment();
