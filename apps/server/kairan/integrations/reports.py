@@ -54,7 +54,7 @@ def deliver_report(org_id: UUID, request: DeliverReportRequest) -> DeliverReport
 
 
 def find_store_by_id(org_id: UUID, store_id: UUID | None) -> UUID:
-    found_id = db.session.scalar(ACTIVE_STORES.filter_by(org_id=org_id, id=store_id))
+    found_id: UUID | None = db.session.scalar(ACTIVE_STORES.filter_by(org_id=org_id, id=store_id))
     if found_id is None:
         raise InvalidFieldError("storeId", "No store has this id, or the store is archived.")
     return found_id
@@ -63,9 +63,7 @@ def find_store_by_id(org_id: UUID, store_id: UUID | None) -> UUID:
 def find_store_by_name(org_id: UUID, store_name: str) -> UUID:
     expected_words = fold_text(store_name).split()
     stores = db.session.execute(ACTIVE_STORES.filter_by(org_id=org_id))
-    store_ids: list[UUID] = [
-        store_id for store_id, name in stores if fold_text(name).split() == expected_words
-    ]
+    store_ids = [store_id for store_id, name in stores if fold_text(name).split() == expected_words]
     if not store_ids:
         raise InvalidFieldError("storeName", "No store has this name, or the store is archived.")
     if len(store_ids) > 1:
