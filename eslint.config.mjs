@@ -26,8 +26,6 @@ const FEATURES = [
   "tags",
   "search",
   "broadcasts",
-  "editor",
-  "outbox",
   "team",
   "push",
   "notices",
@@ -35,6 +33,8 @@ const FEATURES = [
   "freeGroups",
   "companion",
   "admin",
+  "editor",
+  "outbox",
   "feed",
   "profile",
 ];

@@ -6,6 +6,7 @@ import { type ApiError, convertToApiError } from "./apiError";
 
 export const CACHE_TAGS = [
   "ApiKeys",
+  "Broadcasts",
   "Comments",
   "Confirmations",
   "CurrentUser",

@@ -7,6 +7,9 @@ import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
 import { JoinScreen } from "../features/auth/JoinScreen";
 import { SignInScreen } from "../features/auth/SignInScreen";
+import { BroadcastReportScreen } from "../features/broadcasts/BroadcastReportScreen";
+import { BroadcastsScreen } from "../features/broadcasts/BroadcastsScreen";
+import { BroadcastStoreScreen } from "../features/broadcasts/BroadcastStoreScreen";
 import { CompanionToolsScreen } from "../features/companion/CompanionToolsScreen";
 import { LinkSettingsScreen } from "../features/companion/LinkSettingsScreen";
 import { NewApiKeyScreen } from "../features/companion/NewApiKeyScreen";
@@ -54,6 +57,9 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Main: GroupDrawer,
         ...ADMIN_SCREENS,
+        BroadcastReport: BroadcastReportScreen,
+        Broadcasts: BroadcastsScreen,
+        BroadcastStore: BroadcastStoreScreen,
         CompanionTools: CompanionToolsScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         EditProfile: { screen: EditProfileScreen, options: FORM_OPTIONS },

@@ -13,12 +13,16 @@ export const CACHED_ENDPOINTS: CachePolicies = {
 
   getExternalLinks: { priority: "list" },
   getFollowUpCount: { priority: "list" },
+  getOpenBroadcastCount: { priority: "list" },
+  listBroadcasts: { priority: "list" },
   listFollowUpPosts: { priority: "list" },
   listMembers: { priority: "list" },
   listNotices: { priority: "list" },
   listTags: { priority: "list" },
 
   getColleagueProfile: { priority: "detail" },
+  getBroadcastAudience: { priority: "detail" },
+  getBroadcastReport: { priority: "detail" },
   getConfirmations: { priority: "detail" },
   getPost: {
     priority: "detail",

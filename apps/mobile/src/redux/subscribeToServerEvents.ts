@@ -2,6 +2,7 @@ import { baseApi, CACHE_TAGS } from "../api/baseApi";
 import type { AppSocket } from "../api/socket";
 import type { AppDispatch } from "../device/appServices";
 import { subscribeToAuthEvents } from "../features/auth/authEvents";
+import { subscribeToBroadcastEvents } from "../features/broadcasts/broadcastEvents";
 import { subscribeToCommentEvents } from "../features/comments/commentEvents";
 import { subscribeToCompanionEvents } from "../features/companion/companionEvents";
 import { subscribeToConfirmationEvents } from "../features/confirmations/confirmationEvents";
@@ -15,6 +16,7 @@ export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch
   socket.on("connect", () => dispatch(baseApi.util.invalidateTags([...CACHE_TAGS])));
 
   subscribeToAuthEvents(socket, dispatch);
+  subscribeToBroadcastEvents(socket, dispatch);
   subscribeToCommentEvents(socket, dispatch);
   subscribeToCompanionEvents(socket, dispatch);
   subscribeToConfirmationEvents(socket, dispatch);

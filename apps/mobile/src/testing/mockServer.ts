@@ -17,6 +17,7 @@ export interface RecordedRequest {
 
 // What the tabs and the post screens always request, for an employee in an empty store.
 const DEFAULT_RESPONSES = {
+  "/broadcasts/open-count": { broadcastCount: 0 },
   "/me": buildCurrentUser(),
   "/me/external-links": buildExternalLinks(),
   "/me/follow-up-count": { postCount: 0 },

@@ -2,7 +2,7 @@
 
 import random
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import update
@@ -14,6 +14,7 @@ from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.groups.models import Group, GroupType
 from kairan.notices.models import Notice
+from kairan.posts.copies import select_copy_ids, update_copies
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.schemas import CreatePostRequest
 from kairan.posts.service import create_post
@@ -85,12 +86,18 @@ def publish_demo_post(
         confirm_due_at=due_at,
     )
     post = db.session.get_one(Post, create_post(author, group, request))
-    post.created_at = created_at
-    db.session.execute(update(Notice).filter_by(ref_id=post.id).values(created_at=created_at))
+    backdate_post(post, created_at)
+    return post
+
+
+def backdate_post(post: Post, created_at: datetime) -> None:
+    update_copies(post, created_at=created_at)
+    db.session.execute(
+        update(Notice).where(Notice.ref_id.in_(select_copy_ids(post))).values(created_at=created_at)
+    )
     db.session.execute(
         update(Confirmation).filter_by(post_id=post.id).values(confirmed_at=created_at)
     )
-    return post
 
 
 def confirm_demo_post(post: Post, readers: Sequence[User]) -> None:
@@ -107,6 +114,7 @@ def confirm_demo_post(post: Post, readers: Sequence[User]) -> None:
     )
     db.session.execute(
         update(Notice)
-        .where(Notice.ref_id == post.id, Notice.user_id.in_([reader.id for reader in readers]))
+        .where(Notice.ref_id.in_(select_copy_ids(post)))
+        .where(Notice.user_id.in_([reader.id for reader in readers]))
         .values(read=True)
     )

@@ -1,3 +1,4 @@
+from dev.demo.broadcasts import seed_broadcasts
 from dev.demo.comments import seed_comments
 from dev.demo.companion import seed_companion_tools
 from dev.demo.free_groups import seed_free_groups
@@ -17,6 +18,7 @@ def seed_demo_data() -> None:
     seed_post_files(chain)
     seed_comments(chain)
     seed_help_stores(chain)
+    seed_broadcasts(chain)
     seed_free_groups(chain)
     seed_invites(chain)
     seed_companion_tools(chain)

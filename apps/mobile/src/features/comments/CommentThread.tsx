@@ -7,10 +7,10 @@ import type { PostResponse } from "../../api/schema";
 import { ScrollContent } from "../../components/ScrollContent";
 import { useAppDispatch } from "../../device/appServices";
 import { spacing } from "../../theme/tokens";
-import { useListMembersQuery } from "../groups/groupsApi";
 import { composerDraftChanged, selectComposerDraft } from "../mentions/composerDraftsSlice";
 import { MentionPicker } from "../mentions/MentionPicker";
 import { useMentionInput } from "../mentions/useMentionInput";
+import { usePostMembers } from "../posts/usePostMembers";
 import { CommentComposer } from "./CommentComposer";
 import { CommentList } from "./CommentList";
 import { queueComment } from "./commentSender";
@@ -30,7 +30,7 @@ export function CommentThread({
   children,
 }: PropsWithChildren<CommentThreadProps>) {
   const dispatch = useAppDispatch();
-  const { data: members } = useListMembersQuery(post.groupId);
+  const members = usePostMembers(post);
   const draft = useSelector((state: RootState) => selectComposerDraft(state, post.id));
   const controller = useMentionInput(draft, (value) =>
     dispatch(composerDraftChanged({ ...value, targetId: post.id })),

@@ -16,6 +16,7 @@ import { deleteLocalFiles } from "../attachments/localFiles";
 import { uploadFiles } from "../attachments/uploadThunks";
 import { MentionPicker } from "../mentions/MentionPicker";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
+import { describeBroadcastScope } from "../posts/broadcastTarget";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
 import { DueTimeField } from "./DueTimeField";
 import { EditorToolbar } from "./EditorToolbar";
@@ -41,7 +42,13 @@ function EditPostForm({ post }: { post: PostResponse }) {
   const dispatch = useAppDispatch();
   const [updatePost] = useUpdatePostMutation();
   const form = useForm<PostFormValues>({
-    defaultValues: { ...post, tagNames: post.tags.map((tag) => tag.name), files: post.attachments },
+    defaultValues: {
+      ...post,
+      // Only selects who is offered for a mention. The server drops anyone without a copy.
+      broadcastTarget: post.broadcastId ? "allStores" : null,
+      tagNames: post.tags.map((tag) => tag.name),
+      files: post.attachments,
+    },
   });
   const { isDirty, isSubmitting } = form.formState;
   const bodyMentions = useBodyMentions(form);
@@ -68,7 +75,7 @@ function EditPostForm({ post }: { post: PostResponse }) {
         header={
           <ScreenHeader
             title="Edit post"
-            subtitle={post.groupName}
+            subtitle={post.broadcastId ? describeBroadcastScope(post) : post.groupName}
             dismissButton="close"
             action={
               <Button

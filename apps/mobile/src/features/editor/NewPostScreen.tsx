@@ -13,7 +13,9 @@ import { PostComposer } from "./PostComposer";
 import { draftRemoved, draftSaved, selectPostDraft } from "./postDraftsSlice";
 import { EMPTY_POST, hasContent, type PostFormValues } from "./postForm";
 
-export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>) {
+type NewPostParams = { groupId: string; broadcastTarget?: "allStores" };
+
+export function NewPostScreen({ route }: StaticScreenProps<NewPostParams>) {
   const { groupId } = route.params;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -21,7 +23,11 @@ export function NewPostScreen({ route }: StaticScreenProps<{ groupId: string }>)
   const [clientId] = useState(randomUUID);
   const hasDraft = useSelector((state: RootState) => !!selectPostDraft(state, groupId));
   const form = useForm<PostFormValues>({
-    defaultValues: { ...EMPTY_POST, groupId, ...selectPostDraft(store.getState(), groupId) },
+    defaultValues: {
+      ...EMPTY_POST,
+      ...route.params,
+      ...selectPostDraft(store.getState(), groupId),
+    },
   });
 
   useEffect(() => {

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useState } from "react";
 import { FormProvider, type UseFormReturn, useWatch } from "react-hook-form";
 
 import { Button } from "../../components/Button";
@@ -7,19 +6,23 @@ import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
+import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { groupSelected } from "../groups/currentGroupSlice";
 import { useListGroupsQuery } from "../groups/groupsApi";
 import { MentionPicker } from "../mentions/MentionPicker";
+import type { ChosenStore } from "../posts/broadcastTarget";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { DueTimeField } from "./DueTimeField";
 import { EditorToolbar } from "./EditorToolbar";
 import { FilesField } from "./FilesField";
-import type { PostFormValues } from "./postForm";
+import { canRequireConfirmation, type PostFormValues } from "./postForm";
 import { PostTextFields } from "./PostTextFields";
 import { convertToQueueItem } from "./queuedPost";
 import { RequireConfirmationField } from "./RequireConfirmationField";
+import { SendBroadcastSheet } from "./SendBroadcastSheet";
+import { StorePicker } from "./StorePicker";
 import { TagsField } from "./TagsField";
 import { TargetField } from "./TargetField";
 import { useBodyMentions } from "./useBodyMentions";
@@ -34,23 +37,45 @@ interface PostComposerProps extends PropsWithChildren {
 
 /** The editor of a post that the server does not have yet. `children` follow its fields. */
 export function PostComposer({ form, clientId, onSubmit, children, ...titles }: PostComposerProps) {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
-  const [groupId, requiresConfirm] = useWatch({
+  const [groupId, broadcastTarget, requiresConfirm] = useWatch({
     control: form.control,
-    name: ["groupId", "requiresConfirm"],
+    name: ["groupId", "broadcastTarget", "requiresConfirm"],
   });
   const { data: groups = [] } = useListGroupsQuery();
   const group = groups.find(({ id }) => id === groupId);
+  const isManager = canRequireConfirmation(broadcastTarget, group);
   const bodyMentions = useBodyMentions(form);
+  const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
+  // Null while the store picker is closed.
+  const [pickerStores, setPickerStores] = useState<ChosenStore[] | null>(null);
 
   const submitForm = form.handleSubmit((values) => {
     // The first press of a double tap has already closed the screen.
     if (!navigation.isFocused()) return;
     onSubmit(convertToQueueItem(clientId, values, group));
-    dispatch(groupSelected(groupId));
-    navigation.goBack();
+    if (broadcastTarget) {
+      setIsSendSheetOpen(false);
+      navigation.popTo("Broadcasts");
+    } else {
+      dispatch(groupSelected(groupId));
+      navigation.goBack();
+    }
   });
+  const openSendSheet = form.handleSubmit(() => setIsSendSheetOpen(true));
+
+  function restartStoreChoice(): void {
+    setIsSendSheetOpen(false);
+    setPickerStores([]);
+  }
+
+  function applyStoreChoice(stores: ChosenStore[]): void {
+    if (stores.length > 0) form.setValue("broadcastTarget", stores, { shouldDirty: true });
+    setPickerStores(null);
+  }
+
+  if (pickerStores) return <StorePicker initialStores={pickerStores} onClose={applyStoreChoice} />;
 
   return (
     <FormProvider {...form}>
@@ -59,24 +84,45 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
           <ScreenHeader
             {...titles}
             dismissButton="close"
-            action={<Button label="Post" variant="header" size="small" onPress={submitForm} />}
+            action={
+              <Button
+                label="Post"
+                variant="header"
+                size="small"
+                onPress={broadcastTarget ? openSendSheet : submitForm}
+              />
+            }
           />
         }
       >
         <OfflineBanner text="Offline – you can still post" />
-        <TargetField groups={groups} />
+        <TargetField
+          groups={groups}
+          onChooseStores={() =>
+            setPickerStores(Array.isArray(broadcastTarget) ? broadcastTarget : [])
+          }
+        />
         <ScrollContent>
           <PostTextFields bodyController={bodyMentions.controller} />
           <FilesField />
           <TagsField />
           <Card>
-            {group?.isManager && <RequireConfirmationField />}
-            {group?.isManager && requiresConfirm && <DueTimeField />}
+            {isManager && <RequireConfirmationField />}
+            {isManager && requiresConfirm && <DueTimeField />}
           </Card>
           {children}
         </ScrollContent>
         <MentionPicker {...bodyMentions} />
         <EditorToolbar onMention={bodyMentions.controller.startMention} />
+        {isSendSheetOpen && broadcastTarget && (
+          <SendBroadcastSheet
+            target={broadcastTarget}
+            requiresConfirm={requiresConfirm}
+            onSend={submitForm}
+            onChooseStores={restartStoreChoice}
+            onClose={() => setIsSendSheetOpen(false)}
+          />
+        )}
       </Screen>
     </FormProvider>
   );

@@ -1,24 +1,64 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import MegaphoneIcon from "lucide-react-native/icons/megaphone";
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import type { JoinedGroup } from "../../api/schema";
 import { ActionSheet } from "../../components/ActionSheet";
 import { Chip } from "../../components/Chip";
+import type { MenuRowProps } from "../../components/MenuRow";
 import { Text } from "../../components/Text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
+import { useGetCurrentUserQuery } from "../auth/authApi";
 import { GROUP_ICONS } from "../groups/GroupTile";
+import { describeTarget } from "../posts/broadcastTarget";
 import type { PostFormValues } from "./postForm";
 
-export function TargetField({ groups }: { groups: JoinedGroup[] }) {
+interface TargetFieldProps {
+  groups: JoinedGroup[];
+  onChooseStores: () => void;
+}
+
+export function TargetField({ groups, onChooseStores }: TargetFieldProps) {
   const styles = useStyles();
-  const { field } = useController<PostFormValues, "groupId">({ name: "groupId" });
+  const isHqAdmin = useGetCurrentUserQuery().data?.role === "hq_admin";
+  const { control, setValue } = useFormContext<PostFormValues>();
+  const [groupId, broadcastTarget] = useWatch({ control, name: ["groupId", "broadcastTarget"] });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const target = groups.find((group) => group.id === field.value);
-  const targetName = target?.name ?? "Choose a group";
+
+  function selectGroup(group: JoinedGroup): void {
+    setValue("groupId", group.id, { shouldDirty: true });
+    setValue("broadcastTarget", null, { shouldDirty: true });
+  }
+
+  const options: (MenuRowProps & { isSelected: boolean })[] = groups.map((group) => ({
+    icon: GROUP_ICONS[group.type],
+    title: group.name,
+    isSelected: !broadcastTarget && group.id === groupId,
+    onPress: () => selectGroup(group),
+  }));
+  if (isHqAdmin) {
+    options.unshift(
+      {
+        icon: MegaphoneIcon,
+        title: "All stores",
+        isSelected: broadcastTarget === "allStores",
+        onPress: () => setValue("broadcastTarget", "allStores", { shouldDirty: true }),
+      },
+      {
+        icon: GROUP_ICONS.store,
+        title: "Choose stores",
+        subtitle: Array.isArray(broadcastTarget) ? describeTarget(broadcastTarget) : undefined,
+        isSelected: Array.isArray(broadcastTarget),
+        onPress: onChooseStores,
+      },
+    );
+  }
+  const target = options.find((option) => option.isSelected);
+  const targetName = target?.subtitle ?? target?.title ?? "Choose a group";
 
   return (
     <View style={styles.row}>
@@ -26,18 +66,17 @@ export function TargetField({ groups }: { groups: JoinedGroup[] }) {
       <Chip
         text={targetName}
         aria-label={`Post to: ${targetName}`}
-        leadingIcon={target && GROUP_ICONS[target.type]}
+        tone={broadcastTarget ? "violet" : "neutral"}
+        leadingIcon={target?.icon}
         trailingIcon={ChevronDownIcon}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <ActionSheet
           title="Post to"
-          actions={groups.map((group) => ({
-            icon: GROUP_ICONS[group.type],
-            title: group.name,
-            trailingIcon: group === target ? CheckIcon : null,
-            onPress: () => field.onChange(group.id),
+          actions={options.map(({ isSelected, ...option }) => ({
+            ...option,
+            trailingIcon: isSelected ? CheckIcon : null,
           }))}
           onClose={() => setIsSheetOpen(false)}
         />

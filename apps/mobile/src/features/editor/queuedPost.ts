@@ -1,20 +1,26 @@
 import type { JoinedGroup } from "../../api/schema";
+import { describeTarget } from "../posts/broadcastTarget";
 import type { NewQueueItem, QueueItem } from "../sendQueue/queueItem";
-import { EMPTY_POST, type PostFormValues } from "./postForm";
+import { canRequireConfirmation, EMPTY_POST, type PostFormValues } from "./postForm";
 
 export function convertToQueueItem(
   clientId: string,
   { groupId, body, files, ...payload }: PostFormValues,
   group: JoinedGroup | undefined,
 ): NewQueueItem<"post"> {
+  const { broadcastTarget } = payload;
+  const targetName = broadcastTarget ? describeTarget(broadcastTarget) : group?.name;
   return {
     id: clientId,
     kind: "post",
     targetId: groupId,
-    label: group ? `Post to ${group.name}` : "Post",
+    label: targetName ? `Post to ${targetName}` : "Post",
     text: body,
     files,
-    payload: { ...payload, requiresConfirm: payload.requiresConfirm && !!group?.isManager },
+    payload: {
+      ...payload,
+      requiresConfirm: payload.requiresConfirm && canRequireConfirmation(broadcastTarget, group),
+    },
   };
 }
 

@@ -1,10 +1,8 @@
-import TrashIcon from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSelector } from "react-redux";
 
 import { BottomBar } from "../../components/BottomBar";
-import { EmptyView } from "../../components/EmptyView";
 import { spacing } from "../../theme/tokens";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { CommentThread, type CommentThreadProps } from "../comments/CommentThread";
@@ -13,6 +11,7 @@ import { ConfirmBar } from "../confirmations/ConfirmBar";
 import { RemindControls } from "../confirmations/RemindControls";
 import { countPendingMembers } from "../posts/confirmationRules";
 import { useLocallyConfirmedPost } from "../posts/localConfirmations";
+import { RemovedPostView } from "../posts/RemovedPostView";
 import { PostContent } from "./PostContent";
 
 export function PostDetail(props: CommentThreadProps) {
@@ -20,11 +19,10 @@ export function PostDetail(props: CommentThreadProps) {
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  if (post.deleted)
-    return <EmptyView icon={TrashIcon} tone="slate" title="This post was removed" />;
+  if (post.deleted) return <RemovedPostView />;
 
   // The bottom bar holds one action. The user's own confirmation takes precedence over reminders.
-  const hasConfirmBar = post.requiresConfirm && !isAuthor;
+  const hasConfirmBar = post.requiresConfirm && post.isRecipient && !isAuthor;
   const canRemind = post.canManage && countPendingMembers(post) > 0;
   const remindControls = <RemindControls postId={post.id} />;
   const remindBar = canRemind && <BottomBar>{remindControls}</BottomBar>;

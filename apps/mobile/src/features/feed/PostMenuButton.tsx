@@ -12,18 +12,20 @@ import type { PostResponse } from "../../api/schema";
 import { ActionSheet } from "../../components/ActionSheet";
 import { copyText } from "../../components/copyText";
 import { HeaderIconButton } from "../../components/HeaderIconButton";
-import { PromptSheet } from "../../components/PromptSheet";
 import { useTheme } from "../../theme/useTheme";
+import { useGetCurrentUserQuery } from "../auth/authApi";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { useConfirmationExport } from "../confirmations/useConfirmationExport";
-import { useDeletePostMutation } from "../posts/postsApi";
+import { DeletePostSheet } from "../posts/DeletePostSheet";
 
 export function PostMenuButton({ post }: { post: PostResponse }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
+  const isHqAdmin = useGetCurrentUserQuery().data?.role === "hq_admin";
+  const canEdit = post.broadcastId ? isHqAdmin : isAuthor;
+  const canDelete = post.broadcastId ? isHqAdmin : isAuthor || post.canManage;
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
-  const [deletePost, { isLoading: isDeleting }] = useDeletePostMutation();
   const { exportConfirmations, isExporting } = useConfirmationExport();
   const closeSheet = () => setOpenSheet(null);
 
@@ -53,12 +55,12 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
                 onPress: () =>
                   exportConfirmations(`/posts/${post.id}/confirmations/export`, post.title),
               },
-            isAuthor && {
+            canEdit && {
               icon: PencilIcon,
               title: "Edit post",
               onPress: () => navigation.navigate("EditPost", { postId: post.id }),
             },
-            (isAuthor || post.canManage) && {
+            canDelete && {
               icon: TrashIcon,
               title: "Delete post",
               isDestructive: true,
@@ -68,18 +70,7 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === "delete" && (
-        <PromptSheet
-          icon={TrashIcon}
-          tone="error"
-          title="Delete this post?"
-          message="Its text, files, comments and confirmations will be gone for everyone. This can't be undone."
-          acceptLabel="Delete for everyone"
-          isLoading={isDeleting}
-          onAccept={() => deletePost(post).then(closeSheet)}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === "delete" && <DeletePostSheet post={post} onClose={closeSheet} />}
     </>
   );
 }

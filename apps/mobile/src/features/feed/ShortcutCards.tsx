@@ -6,6 +6,7 @@ import { formatCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
+import { BroadcastsCard } from "./BroadcastsCard";
 import { FollowUpCard } from "./FollowUpCard";
 import { OutboxCard } from "./OutboxCard";
 import { ShortcutCard } from "./ShortcutCard";
@@ -30,6 +31,7 @@ export function ShortcutCards() {
         onPress={() => navigation.navigate("ToConfirm")}
       />
       {role === "manager" && <FollowUpCard />}
+      {role === "hq_admin" && <BroadcastsCard />}
       <TeamCard />
       <OutboxCard />
     </ScrollView>

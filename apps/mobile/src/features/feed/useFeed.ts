@@ -35,7 +35,9 @@ export function useFeed(groupId: string): Feed {
   const countsQuery = useListGroupCountsQuery();
   const posts = usePageItems(postsQuery);
   const pinnedPosts = useUnconfirmedPosts(usePageItems(pinnedQuery)) ?? [];
-  const queuedPosts = useQueueItems("post", groupId);
+  const queuedPosts = useQueueItems("post", groupId).filter(
+    (item) => !item.payload.broadcastTarget,
+  );
   const unconfirmedCount = useGroupCounts(groupId)?.unconfirmedCount ?? 0;
   const readUntil = useReadMarker(groupId, posts?.[0]);
   const currentUserId = useSelector(selectCurrentUserId);

@@ -7,6 +7,7 @@ import { capitalizeText } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { UserAvatarButton } from "../users/UserAvatarButton";
 import { UserName } from "../users/UserName";
+import { describeBroadcastScope } from "./broadcastTarget";
 
 interface PostBylineProps {
   /** A queued post has only an author and a time. */
@@ -14,13 +15,14 @@ interface PostBylineProps {
 }
 
 export function PostByline({ post }: PostBylineProps) {
+  const time = formatDayAndTime(post.createdAt);
   return (
     <View style={styles.row}>
       <UserAvatarButton user={post.author} />
       <View style={styles.texts}>
         <UserName user={post.author} />
         <Text variant="caption" color="onSurfaceMuted">
-          {capitalizeText(formatDayAndTime(post.createdAt))}
+          {post.broadcastId ? `${describeBroadcastScope(post)} · ${time}` : capitalizeText(time)}
           {post.editedAt && " · edited"}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import type { ConfirmationProgress, PostResponse } from "../../api/schema";
 import { formatNumber } from "../../lib/text";
 
 export function needsConfirmation(post: PostResponse): boolean {
-  return post.requiresConfirm && post.confirmedAt === null;
+  return post.requiresConfirm && post.isRecipient && post.confirmedAt === null;
 }
 
 /** Zero for a user who may not see the post's progress. */

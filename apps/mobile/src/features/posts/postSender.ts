@@ -1,6 +1,7 @@
 import type { CreatePostRequest, Mention } from "../../api/schema";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import type { Sender } from "../sendQueue/queueItem";
+import { type BroadcastTarget, getStoreSelection } from "./broadcastTarget";
 import { postsApi } from "./postsApi";
 
 declare global {
@@ -11,6 +12,8 @@ declare global {
       "clientId" | "groupId" | "body" | "attachmentIds" | "mentionedUserIds"
     > & {
       mentions?: Mention[];
+      /** Sends the post to these stores instead of the group `targetId`. */
+      broadcastTarget?: BroadcastTarget | null;
     };
   }
 }
@@ -20,11 +23,18 @@ export const postSender: Sender<"post"> = {
   send:
     ({ id: clientId, targetId: groupId, text: body, attachmentIds, payload }) =>
     async (dispatch) => {
-      const { mentions = [], ...fields } = payload;
+      const { mentions = [], broadcastTarget, ...fields } = payload;
       const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
-      const request = { ...fields, clientId, groupId, body, attachmentIds, mentionedUserIds };
+      const request = { ...fields, clientId, body, attachmentIds, mentionedUserIds };
+      const { createBroadcast, createPost } = postsApi.endpoints;
+
+      if (broadcastTarget) {
+        const broadcast = { ...request, ...getStoreSelection(broadcastTarget) };
+        await dispatch(createBroadcast.initiate(broadcast, { track: false })).unwrap();
+        return;
+      }
       const post = await dispatch(
-        postsApi.endpoints.createPost.initiate(request, { track: false }),
+        createPost.initiate({ ...request, groupId }, { track: false }),
       ).unwrap();
 
       // Replaces the queued row at once, without waiting for the feed's refetch.

@@ -1,6 +1,7 @@
 import { baseApi, type CacheTag } from "../../api/baseApi";
 import { type Cursor, cursorPagination } from "../../api/pagination";
 import type {
+  CreateBroadcastRequest,
   CreatePostRequest,
   operations,
   PostChangedEvent,
@@ -10,6 +11,9 @@ import type {
 } from "../../api/schema";
 
 export type FeedFilter = { groupId: string } & operations["list_posts"]["parameters"]["query"];
+
+// The lists and counts that cover the posts of several groups.
+const POST_LIST_TAGS: CacheTag[] = ["FollowUp", "GroupCounts", "UnconfirmedPosts"];
 
 export function getPostPageTags(pages: PostPage[] = []): CacheTag[] {
   return pages.flatMap((page) => page.items.map((post) => ({ type: "Post", id: post.id })));
@@ -22,13 +26,22 @@ export function getPostChangeTags({ postId, groupId }: PostChangedEvent): CacheT
     { type: "Confirmations", id: postId },
     { type: "Feed", id: groupId },
     { type: "Tags", id: groupId },
-    "FollowUp",
-    "GroupCounts",
-    "UnconfirmedPosts",
+    ...POST_LIST_TAGS,
   ];
 }
 
+/** The same for a broadcast, whose copies can be in any group. */
+export const BROADCAST_CHANGE_TAGS: CacheTag[] = [
+  "Broadcasts",
+  "Post",
+  "Confirmations",
+  "Feed",
+  "Tags",
+  ...POST_LIST_TAGS,
+];
+
 function getSavedPostTags(post: PostResponse | undefined): CacheTag[] {
+  if (post?.broadcastId) return BROADCAST_CHANGE_TAGS;
   return post ? getPostChangeTags({ postId: post.id, groupId: post.groupId }) : [];
 }
 
@@ -56,6 +69,11 @@ export const postsApi = baseApi.injectEndpoints({
     }),
     createPost: build.mutation<PostResponse, CreatePostRequest>({
       query: (data) => ({ method: "POST", url: "/posts", data }),
+      extraOptions: { showsErrorInline: true },
+      invalidatesTags: getSavedPostTags,
+    }),
+    createBroadcast: build.mutation<PostResponse, CreateBroadcastRequest>({
+      query: (data) => ({ method: "POST", url: "/broadcasts", data }),
       extraOptions: { showsErrorInline: true },
       invalidatesTags: getSavedPostTags,
     }),

@@ -83,8 +83,9 @@ it("replaces the results with an error when the next search fails", async () => 
 
 it("opens a tag's feed from its label on a post", async () => {
   mockEndpoint("get", "/groups/:groupId/tags", buildPage([tag]));
+  const [feedPost, olderPost] = [buildPost({ tags: [tag] }), buildPost({ title: "Fire drill" })];
   mockEndpoint("get", POSTS_PATH, ({ query }) =>
-    buildPage([buildPost({ title: query.tagId === tag.id ? "Fire drill" : "Other", tags: [tag] })]),
+    buildPage([query.tagId === tag.id ? olderPost : feedPost]),
   );
   await renderApp();
 

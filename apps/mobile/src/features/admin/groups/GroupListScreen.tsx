@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { usePageItems } from "../../../api/pagination";
 import type { AdministeredGroup } from "../../../api/schema";
 import { Icon } from "../../../components/Icon";
-import { ListRow } from "../../../components/ListRow";
+import { ListRow, type ListRowProps } from "../../../components/ListRow";
 import { NoResultsView } from "../../../components/NoResultsView";
 import { QueryList } from "../../../components/QueryList";
 import { RoundCheck } from "../../../components/RoundCheck";
@@ -25,6 +25,8 @@ interface GroupListScreenProps extends PropsWithChildren {
   emptyView: ReactElement;
   /** The group that has a check, in a list from which one is chosen. */
   checkedGroupId?: string;
+  /** Makes every row a checkbox, for a list from which several are chosen. */
+  selectedGroupIds?: string[];
   onSelect: (group: AdministeredGroup) => void;
 }
 
@@ -35,6 +37,7 @@ export function GroupListScreen({
   filter,
   emptyView,
   checkedGroupId,
+  selectedGroupIds,
   onSelect,
   children,
 }: GroupListScreenProps) {
@@ -42,6 +45,16 @@ export function GroupListScreen({
   const groupsQuery = useListAdministeredGroupsInfiniteQuery({ ...filter, searchText });
   const groups = usePageItems(groupsQuery);
   const searchLabel = filter.type === "store" ? "Search stores" : "Search groups";
+
+  function getSelectionProps({ id }: AdministeredGroup): Partial<ListRowProps> {
+    if (selectedGroupIds) {
+      const isChecked = selectedGroupIds.includes(id);
+      const trailing = <RoundCheck isChecked={isChecked} />;
+      return { role: "checkbox", "aria-checked": isChecked, trailing };
+    }
+    if (id === checkedGroupId) return { "aria-selected": true, trailing: <RoundCheck isChecked /> };
+    return { trailing: <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" /> };
+  }
 
   return (
     <Screen
@@ -63,14 +76,7 @@ export function GroupListScreen({
             title={group.name}
             subtitle={describeGroup(group)}
             leading={<GroupTile group={group} size={42} />}
-            trailing={
-              group.id === checkedGroupId ? (
-                <RoundCheck isChecked />
-              ) : (
-                <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
-              )
-            }
-            aria-selected={group.id === checkedGroupId}
+            {...getSelectionProps(group)}
             onPress={() => onSelect(group)}
           />
         )}

@@ -1,0 +1,58 @@
+import MegaphoneIcon from "lucide-react-native/icons/megaphone";
+import StoreIcon from "lucide-react-native/icons/store";
+
+import { isApiError } from "../../api/apiError";
+import { PromptSheet } from "../../components/PromptSheet";
+import { formatCount } from "../../lib/text";
+import { useGetBroadcastAudienceQuery } from "../broadcasts/broadcastsApi";
+import { formatPersonCount } from "../confirmations/reminderTexts";
+import { type BroadcastTarget, describeTarget, getStoreSelection } from "../posts/broadcastTarget";
+
+interface SendBroadcastSheetProps {
+  target: BroadcastTarget;
+  requiresConfirm: boolean;
+  onSend: () => void;
+  onChooseStores: () => void;
+  onClose: () => void;
+}
+
+/** The last step of a broadcast, which says how many stores and people it reaches. */
+export function SendBroadcastSheet(props: SendBroadcastSheetProps) {
+  const { target, requiresConfirm, onSend, onChooseStores, onClose } = props;
+  const { data: audience, error } = useGetBroadcastAudienceQuery(getStoreSelection(target));
+
+  function describeAudience(): string {
+    if (audience) {
+      const { personCount, storeCount } = audience;
+      return `This reaches ${formatPersonCount(personCount)} in ${formatCount(storeCount, "store")}.`;
+    }
+    return error ? "We can't count the people right now." : "Counting stores and people…";
+  }
+
+  if (isApiError(error) && error.field === "storeIds") {
+    return (
+      <PromptSheet
+        icon={StoreIcon}
+        title="Check the stores"
+        message={error.message}
+        acceptLabel="Choose stores"
+        cancelLabel="Keep editing"
+        onAccept={onChooseStores}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const effect = requiresConfirm ? "notified and asked to confirm" : "notified";
+  return (
+    <PromptSheet
+      icon={MegaphoneIcon}
+      title={`Send to ${describeTarget(target)}?`}
+      message={`${describeAudience()} Everyone will be ${effect}.`}
+      acceptLabel="Send"
+      cancelLabel="Keep editing"
+      onAccept={onSend}
+      onClose={onClose}
+    />
+  );
+}
