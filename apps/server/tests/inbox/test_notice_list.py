@@ -7,6 +7,7 @@ from kairan.core.clock import get_current_time
 from kairan.notices.models import Notice, NoticeType
 from kairan.posts.service import delete_post
 from tests.support.clients import build_auth_headers, connect_socket, count_statements, get_ids
+from tests.support.comments import create_comment
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -24,12 +25,6 @@ def post(store, manager, employee):
 def create_notice(user, **fields):
     defaults = {"user_id": user.id, "type": NoticeType.REMINDER, "ref_id": uuid4()}
     return save_record(Notice(**defaults | fields))
-
-
-def send_comment(client, post, author, text="Does this affect the oat milk?"):
-    body = {"clientId": str(uuid4()), "text": text}
-    url = f"/posts/{post.id}/comments"
-    return client.post(url, json=body, headers=build_auth_headers(author)).json
 
 
 def get_notice_page(client, user, **query):
@@ -63,7 +58,7 @@ def test_notice_can_have_no_actor(client, employee):
 
 
 def test_comment_notice_points_to_the_post_with_an_excerpt(client, post, manager, employee):
-    send_comment(client, post, employee, "あ" * 121)
+    create_comment(post, employee, text="あ" * 121)
 
     assert list_notices(client, manager)[0]["source"] == {
         "kind": "comment",
@@ -83,8 +78,8 @@ def test_removed_post_leaves_no_title(client, post, manager, employee):
 
 
 def test_removed_comment_leaves_no_text(client, post, manager, employee):
-    comment = send_comment(client, post, employee)
-    client.delete(f"/comments/{comment['id']}", headers=build_auth_headers(employee))
+    comment = create_comment(post, employee)
+    client.delete(f"/comments/{comment.id}", headers=build_auth_headers(employee))
 
     source = list_notices(client, manager)[0]["source"]
 
@@ -92,7 +87,7 @@ def test_removed_comment_leaves_no_text(client, post, manager, employee):
 
 
 def test_removed_post_leaves_no_text_of_its_comments(client, post, manager, employee):
-    send_comment(client, post, employee, "Secret recipe")
+    create_comment(post, employee, text="Secret recipe")
     delete_post(manager, post)
 
     [notice] = list_notices(client, manager)
@@ -104,7 +99,7 @@ def test_former_helper_gets_no_source(client, store, other_store, manager):
     helper = create_employee(other_store)
     membership = create_help_membership(store, helper)
     create_post(store, manager, requiresConfirm=True)
-    send_comment(client, create_post(store, helper), manager)
+    create_comment(create_post(store, helper), manager)
 
     update_record(membership, expires_at=get_current_time() - timedelta(seconds=1))
 
@@ -186,6 +181,6 @@ def test_statement_count_does_not_grow_with_the_list(client, post, store, manage
     expected_count = count_statements(client, url, employee)
     for _ in range(5):
         create_post(store, manager, requiresConfirm=True)
-        send_comment(client, create_post(store, employee), create_employee(store))
+        create_comment(create_post(store, employee), create_employee(store))
 
     assert count_statements(client, url, employee) == expected_count
