@@ -4,6 +4,7 @@ from dev.demo.companion import seed_companion_tools
 from dev.demo.free_groups import seed_free_groups
 from dev.demo.help_stores import seed_help_stores
 from dev.demo.invites import seed_invites
+from dev.demo.notices import seed_notices
 from dev.demo.people import seed_people
 from dev.demo.post_files import seed_post_files
 from dev.demo.posts import seed_posts
@@ -17,6 +18,7 @@ def seed_demo_data() -> None:
     seed_posts(chain)
     seed_post_files(chain)
     seed_comments(chain)
+    seed_notices(chain)
     seed_help_stores(chain)
     seed_broadcasts(chain)
     seed_free_groups(chain)
