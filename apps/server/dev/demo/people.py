@@ -96,6 +96,9 @@ def seed_people() -> DemoChain:
         .where(Membership.user_id != chain.users_by_name["Hana Mori"].id)
         .values(joined_at=now - timedelta(days=200))
     )
+    db.session.execute(
+        update(User).where(User.id == Membership.user_id).values(created_at=Membership.joined_at)
+    )
     for name in ("Lucía Vega", "Mei Lin", "Elsa Dahl"):
         user = chain.users_by_name[name]
         user.status = UserStatus.PRIVATE

@@ -2,21 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import LockIcon from "lucide-react-native/icons/lock";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
 import { IconText } from "../../components/IconText";
-import { ListRow } from "../../components/ListRow";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { setServerError } from "../../components/setServerError";
+import { Text } from "../../components/Text";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { validateRequiredText } from "../../lib/validation";
+import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useUpdateProfileMutation } from "./profileApi";
 import { ProfilePhotoField } from "./ProfilePhotoField";
@@ -65,13 +66,16 @@ export function EditProfileScreen() {
             onSubmitEditing={() => submitForm()}
           />
           <FieldError message={form.formState.errors.root?.message} />
-          <Card>
-            <ListRow title="E-mail address" titleWeight="medium" subtitle={user.email} />
-          </Card>
-          <IconText
-            icon={LockIcon}
-            text="Only you, your store's managers and headquarters can see your address."
-          />
+          <View style={styles.address}>
+            <Text variant="label" color="onSurfaceVariant">
+              E-mail address
+            </Text>
+            <Text variant="bodyLarge">{user.email}</Text>
+            <IconText
+              icon={LockIcon}
+              text="Only you, your store's managers and headquarters can see your address."
+            />
+          </View>
         </ScrollContent>
       ) : (
         <QueryFallback query={userQuery} />
@@ -80,3 +84,7 @@ export function EditProfileScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { gap: spacing.sm, paddingTop: spacing.sm },
+});

@@ -18,7 +18,7 @@ export function PushPromptCard() {
   return (
     <View style={styles.card}>
       <Text role="heading" variant="title">
-        Hear when something needs you
+        Never miss a notice
       </Text>
       <Text color="onSurfaceVariant">
         Get an alert for posts to confirm, mentions and messages. Private time keeps them quiet.
