@@ -3,13 +3,13 @@ import CalendarIcon from "lucide-react-native/icons/calendar";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import type { UserSummary } from "../../api/schema";
 import { IconText } from "../../components/IconText";
+import { QueryFallback } from "../../components/QueryFallback";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../device/appServices";
 import { spacing } from "../../theme/tokens";
-import { profileClosed, selectOpenProfile } from "../users/profileSheetSlice";
+import { profileClosed, type ProfileSubject, selectOpenProfile } from "../users/profileSheetSlice";
 import { UserAvatar } from "../users/UserAvatar";
 import { ROLE_NAMES } from "../users/userTexts";
 import { AvailabilityCard } from "./AvailabilityCard";
@@ -19,21 +19,23 @@ import { useGetColleagueProfileQuery } from "./teamApi";
 /** Mounted once, above every screen. `profileOpened` shows it. */
 export function ProfileSheet() {
   const dispatch = useAppDispatch();
-  const summary = useSelector(selectOpenProfile);
+  const subject = useSelector(selectOpenProfile);
   const closeSheet = () => dispatch(profileClosed());
-  if (!summary) return null;
+  if (!subject) return null;
 
   return (
     <Sheet onClose={closeSheet}>
-      <ProfileContent summary={summary} onClose={closeSheet} />
+      <ProfileContent subject={subject} onClose={closeSheet} />
     </Sheet>
   );
 }
 
-function ProfileContent({ summary, onClose }: { summary: UserSummary; onClose: () => void }) {
-  const { currentData: profile } = useGetColleagueProfileQuery({ userId: summary.id });
-  const user = profile ?? summary;
+function ProfileContent({ subject, onClose }: { subject: ProfileSubject; onClose: () => void }) {
+  const profileQuery = useGetColleagueProfileQuery({ userId: subject.id });
+  const profile = profileQuery.currentData;
+  const user = profile ?? ("role" in subject ? subject : undefined);
   const isActive = profile?.isActive ?? true;
+  if (!user) return <QueryFallback query={profileQuery} />;
 
   return (
     <View style={styles.content}>

@@ -3,14 +3,17 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { UserSummary } from "../../api/schema";
 import { sessionEnded } from "../auth/authSlice";
 
-const initialState: { user: UserSummary | null } = { user: null };
+/** A summary is shown until the profile loads. A mention has only the id. */
+export type ProfileSubject = UserSummary | Pick<UserSummary, "id">;
+
+const initialState: { user: ProfileSubject | null } = { user: null };
 
 /** Lets any feature open the profile sheet, which a later feature renders, without importing it. */
 export const profileSheetSlice = createSlice({
   name: "profileSheet",
   initialState,
   reducers: {
-    profileOpened: (_state, action: PayloadAction<UserSummary>) => ({ user: action.payload }),
+    profileOpened: (_state, action: PayloadAction<ProfileSubject>) => ({ user: action.payload }),
     profileClosed: () => initialState,
   },
   extraReducers: (builder) => {

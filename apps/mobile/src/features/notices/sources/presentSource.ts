@@ -5,12 +5,12 @@ import { presentPost } from "./presentPost";
 import { presentReport } from "./presentReport";
 import type { SourcePresentation } from "./SourcePresentation";
 
-export function presentSource({ source }: NoticeResponse): SourcePresentation {
+export function presentSource({ source, refId }: NoticeResponse): SourcePresentation {
   if (!source) return { detail: "This is no longer available to you" };
 
   switch (source.kind) {
     case "comment":
-      return presentComment(source);
+      return presentComment(source, refId);
     case "message":
       return presentMessage(source);
     case "post":
