@@ -21,7 +21,7 @@ export function buildPostNotice(post: PostResponse, fields?: Partial<NoticeRespo
   const { id: postId, title, deleted } = post;
   return buildNotice({
     refId: postId,
-    source: { kind: "post", postId, title, deleted },
+    source: { kind: "post", postId, title, toAllStores: false, deleted },
     ...fields,
   });
 }

@@ -2,7 +2,7 @@ import logging
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import SelectBase, select
+from sqlalchemy import ARRAY, SelectBase, Uuid, func, literal, select
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
@@ -21,6 +21,9 @@ def publish_event(event: Event, recipient_ids: UserIds) -> None:
     Call this after the commit. It never raises, because the write has already succeeded, and
     clients recover a lost event by refetching.
     """
+    if not isinstance(recipient_ids, SelectBase):
+        # One array, because a statement takes at most 65,535 parameters.
+        recipient_ids = select(func.unnest(literal(list(recipient_ids), ARRAY(Uuid))))
     try:
         session_ids = db.session.scalars(
             select(AuthSession.id).where(

@@ -32,6 +32,7 @@ class PostNoticeSource(Schema):
     kind: Literal["post"] = "post"
     post_id: UUID
     title: str
+    to_all_stores: bool
     deleted: bool
 
 

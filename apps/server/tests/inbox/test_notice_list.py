@@ -47,6 +47,7 @@ def test_notice_names_its_actor_and_post(client, post, employee):
         "kind": "post",
         "postId": str(post.id),
         "title": "New allergen sheet",
+        "toAllStores": False,
         "deleted": False,
     }
 

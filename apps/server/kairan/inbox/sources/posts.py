@@ -9,13 +9,15 @@ from kairan.posts.access import VIEWER_CAN_READ_POST
 from kairan.posts.models import Post
 from kairan.users.models import User
 
-POST_ROWS = select(Post.id, Post.title, Post.deleted).where(
+POST_ROWS = select(Post.id, Post.title, Post.to_all_stores, Post.deleted).where(
     Post.id == ANY_REF_ID, VIEWER_CAN_READ_POST
 )
 
 
 def resolve_posts(viewer: User, ref_ids: Sequence[UUID]) -> dict[UUID, NoticeSource]:
     return {
-        row.id: PostNoticeSource(post_id=row.id, title=row.title, deleted=row.deleted)
+        row.id: PostNoticeSource(
+            post_id=row.id, title=row.title, to_all_stores=row.to_all_stores, deleted=row.deleted
+        )
         for row in fetch_source_rows(POST_ROWS, viewer, ref_ids)
     }

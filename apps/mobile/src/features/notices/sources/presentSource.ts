@@ -5,7 +5,7 @@ import { presentPost } from "./presentPost";
 import { presentReport } from "./presentReport";
 import type { SourcePresentation } from "./SourcePresentation";
 
-export function presentSource({ source, refId }: NoticeResponse): SourcePresentation {
+export function presentSource({ source, refId, type }: NoticeResponse): SourcePresentation {
   if (!source) return { detail: "This is no longer available to you" };
 
   switch (source.kind) {
@@ -14,7 +14,7 @@ export function presentSource({ source, refId }: NoticeResponse): SourcePresenta
     case "message":
       return presentMessage(source);
     case "post":
-      return presentPost(source);
+      return presentPost(source, type);
     case "report":
       return presentReport(source);
   }
