@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import PencilIcon from "lucide-react-native/icons/pencil";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -36,7 +35,6 @@ export function OutboxActions({ item }: { item: QueueItem }) {
       {canEdit && (
         <Button
           label="Edit"
-          icon={PencilIcon}
           variant="secondary"
           size="small"
           onPress={() => navigation.navigate(editorName, { itemId: item.id })}
@@ -44,7 +42,6 @@ export function OutboxActions({ item }: { item: QueueItem }) {
       )}
       <Button
         label="Discard"
-        icon={TrashIcon}
         variant="secondary"
         size="small"
         onPress={() => setIsSheetOpen(true)}
