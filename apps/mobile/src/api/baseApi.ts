@@ -18,6 +18,9 @@ export const CACHE_TAGS = [
   "Links",
   "Notices",
   "Post",
+  "ReadCount",
+  "Room",
+  "RoomList",
   "Tags",
   "UnconfirmedPosts",
 ] as const;

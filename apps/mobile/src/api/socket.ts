@@ -1,12 +1,25 @@
 import { io, type Socket } from "socket.io-client";
 
-import type { ErrorResponse, ServerEvents } from "./schema";
+import type {
+  ErrorResponse,
+  MessageAccepted,
+  MessageRefused,
+  SendMessageRequest,
+  ServerEvents,
+} from "./schema";
 
 const HANDSHAKE_RETRY_DELAY_MS = 3_000;
 
 type ServerEventHandlers = { [Name in keyof ServerEvents]: (payload: ServerEvents[Name]) => void };
 
-export type AppSocket = Socket<ServerEventHandlers>;
+interface ClientEventHandlers {
+  "message:send": (
+    request: SendMessageRequest,
+    acknowledge: (acknowledgement: MessageAccepted | MessageRefused) => void,
+  ) => void;
+}
+
+export type AppSocket = Socket<ServerEventHandlers, ClientEventHandlers>;
 
 export function createSocket(
   baseUrl: string,

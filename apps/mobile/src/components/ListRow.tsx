@@ -14,6 +14,7 @@ export interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 export function ListRow({

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import BellIcon from "lucide-react-native/icons/bell";
 import HouseIcon from "lucide-react-native/icons/house";
+import MessageIcon from "lucide-react-native/icons/message-circle";
 import TagIcon from "lucide-react-native/icons/tag";
 import UserRoundIcon from "lucide-react-native/icons/user-round";
 
@@ -9,6 +10,8 @@ import { HomeTabBadge } from "../features/feed/HomeTabBadge";
 import { NoticesTabBadge } from "../features/notices/NoticesTabBadge";
 import { NotificationsScreen } from "../features/notices/NotificationsScreen";
 import { MeScreen } from "../features/profile/MeScreen";
+import { TalkScreen } from "../features/rooms/list/TalkScreen";
+import { TalkTabBadge } from "../features/rooms/list/TalkTabBadge";
 import { TagsScreen } from "../features/tags/TagsScreen";
 import { TabBar, TabIcon, TabLabel } from "./TabBar";
 
@@ -27,6 +30,14 @@ export const MainTabs = createBottomTabNavigator({
     Tags: {
       screen: TagsScreen,
       options: { tabBarIcon: ({ focused }) => <TabIcon icon={TagIcon} focused={focused} /> },
+    },
+    Talk: {
+      screen: TalkScreen,
+      options: {
+        tabBarIcon: ({ focused }) => (
+          <TabIcon icon={MessageIcon} focused={focused} badge={<TalkTabBadge />} />
+        ),
+      },
     },
     Notifications: {
       screen: NotificationsScreen,

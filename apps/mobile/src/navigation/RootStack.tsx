@@ -30,6 +30,7 @@ import { TeamScreen } from "../features/team/TeamScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
 import { FORM_OPTIONS } from "./formOptions";
 import { GroupDrawer } from "./GroupDrawer";
+import { ROOM_SCREENS } from "./roomScreens";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
 const useIsSignedOut = () => !useIsSignedIn();
@@ -57,6 +58,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Main: GroupDrawer,
         ...ADMIN_SCREENS,
+        ...ROOM_SCREENS,
         BroadcastReport: BroadcastReportScreen,
         Broadcasts: BroadcastsScreen,
         BroadcastStore: BroadcastStoreScreen,

@@ -7,6 +7,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   getUnreadNoticeCount: { priority: "account" },
   listGroupCounts: { priority: "account" },
   listGroups: { priority: "account", definesAccess: true },
+  listRooms: { priority: "account", definesAccess: true },
 
   listUnconfirmedPosts: { priority: "unconfirmed" },
   listPosts: { priority: getFeedPriority },
@@ -15,6 +16,7 @@ export const CACHED_ENDPOINTS: CachePolicies = {
   getFollowUpCount: { priority: "list" },
   getOpenBroadcastCount: { priority: "list" },
   listBroadcasts: { priority: "list" },
+  getMessageHistory: { priority: "list" },
   listFollowUpPosts: { priority: "list" },
   listMembers: { priority: "list" },
   listNotices: { priority: "list" },
@@ -28,7 +30,9 @@ export const CACHED_ENDPOINTS: CachePolicies = {
     priority: "detail",
     listedBy: ["listPosts", "listUnconfirmedPosts", "listFollowUpPosts", "searchPosts"],
   },
+  getRoom: { priority: "detail", listedBy: ["listRooms"] },
   listComments: { priority: "detail" },
+  listRoomMembers: { priority: "detail" },
 };
 
 function getFeedPriority(filter: FeedFilter) {

@@ -14,6 +14,7 @@ import {
 } from "../features/auth/sessionThunks";
 import { removeExpiredGroups } from "../features/groups/removeExpiredGroups";
 import { createOfflineCacheMiddleware } from "../features/offlineCache/offlineCacheMiddleware";
+import { roomSyncMiddleware } from "../features/rooms/roomSyncMiddleware";
 import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
 import { createPrivateTimeMiddleware } from "../features/users/privateTimeMiddleware";
 import { CACHED_ENDPOINTS } from "./cachedEndpoints";
@@ -54,6 +55,7 @@ export function createAppStore(apiUrl: string, device: DeviceServices): AppSetup
         baseApi.middleware,
         errorToastMiddleware,
         reachabilityMiddleware,
+        roomSyncMiddleware,
         fileCleanupMiddleware,
         createOfflineCacheMiddleware(CACHED_ENDPOINTS),
         createPrivateTimeMiddleware(),

@@ -8,7 +8,7 @@ import type { AppStore } from "./createAppStore";
 
 const POLL_INTERVAL_MS = 60_000;
 // An event can be lost without a disconnect, for example while Redis restarts.
-const POLLED_TAGS: CacheTag[] = ["GroupCounts", "Notices"];
+const POLLED_TAGS: CacheTag[] = ["GroupCounts", "Notices", "RoomList"];
 
 /**
  * Refetches what is on screen after a reconnect and on a return to the foreground, and polls the

@@ -14,6 +14,8 @@ export function keepSocketConnected(store: AppStore, socket: AppSocket): () => v
       socket.connect();
     } else {
       socket.disconnect();
+      // The next connection would send a buffered message as whoever signs in next.
+      socket.sendBuffer = [];
     }
   }
 

@@ -9,6 +9,7 @@ import { subscribeToConfirmationEvents } from "../features/confirmations/confirm
 import { subscribeToGroupEvents } from "../features/groups/groupEvents";
 import { subscribeToNoticeEvents } from "../features/notices/noticeEvents";
 import { subscribeToPostEvents } from "../features/posts/postEvents";
+import { subscribeToRoomEvents } from "../features/rooms/roomEvents";
 import { subscribeToUserEvents } from "../features/users/userEvents";
 
 export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch): void {
@@ -23,5 +24,6 @@ export function subscribeToServerEvents(socket: AppSocket, dispatch: AppDispatch
   subscribeToGroupEvents(socket, dispatch);
   subscribeToNoticeEvents(socket, dispatch);
   subscribeToPostEvents(socket, dispatch);
+  subscribeToRoomEvents(socket, dispatch);
   subscribeToUserEvents(socket, dispatch);
 }

@@ -31,6 +31,7 @@ const DEFAULT_RESPONSES = {
   "/notices/unread-count": { unreadCount: 0 },
   "/link-settings": { mysteryShopperUrl: null, surveyResultsUrl: null, supervisorUrl: null },
   "/posts/:postId/comments": buildPage([]),
+  "/rooms": buildPage([]),
 };
 
 export const mockServer = setupServer(

@@ -13,7 +13,7 @@ import { UploadProgress } from "./UploadProgress";
 import { useRemoteFile } from "./useRemoteFile";
 
 /** A press opens an uploaded document in the system viewer. */
-export function DocumentCard({ file }: { file: DraftFile }) {
+export function DocumentCard({ file, onLongPress }: { file: DraftFile; onLongPress?: () => void }) {
   const { presentFile, isLoading } = useRemoteFile("openFile");
   const { icon, tone, label } = getFileType(file);
   const indicator = isLoading ? (
@@ -31,7 +31,10 @@ export function DocumentCard({ file }: { file: DraftFile }) {
           leading={<IconTile icon={icon} tone={tone} />}
           trailing={isUploadedFile(file) && indicator}
           aria-busy={isLoading}
-          onPress={isUploadedFile(file) ? () => presentFile(buildRemoteFile(file)) : undefined}
+          {...(isUploadedFile(file) && {
+            onPress: () => presentFile(buildRemoteFile(file)),
+            onLongPress,
+          })}
         />
         <UploadProgress file={file} />
       </View>

@@ -20,8 +20,13 @@ function getSingleAspectRatio(image: DraftFile): number {
   return Math.min(Math.max(image.width / image.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 }
 
+interface ImageGridProps {
+  files: DraftFile[];
+  onLongPress?: () => void;
+}
+
 /** The images among `files`, two in a row. A press opens the gallery. */
-export function ImageGrid({ files }: { files: DraftFile[] }) {
+export function ImageGrid({ files, onLongPress }: ImageGridProps) {
   const styles = useStyles();
   const images = files.filter((file) => file.kind === "image");
   const [firstImage] = images;
@@ -36,7 +41,12 @@ export function ImageGrid({ files }: { files: DraftFile[] }) {
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { aspectRatio }]}>
           {row.map((image) => (
-            <ImageCell key={getFileKey(image)} image={image} images={images} />
+            <ImageCell
+              key={getFileKey(image)}
+              image={image}
+              images={images}
+              onLongPress={onLongPress}
+            />
           ))}
         </View>
       ))}
@@ -44,7 +54,13 @@ export function ImageGrid({ files }: { files: DraftFile[] }) {
   );
 }
 
-function ImageCell({ image, images }: { image: DraftFile; images: DraftFile[] }) {
+interface ImageCellProps {
+  image: DraftFile;
+  images: DraftFile[];
+  onLongPress?: () => void;
+}
+
+function ImageCell({ image, images, onLongPress }: ImageCellProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const position = images.indexOf(image) + 1;
@@ -61,6 +77,7 @@ function ImageCell({ image, images }: { image: DraftFile; images: DraftFile[] })
       aria-label={images.length > 1 ? `Photo ${position} of ${images.length}` : "Photo"}
       disabled={isLocalFile(image)}
       onPress={openGallery}
+      onLongPress={onLongPress}
       style={styles.cell}
     >
       <FileThumbnail file={image} />

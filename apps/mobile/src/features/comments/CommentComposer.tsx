@@ -1,15 +1,13 @@
 import SendIcon from "lucide-react-native/icons/send-horizontal";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
 import { FieldError } from "../../components/FieldError";
 import { TileButton } from "../../components/TileButton";
-import { Touchable } from "../../components/Touchable";
 import { validateRequiredText } from "../../lib/validation";
-import { createStyles } from "../../theme/createStyles";
-import { MIN_TOUCH_SIZE, radius, spacing } from "../../theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
-import { MentionInput } from "../mentions/MentionInput";
+import { ComposerField } from "../mentions/ComposerField";
 import type { MentionController } from "../mentions/useMentionInput";
 import { UserAvatar } from "../users/UserAvatar";
 
@@ -21,7 +19,6 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ controller, onSend }: CommentComposerProps) {
-  const styles = useStyles();
   const { data: currentUser } = useGetCurrentUserQuery();
   const hasText = controller.value.text.trim() !== "";
   const errorMessage = validateRequiredText(controller.value.text, TEXT_LIMITS, "");
@@ -30,20 +27,11 @@ export function CommentComposer({ controller, onSend }: CommentComposerProps) {
     <View style={styles.composer}>
       <View style={styles.row}>
         <View style={styles.avatar}>{currentUser && <UserAvatar user={currentUser} />}</View>
-        <Touchable
-          accessible={false}
-          role="none"
-          onPress={() => controller.inputRef.current?.focus()}
-          style={styles.field}
-        >
-          <MentionInput
-            controller={controller}
-            aria-label="Your comment"
-            placeholder="Ask a question or comment"
-            variant="body"
-            style={styles.input}
-          />
-        </Touchable>
+        <ComposerField
+          controller={controller}
+          label="Your comment"
+          placeholder="Ask a question or comment"
+        />
         {hasText && (
           <TileButton
             icon={SendIcon}
@@ -60,19 +48,8 @@ export function CommentComposer({ controller, onSend }: CommentComposerProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   composer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm + 2 },
   avatar: { paddingBottom: spacing.xs },
-  field: {
-    flex: 1,
-    justifyContent: "center",
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + 2,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-  },
-  input: { maxHeight: 110 },
-}));
+});

@@ -1,7 +1,9 @@
 import { isAfter } from "date-fns/isAfter";
+import { StyleSheet, View } from "react-native";
 
 import type { PendingMember, PostResponse } from "../../api/schema";
 import { formatDay } from "../../lib/dates";
+import { MessageMemberButton } from "../rooms/MessageMemberButton";
 import { UserRow } from "../users/UserRow";
 import { formatReminderTime } from "./reminderTexts";
 import { RemindMemberButton } from "./RemindMemberButton";
@@ -16,7 +18,12 @@ export function PendingMemberRow({ member, post }: PendingMemberRowProps) {
     <UserRow
       user={member}
       subtitle={explainPendingState(member, post)}
-      trailing={post.canManage && <RemindMemberButton postId={post.id} member={member} />}
+      trailing={
+        <View style={styles.actions}>
+          <MessageMemberButton member={member} />
+          {post.canManage && <RemindMemberButton postId={post.id} member={member} />}
+        </View>
+      }
     />
   );
 }
@@ -27,3 +34,7 @@ function explainPendingState(member: PendingMember, post: PostResponse): string 
   if (isAfter(member.joinedAt, post.createdAt)) return `Joined ${formatDay(member.joinedAt)}`;
   return undefined;
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row" },
+});

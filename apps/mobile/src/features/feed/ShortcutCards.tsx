@@ -8,6 +8,7 @@ import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
 import { BroadcastsCard } from "./BroadcastsCard";
 import { FollowUpCard } from "./FollowUpCard";
+import { ManagerCard } from "./ManagerCard";
 import { OutboxCard } from "./OutboxCard";
 import { ShortcutCard } from "./ShortcutCard";
 import { TeamCard } from "./TeamCard";
@@ -30,6 +31,7 @@ export function ShortcutCards() {
         highlightColor={unconfirmedCount > 0 ? "warning" : undefined}
         onPress={() => navigation.navigate("ToConfirm")}
       />
+      {role === "employee" && <ManagerCard />}
       {role === "manager" && <FollowUpCard />}
       {role === "hq_admin" && <BroadcastsCard />}
       <TeamCard />

@@ -15,7 +15,10 @@ export function PushListener(): null {
   const openNotice = useOpenNotice();
   usePushRegistration();
 
-  const openPush = useEffectEvent(async ({ refId }: PushPayload) => {
+  const openPush = useEffectEvent(async ({ type, refId }: PushPayload) => {
+    // A message adds no notice, so its push names the room.
+    if (type === "message") return navigation.navigate("Room", { roomId: refId }, { pop: true });
+
     const { data: notice } = await findLatestNotice({ refId });
     if (notice) return openNotice(notice);
     navigation.navigate(

@@ -1,0 +1,56 @@
+import { useRef, useState } from "react";
+import { type FlatList, StyleSheet, View } from "react-native";
+
+import type { MessageResponse, RoomResponse } from "../../../api/schema";
+import { QueryFallback } from "../../../components/QueryFallback";
+import { useGetMessageHistoryQuery } from "../messagesApi";
+import { MessageComposer } from "./MessageComposer";
+import { MessageList } from "./MessageList";
+import { MessageMenu } from "./MessageMenu";
+import { useReadMarker } from "./useReadMarker";
+
+export function Conversation({ room }: { room: RoomResponse }) {
+  const historyQuery = useGetMessageHistoryQuery(room.id);
+  const history = historyQuery.currentData;
+  const listRef = useRef<FlatList>(null);
+  // The divider stays where it was on opening, while the read marker moves on.
+  const [initialReadNumber] = useState(room.readSequenceNumber);
+  const [menuMessage, setMenuMessage] = useState<MessageResponse | null>(null);
+  const [replyTo, setReplyTo] = useState<MessageResponse | null>(null);
+  useReadMarker(room, history);
+
+  return (
+    <>
+      <View style={styles.messages}>
+        {history ? (
+          <MessageList
+            listRef={listRef}
+            roomId={room.id}
+            history={history}
+            readNumber={initialReadNumber}
+            onOpenMenu={setMenuMessage}
+          />
+        ) : (
+          <QueryFallback query={historyQuery} />
+        )}
+      </View>
+      <MessageComposer
+        room={room}
+        replyTo={replyTo}
+        onClearReply={() => setReplyTo(null)}
+        onSend={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+      />
+      {menuMessage && (
+        <MessageMenu
+          message={menuMessage}
+          onReply={() => setReplyTo(menuMessage)}
+          onClose={() => setMenuMessage(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: { flex: 1, overflow: "hidden" },
+});

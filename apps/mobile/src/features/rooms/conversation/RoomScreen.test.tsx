@@ -1,0 +1,127 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildCurrentUser, buildPage } from "../../../testing/builders";
+import { buildErrorResponse, mockEndpoint } from "../../../testing/mockServer";
+import { fillField, pressButton } from "../../../testing/renderScreen";
+import {
+  buildMessage,
+  buildRoomMember,
+  mockRoom,
+  PARTNER,
+  renderRoom,
+  ROOM_ID,
+} from "../../../testing/rooms";
+import { selectQueueItems } from "../../sendQueue/sendQueueSlice";
+
+async function sendText(text) {
+  await fillField("Your message", text);
+  await pressButton("Send message");
+}
+
+function buildOwnMessage(sequenceNumber, { clientId, text }) {
+  return buildMessage(sequenceNumber, { sender: buildCurrentUser(), clientId, text });
+}
+
+it("fetches the messages of a gap", async () => {
+  const log = [buildMessage(10)];
+  mockRoom(log);
+  const { emitServerEvent } = await renderRoom();
+  await screen.findByText("Message 10");
+
+  log.push(buildMessage(11), buildMessage(12), buildMessage(13));
+  await emitServerEvent("message:new", log[3]);
+
+  await screen.findByText("Message 11");
+  const texts = screen.getAllByText(/^Message \d+$/).reverse();
+  expect(texts).toEqual(log.map(({ text }) => screen.getByText(text)));
+});
+
+it("shows a message once, as sent, when its event arrives without an acknowledgement", async () => {
+  mockRoom();
+  const { store, emitServerEvent, getRequests } = await renderRoom();
+  await screen.findByText("Say hello");
+  await sendText("On my way");
+
+  await emitServerEvent("message:new", buildOwnMessage(1, getRequests()[0]));
+
+  expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  expect(screen.getAllByText("On my way")).toHaveLength(1);
+  expect(selectQueueItems(store.getState())).toEqual([]);
+});
+
+it("shows the reason of a refusal, and sends again on a tap", async () => {
+  mockRoom();
+  const { getRequests, acknowledgeSend } = await renderRoom();
+  await sendText("On my way");
+  const error = { code: "invalid_field", message: "That can't be sent.", field: null };
+
+  await acknowledgeSend({ ok: false, status: 422, error });
+  await screen.findByText(error.message);
+  await pressButton("Not sent. Tap to retry");
+  await acknowledgeSend({ ok: true, message: buildOwnMessage(1, getRequests()[1]) });
+
+  expect(await screen.findByText("Sent")).toBeOnTheScreen();
+});
+
+it.each([
+  [5000, false],
+  [5001, true],
+])("disables sending %i emoji: %s", async (length, disabled) => {
+  mockRoom();
+  await renderRoom();
+
+  await fillField("Your message", "🍙".repeat(length));
+
+  expect(screen.getByRole("button", { name: "Send message", disabled })).toBeOnTheScreen();
+});
+
+it("sends a mention by its user's id", async () => {
+  mockRoom();
+  const { getRequests } = await renderRoom();
+
+  await userEvent.type(screen.getByLabelText("Your message"), "@", { skipBlur: true });
+  await pressButton("Mention Tom Becker");
+  await pressButton("Send message");
+
+  expect(getRequests()).toMatchObject([{ text: "@Tom Becker", mentionedUserIds: [PARTNER.id] }]);
+});
+
+it("offers no deletion of another person's message", async () => {
+  mockRoom([buildMessage(1)]);
+  await renderRoom();
+
+  await userEvent.longPress(await screen.findByText("Message 1"), { duration: 700 });
+
+  expect(await screen.findByRole("button", { name: "Copy text" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+});
+
+it("marks the room read and keeps the divider", async () => {
+  const { readRequests } = mockRoom([buildMessage(1), buildMessage(2)]);
+
+  await renderRoom();
+
+  await waitFor(() => expect(readRequests[0]?.body).toEqual({ sequenceNumber: 2 }));
+  expect(screen.getByText("New messages")).toBeOnTheScreen();
+});
+
+it("says who is on private time", async () => {
+  mockRoom();
+  mockEndpoint("get", "/rooms/:id/members", buildPage([buildRoomMember({ status: "private" })]));
+
+  await renderRoom();
+
+  expect(await screen.findByText("Tom is on private time")).toBeOnTheScreen();
+});
+
+it("hides the messages from a member who is removed", async () => {
+  mockRoom([buildMessage(1)]);
+  const { emitServerEvent } = await renderRoom();
+  await screen.findByText("Message 1");
+
+  mockEndpoint("get", `/rooms/${ROOM_ID}`, buildErrorResponse(404, "not_found"));
+  await emitServerEvent("room:updated", { roomId: ROOM_ID });
+
+  expect(await screen.findByText("Not available")).toBeOnTheScreen();
+  expect(screen.queryByText("Message 1")).toBeNull();
+});

@@ -1,0 +1,30 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+import type { RoomResponse } from "../../../api/schema";
+import { useAppDispatch } from "../../../device/appServices";
+import { getSyncedNumber, type MessageHistory } from "../messageHistory";
+import { moveReadMarker } from "../roomCache";
+import { useMarkRoomReadMutation } from "../roomsApi";
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+/** Marks `history` as read while the room is on screen, with one request at a time. */
+export function useReadMarker(room: RoomResponse, history: MessageHistory | undefined): void {
+  const dispatch = useAppDispatch();
+  const [markRoomRead, { isLoading }] = useMarkRoomReadMutation();
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isVisible = useIsFocused() && appState !== "background";
+  const sequenceNumber = history ? getSyncedNumber(history) : 0;
+  const isDue = isVisible && !isLoading && sequenceNumber > room.readSequenceNumber;
+
+  useEffect(() => {
+    if (!isDue) return;
+    dispatch(moveReadMarker(room.id, sequenceNumber));
+    void markRoomRead({ roomId: room.id, sequenceNumber });
+  }, [dispatch, markRoomRead, isDue, room.id, sequenceNumber]);
+}

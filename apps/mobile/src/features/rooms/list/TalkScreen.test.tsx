@@ -1,0 +1,64 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildPage } from "../../../testing/builders";
+import { mockEndpoint } from "../../../testing/mockServer";
+import { fillField, pressButton, renderApp, renderScreen } from "../../../testing/renderScreen";
+import { buildMessage, buildRoom, mockRoom, PARTNER } from "../../../testing/rooms";
+
+async function renderTalkTab() {
+  const app = await renderApp();
+  await userEvent.press(await screen.findByText("Talk"));
+  return app;
+}
+
+const findRow = (name) => screen.findByRole("button", { name });
+
+it("does not list an empty room that the other person opened", async () => {
+  mockRoom([], { name: null, createdBy: PARTNER.id });
+
+  await renderTalkTab();
+
+  expect(await screen.findByText("Start a room with your teammates")).toBeOnTheScreen();
+});
+
+it("previews a new message and counts a repeated event once", async () => {
+  mockRoom();
+  const { emitServerEvent } = await renderTalkTab();
+  await findRow(/^Weekend crew, No messages yet/);
+
+  await emitServerEvent("message:new", buildMessage(1));
+  await emitServerEvent("message:new", buildMessage(1));
+
+  expect(await findRow(/^Weekend crew, 1 unread, Tom: Message 1/)).toBeOnTheScreen();
+});
+
+it("searches the rooms of every page, in any character width", async () => {
+  const laterRoom = buildRoom({ id: "room-pos", name: "ＰＯＳレジ" });
+  mockRoom();
+  mockRoom([], laterRoom);
+  mockEndpoint("get", "/people", buildPage([]));
+  mockEndpoint("get", "/rooms", ({ query }) =>
+    query.cursor ? buildPage([laterRoom]) : buildPage([buildRoom()], "next"),
+  );
+  await renderTalkTab();
+  await findRow(/^Weekend crew/);
+
+  await fillField("Search rooms and people", "posレジ");
+
+  await waitFor(() => expect(screen.queryByText("Weekend crew")).toBeNull());
+  expect(await findRow(/^ＰＯＳレジ/)).toBeOnTheScreen();
+});
+
+it.each([
+  [60, 0],
+  [61, 1],
+])("shows a name of %i emoji %i length errors", async (length, expectedCount) => {
+  mockEndpoint("get", "/people", buildPage([]));
+  await renderScreen("NewRoom");
+
+  await fillField("Room name (optional)", "🍙".repeat(length));
+  await pressButton("Create");
+
+  await screen.findByText("Choose at least one person.");
+  expect(screen.queryAllByText("Use at most 60 characters.")).toHaveLength(expectedCount);
+});

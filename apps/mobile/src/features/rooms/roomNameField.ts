@@ -1,0 +1,13 @@
+import { fieldLimits } from "../../api/fieldLimits";
+import { validateRequiredText } from "../../lib/validation";
+
+export const ROOM_NAME_FIELD = {
+  name: "name",
+  label: "Room name (optional)",
+  placeholder: "Such as Weekend crew",
+  autoCapitalize: "sentences",
+  rules: {
+    validate: (name: string) =>
+      name.trim() === "" || validateRequiredText(name, fieldLimits.CreateRoomRequest.name, ""),
+  },
+} as const;

@@ -1,0 +1,31 @@
+import { createListenerMiddleware } from "@reduxjs/toolkit";
+
+import type { AppDispatch } from "../../device/appServices";
+import { syncMessages } from "./messageSync";
+import { roomsApi } from "./roomsApi";
+
+// The latest rooms are loaded before they are opened, so that they are readable offline.
+const PRELOADED_ROOM_COUNT = 8;
+
+const listener = createListenerMiddleware<RootState, AppDispatch>();
+
+listener.startListening({
+  matcher: roomsApi.endpoints.getRoom.matchFulfilled,
+  effect: ({ payload: room }, { dispatch }) =>
+    dispatch(syncMessages(room.id, room.lastSequenceNumber)),
+});
+
+listener.startListening({
+  matcher: roomsApi.endpoints.listRooms.matchFulfilled,
+  effect({ payload: rooms }, { dispatch }) {
+    for (const room of rooms.slice(0, PRELOADED_ROOM_COUNT)) {
+      void dispatch(syncMessages(room.id, room.lastSequenceNumber));
+    }
+  },
+});
+
+/**
+ * Synchronizes a room's messages whenever the room is fetched: on opening it, on a reconnect, on a
+ * return to the foreground, and by the poll of the list.
+ */
+export const roomSyncMiddleware = listener.middleware;
