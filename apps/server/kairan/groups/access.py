@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 
 from kairan.core.database import IdExpression, db
 from kairan.core.errors import ApiError, ForbiddenError, NotFoundError
@@ -66,6 +66,12 @@ def select_administered_group_ids(user: User) -> Select[UUID]:
     if user.role is Role.HQ_ADMIN:
         return select(Group.id).where(Group.org_id == user.org_id).correlate(None)
     return select_managed_group_ids(user.id)
+
+
+def is_own_or_administered_membership(user: User) -> ColumnElement[bool]:
+    return or_(
+        Membership.user_id == user.id, Membership.group_id.in_(select_administered_group_ids(user))
+    )
 
 
 def get_visible_group(user: User, group_id: UUID) -> Group:

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from kairan.core.database import db
 from kairan.core.errors import NotFoundError
-from kairan.groups.access import select_administered_group_ids
+from kairan.groups.access import is_own_or_administered_membership
 from kairan.groups.models import Membership, MembershipKind
 from kairan.users.models import User
 
@@ -16,10 +16,7 @@ def lock_readable_help_membership(user: User, membership_id: UUID) -> Membership
         .where(
             Membership.id == membership_id,
             Membership.kind == MembershipKind.HELP,
-            or_(
-                Membership.user_id == user.id,
-                Membership.group_id.in_(select_administered_group_ids(user)),
-            ),
+            is_own_or_administered_membership(user),
         )
         .with_for_update()
     )

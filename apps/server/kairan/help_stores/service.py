@@ -8,12 +8,14 @@ from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.core.errors import ApiError, InvalidFieldError
 from kairan.core.text import generate_code
+from kairan.events.service import publish_event
 from kairan.groups.access import require_administrator, require_unarchived
 from kairan.groups.models import Group, GroupType, Membership, MembershipKind, MembershipState
 from kairan.groups.queries import select_member_ids
 from kairan.groups.service import publish_group_change
 from kairan.help_stores.queries import IS_PENDING, OPEN_MEMBERSHIP_IDS, list_approver_ids
 from kairan.notices.models import Notice, NoticeType
+from kairan.notices.schemas import NoticesReadEvent
 from kairan.notices.service import add_notices, deliver_notices
 from kairan.users.models import User
 
@@ -80,10 +82,13 @@ def decline_request(user: User, membership: Membership) -> None:
 
 
 def commit_decision(user: User, membership: Membership) -> None:
-    db.session.execute(update(Notice).filter_by(ref_id=membership.id).values(read=True))
+    approver_ids = db.session.scalars(
+        update(Notice).filter_by(ref_id=membership.id).values(read=True).returning(Notice.user_id)
+    ).all()
     notices = add_notices(NoticeType.HELP_DECISION, membership.id, user.id, [membership.user_id])
     db.session.commit()
     deliver_notices(notices)
+    publish_event(NoticesReadEvent(), approver_ids)
     publish_group_change(membership.group_id, membership.user_id)
 
 

@@ -8,6 +8,7 @@ from kairan.core.database import db
 from kairan.core.pagination import paginate_descending
 from kairan.inbox.schemas import NoticeFilter, NoticePage, NoticeQuery, NoticeResponse, NoticeSource
 from kairan.inbox.sources.comments import resolve_comments
+from kairan.inbox.sources.help_memberships import resolve_help_memberships
 from kairan.inbox.sources.messages import resolve_messages
 from kairan.inbox.sources.posts import resolve_posts
 from kairan.inbox.sources.reports import resolve_reports
@@ -17,6 +18,7 @@ from kairan.users.queries import USER_SUMMARY_COLUMNS
 
 SOURCE_RESOLVERS = (
     resolve_comments,
+    resolve_help_memberships,
     resolve_messages,
     resolve_posts,
     resolve_reports,

@@ -59,8 +59,22 @@ class ReportNoticeSource(Schema):
     url: str
 
 
+class HelpNoticeSource(Schema):
+    kind: Literal["help"] = "help"
+    group_id: UUID
+    group_name: str
+    status: Literal["pending", "active", "declined", "ended"]
+    expires_at: datetime | None
+
+
 # Each member has a resolver in `sources`, and a presenter in the app.
-NoticeSource = PostNoticeSource | CommentNoticeSource | MessageNoticeSource | ReportNoticeSource
+NoticeSource = (
+    PostNoticeSource
+    | CommentNoticeSource
+    | HelpNoticeSource
+    | MessageNoticeSource
+    | ReportNoticeSource
+)
 
 
 class NoticeResponse(Schema):

@@ -12,6 +12,16 @@ import { buildCurrentUser, buildPage } from "../../testing/builders";
 import { mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
 
+// Jest has no embedded manifest, from which expo-linking reads the app's scheme.
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: {
+    executionEnvironment: "standalone",
+    expoConfig: jest.requireActual("../../../app.json").expo,
+  },
+}));
+
 function mockRole(role: Role) {
   mockEndpoint("get", "/me", buildCurrentUser({ role }));
 }

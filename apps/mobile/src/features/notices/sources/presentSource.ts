@@ -1,5 +1,6 @@
 import type { NoticeResponse } from "../../../api/schema";
 import { presentComment } from "./presentComment";
+import { presentHelpDecision, presentHelpRequest } from "./presentHelp";
 import { presentMessage } from "./presentMessage";
 import { presentPost } from "./presentPost";
 import { presentReport } from "./presentReport";
@@ -13,6 +14,8 @@ export function presentSource({ source, refId, type }: NoticeResponse): SourcePr
       return presentComment(source, refId);
     case "message":
       return presentMessage(source);
+    case "help":
+      return type === "help_request" ? presentHelpRequest(source) : presentHelpDecision(source);
     case "post":
       return presentPost(source, type);
     case "report":
