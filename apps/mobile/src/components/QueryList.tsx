@@ -6,6 +6,7 @@ import { ActivityIndicator } from "react-native-paper";
 import { useTheme } from "../theme/useTheme";
 import { Button } from "./Button";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
+import { ListCell } from "./ListCell";
 import { QueryFallback, type QueryStatus } from "./QueryFallback";
 
 // Within this distance of the top, a row inserted above scrolls into view instead of staying hidden.
@@ -51,6 +52,7 @@ export function QueryList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       // FlashList reports the end again after each render, which offline would retry in a loop.
