@@ -33,8 +33,9 @@ export function updateCachedUsers(
     for (const query of Object.values(getState().api.queries)) {
       if (!query || !findUsersMemoized(query.data).some(isMatch)) continue;
       // The type of `baseApi` lists none of the endpoints that features inject.
-      const { endpointName, originalArgs } = query as { endpointName: never; originalArgs: never };
-      dispatch(baseApi.util.updateQueryData(endpointName, originalArgs, applyChanges));
+      const endpointName = query.endpointName as never;
+      const argument = query.originalArgs as never;
+      dispatch(baseApi.util.updateQueryData(endpointName, argument, applyChanges));
     }
   };
 }
