@@ -1,7 +1,9 @@
 from pydantic import ValidationError
 
 from kairan.app import create_app
+from kairan.core.logs import configure_logging
 from kairan.core.mail import SmtpMailer
+from kairan.core.request_logs import install_request_logging
 from kairan.core.routing import ApiApp
 from kairan.core.services import Services
 from kairan.core.settings import PushSettings, Settings, SmtpSettings
@@ -19,5 +21,8 @@ def create_production_app() -> ApiApp:
     except ValidationError as error:
         lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+    configure_logging()
     services = Services(mailer=SmtpMailer(settings), push_sender=create_push_sender(settings))
-    return create_app(settings, services)
+    app = create_app(settings, services)
+    install_request_logging(app)
+    return app
