@@ -14,17 +14,18 @@ from kairan.broadcasts import routes as broadcast_routes
 from kairan.comments import routes as comment_routes
 from kairan.companion import routes as companion_routes
 from kairan.confirmations import routes as confirmation_routes
-from kairan.core.database import db, parse_database_url
+from kairan.core.database import close_session, db, parse_database_url
 from kairan.core.encryption import TextCipher
 from kairan.core.error_handlers import handle_exception
 from kairan.core.errors import ErrorResponse
-from kairan.core.rate_limits import limiter
+from kairan.core.rate_limits import build_storage_uri, limiter
 from kairan.core.routing import ApiApp
 from kairan.core.services import Services
 from kairan.core.settings import Settings
 from kairan.core.tasks import create_celery
 from kairan.core.validation import raise_invalid_field
 from kairan.downloads import routes as download_routes
+from kairan.events.redis_manager import RedisEventManager
 from kairan.events.server import disable_websocket_compression, socketio
 from kairan.free_groups import routes as free_group_routes
 from kairan.group_admin import routes as group_admin_routes
@@ -95,13 +96,14 @@ def create_app(settings: Settings, services: Services) -> ApiApp:
     )
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
-        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_URI=build_storage_uri(settings.redis_url),
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS={
             # Parameters hold users' text, which must not reach the logs through an exception.
             "hide_parameters": True,
             "pool_size": 20,
             "max_overflow": 0,
+            "pool_pre_ping": True,
             "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
         },
     )
@@ -122,9 +124,11 @@ def initialize_extensions(app: Flask, settings: Settings, services: Services) ->
     app.extensions["text_cipher"] = TextCipher(settings.encryption_key.get_secret_value())
     app.extensions["celery"] = create_celery(app, settings.redis_url)
     db.init_app(app)
+    app.teardown_appcontext(close_session)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     limiter.init_app(app)
-    socketio.init_app(app, message_queue=settings.redis_url)
+    event_manager = RedisEventManager(settings.redis_url) if settings.redis_url else None
+    socketio.init_app(app, client_manager=event_manager)
 
 
 def install_middleware(app: Flask, settings: Settings) -> None:

@@ -7,7 +7,7 @@ from kairan.attachments import service
 from kairan.attachments.errors import FileTooLargeError
 from kairan.attachments.schemas import AttachmentResponse, UploadForm
 from kairan.core.database import db
-from kairan.core.error_handlers import handle_exception
+from kairan.core.error_handlers import HttpError, handle_exception
 from kairan.core.rate_limits import limiter
 from kairan.core.routing import create_blueprint
 from kairan.core.settings import get_settings
@@ -34,7 +34,7 @@ def prepare_upload() -> None:
 
 
 @blueprint.errorhandler(RequestEntityTooLarge)
-def handle_oversized_body(_error: RequestEntityTooLarge) -> tuple[dict[str, object], HTTPStatus]:
+def handle_oversized_body(_error: RequestEntityTooLarge) -> HttpError:
     return handle_exception(FileTooLargeError(service.TOO_LARGE_MESSAGE))
 
 

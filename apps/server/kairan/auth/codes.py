@@ -13,7 +13,7 @@ from kairan.auth.models import SignInChallenge
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.core.encryption import get_text_cipher
-from kairan.core.errors import ApiError
+from kairan.core.errors import ApiError, TooManyRequestsError
 from kairan.core.mail import MailDeliveryError
 from kairan.core.services import get_services
 
@@ -79,10 +79,11 @@ def load_unlocked_challenge(email: str) -> SignInChallenge:
     challenge = db.session.get_one(SignInChallenge, email_hash, with_for_update=True)
 
     if challenge.locked_until and challenge.locked_until > now:
-        minutes = math.ceil((challenge.locked_until - now) / timedelta(minutes=1))
+        remaining_seconds = (challenge.locked_until - now).total_seconds()
+        minutes = math.ceil(remaining_seconds / 60)
         duration = "a minute" if minutes == 1 else f"{minutes} minutes"
         message = f"{MAX_FAILURE_COUNT} wrong codes have locked sign-in. Try again in {duration}."
-        raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "sign_in_locked", message)
+        raise TooManyRequestsError("sign_in_locked", message, remaining_seconds)
     return challenge
 
 

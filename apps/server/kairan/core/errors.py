@@ -1,3 +1,4 @@
+import math
 from http import HTTPStatus
 
 from pydantic import Field
@@ -19,6 +20,7 @@ class ApiError(Exception):
     ) -> None:
         super().__init__(code)
         self.status = status
+        self.headers: dict[str, str] = {}
         self.response = ErrorResponse(code=code, message=message, field=field)
 
 
@@ -34,6 +36,14 @@ class ForbiddenError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(HTTPStatus.FORBIDDEN, "forbidden", message)
+
+
+class TooManyRequestsError(ApiError):
+    """The same request can succeed after `retry_after_seconds`."""
+
+    def __init__(self, code: str, message: str, retry_after_seconds: float) -> None:
+        super().__init__(HTTPStatus.TOO_MANY_REQUESTS, code, message)
+        self.headers["Retry-After"] = str(math.ceil(retry_after_seconds))
 
 
 class InvalidFieldError(ApiError):

@@ -1,15 +1,12 @@
 """Celery setup. Feature packages declare their tasks with `celery.shared_task`."""
 
-import logging
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
-from kombu.exceptions import OperationalError
 
-BROKER_TIMEOUT_SECONDS = 1
-
-logger = logging.getLogger(__name__)
+from kairan.core.database import db
+from kairan.core.redis_circuit import REDIS_TIMEOUT_OPTIONS, redis_circuit
 
 
 def create_celery(app: Flask, broker_url: str | None) -> Celery:
@@ -28,11 +25,9 @@ def create_celery(app: Flask, broker_url: str | None) -> Celery:
         task_publish_retry=False,
         task_acks_late=True,
         task_reject_on_worker_lost=True,
-        broker_transport_options={
-            "socket_timeout": BROKER_TIMEOUT_SECONDS,
-            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-            "max_retries": 0,
-        },
+        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        # A worker would otherwise exit after 100 attempts to reconnect.
+        broker_connection_max_retries=None,
     )
     celery.set_default()
     return celery
@@ -43,7 +38,6 @@ def enqueue_task(task: "Task[..., object]", *args: object) -> None:
 
     A broker outage drops the call, so a scheduled task must find the same work in the database.
     """
-    try:
-        task.delay(*args)
-    except OperationalError:
-        logger.warning("Broker unreachable; task %s was not enqueued", task.name)
+    # Releases the caller's connection. An eager task takes its own, which could exhaust the pool.
+    db.session.commit()
+    redis_circuit.call(lambda: task.delay(*args))

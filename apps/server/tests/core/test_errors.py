@@ -1,8 +1,15 @@
 from unittest.mock import Mock
 
+import pytest
+from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from kairan.core.database import db
+
+
+def terminate_connection(backend_process_id, connection):
+    assert connection.scalar(select(func.pg_terminate_backend(backend_process_id, 30_000)))
 
 
 def test_health_needs_no_token(client):
@@ -28,14 +35,31 @@ def test_body_over_one_megabyte_is_refused(client):
     assert "1 MB" in response.json["message"]
 
 
-def test_database_outage_answers_503(client, monkeypatch):
+@pytest.mark.parametrize("error", [OperationalError(None, None, OSError()), PoolTimeoutError()])
+def test_database_outage_or_exhausted_pool_answers_503(client, monkeypatch, error):
     with monkeypatch.context() as patch:
-        patch.setattr(
-            db.session, "execute", Mock(side_effect=OperationalError(None, None, OSError()))
-        )
+        patch.setattr(db.session, "execute", Mock(side_effect=error))
         response = client.get("/health")
 
     assert (response.status_code, response.json["code"]) == (503, "unavailable")
+
+
+def test_stale_pooled_connection_is_replaced(client):
+    with db.engine.connect() as other_connection:
+        backend_process_id = db.session.scalar(select(func.pg_backend_pid()))
+        db.session.commit()
+        terminate_connection(backend_process_id, other_connection)
+
+    statuses = {client.get("/health").status_code for _ in range(db.engine.pool.size())}
+
+    assert statuses == {200}
+
+
+def test_connection_lost_after_the_last_statement_is_released_without_an_error(app):
+    with app.app_context(), db.engine.connect() as other_connection:
+        terminate_connection(db.session.scalar(select(func.pg_backend_pid())), other_connection)
+
+    assert db.engine.pool.checkedout() == 0
 
 
 def test_unexpected_exception_hides_its_text(client, monkeypatch):
