@@ -8,7 +8,7 @@ from kairan.core.database import db
 from kairan.core.encryption import get_text_cipher
 from kairan.core.errors import InvalidFieldError, NotFoundError
 from kairan.users.access import require_hq_admin
-from kairan.users.models import User
+from kairan.users.models import Role, User
 
 MAX_API_KEY_COUNT = 20
 SECRET_PREFIX = "kairan_"
@@ -35,9 +35,8 @@ def create_api_key(user: User, name: str) -> CreatedApiKey:
 
 
 def revoke_api_key(user: User, api_key_id: UUID) -> None:
-    require_hq_admin(user)
     api_key = db.session.get(ApiKey, api_key_id)
-    if api_key is None or api_key.org_id != user.org_id:
+    if api_key is None or api_key.org_id != user.org_id or user.role is not Role.HQ_ADMIN:
         raise NotFoundError("This key has already been revoked.")
     db.session.delete(api_key)
     db.session.commit()

@@ -22,7 +22,10 @@ def sign_in(request: VerifyCodeRequest) -> TokenResponse:
     """
     consume_code(request.email, request.code)
     email_hash = get_text_cipher().compute_hash(request.email)
-    user = db.session.scalar(select(User).where(User.email_hash == email_hash))
+    # Without the row lock, a concurrent deactivation would not revoke the new session.
+    user = db.session.scalar(
+        select(User).filter_by(email_hash=email_hash).with_for_update(read=True)
+    )
     if user is None:
         return sign_up(request)
     if user.deactivated_at:

@@ -13,7 +13,7 @@ from kairan.groups.models import IS_GROUP_MANAGER, Group, Membership
 from kairan.posts.access import include_hq_admins
 from kairan.posts.copies import select_recipient_ids
 from kairan.posts.models import Post
-from kairan.posts.publishing import complete_post, insert_post, select_post_id
+from kairan.posts.publishing import complete_post, get_resent_post_id, insert_post, select_post_id
 from kairan.posts.schemas import BroadcastChangedEvent
 from kairan.reminders.schemas import SendRemindersRequest
 from kairan.reminders.service import send_reminders
@@ -32,13 +32,14 @@ def create_broadcast(author: User, request: CreateBroadcastRequest) -> UUID:
     """Publish a copy in each store and return the first one's id. Idempotent for `client_id`."""
     require_hq_admin(author)
     # Before the stores are checked, so that a resend succeeds after one of them was archived.
-    if sent_id := db.session.scalar(select_post_id(author, request.client_id)):
+    sent_broadcast = select_post_id(author, request.client_id).where(Post.broadcast_id.is_not(None))
+    if sent_id := db.session.scalar(sent_broadcast):
         return sent_id
     first_store_id, *other_store_ids = resolve_store_ids(author, request)
 
     post = insert_post(author, first_store_id, request)
     if post is None:
-        return db.session.scalars(select_post_id(author, request.client_id)).one()
+        return get_resent_post_id(author, request.client_id)
 
     post.broadcast_id = post.id
     post.to_all_stores = request.store_ids is None

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from kairan.comments.access import require_commenter_or_manager
+from kairan.comments.access import get_readable_comment, require_commenter_or_manager
 from kairan.comments.queries import select_participant_ids
 from kairan.comments.schemas import CommentChangedEvent, CreateCommentRequest
 from kairan.core.database import db
@@ -25,7 +25,7 @@ def create_comment(author: User, post: Post, request: CreateCommentRequest) -> U
     comment = insert_comment(author, post, request)
     if comment is None:
         original = select(Comment.id).filter_by(author_id=author.id, client_id=request.client_id)
-        return db.session.scalars(original).one()
+        return get_readable_comment(author, db.session.scalars(original).one()).id
 
     notice_batches = add_comment_notices(post, comment)
     db.session.commit()

@@ -21,11 +21,17 @@ class ApiApp(OpenAPI):
             case None:
                 return Response(status=204)
             case BaseModel() as model:
-                return Response(model.model_dump_json(), mimetype="application/json")
+                return build_json_response(model, 200)
             case (BaseModel() as model, int(status)):
-                return Response(model.model_dump_json(), status, mimetype="application/json")
+                return build_json_response(model, status)
             case _:
                 return super().make_response(return_value)
+
+
+def build_json_response(model: BaseModel, status: int) -> Response:
+    # A phone's HTTP cache is not encrypted by the app, and outlives a sign-out.
+    headers = {"Cache-Control": "no-store"}
+    return Response(model.model_dump_json(), status, headers, mimetype="application/json")
 
 
 def create_blueprint(name: str) -> APIBlueprint:

@@ -10,7 +10,7 @@ from kairan.events.service import publish_event
 from kairan.groups.models import Membership
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices_from_select, deliver_notices
-from kairan.posts.access import include_hq_admins
+from kairan.posts.access import get_readable_post, include_hq_admins
 from kairan.posts.attaching import add_post_attachments
 from kairan.posts.copies import select_recipient_ids, select_recipients
 from kairan.posts.mentioning import set_post_mentions
@@ -23,6 +23,12 @@ from kairan.users.models import User
 
 def select_post_id(author: User, client_id: str) -> Select[UUID]:
     return select(Post.id).filter_by(author_id=author.id, client_id=client_id)
+
+
+def get_resent_post_id(author: User, client_id: str) -> UUID:
+    """Return the post that already has `client_id`, unless `author` can no longer read it."""
+    post_id = db.session.scalars(select_post_id(author, client_id)).one()
+    return get_readable_post(author, post_id).id
 
 
 def insert_post(author: User, group_id: UUID, fields: NewPostFields) -> Post | None:

@@ -22,7 +22,12 @@ from kairan.posts.attaching import (
 from kairan.posts.copies import lock_copies, select_copy_ids, update_copies
 from kairan.posts.mentioning import set_post_mentions
 from kairan.posts.models import Comment, Post
-from kairan.posts.publishing import complete_post, insert_post, publish_post_change, select_post_id
+from kairan.posts.publishing import (
+    complete_post,
+    get_resent_post_id,
+    insert_post,
+    publish_post_change,
+)
 from kairan.posts.schemas import CreatePostRequest, UpdatePostRequest
 from kairan.posts.search import build_search_text
 from kairan.posts.tagging import remove_post_tags, replace_post_tags
@@ -36,7 +41,7 @@ def create_post(author: User, group: Group, request: CreatePostRequest) -> UUID:
 
     post = insert_post(author, group.id, request)
     if post is None:
-        return db.session.scalars(select_post_id(author, request.client_id)).one()
+        return get_resent_post_id(author, request.client_id)
 
     complete_post(author, post, request)
     return post.id

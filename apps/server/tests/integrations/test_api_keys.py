@@ -78,7 +78,7 @@ def test_manager_cannot_list_keys(client, manager):
 
 
 def test_manager_cannot_revoke_a_key(client, manager, integration):
-    assert revoke_key(client, manager, integration.api_key).status_code == 403
+    assert revoke_key(client, manager, integration.api_key).status_code == 404
 
 
 def test_key_of_another_organization_is_not_listed(client, hq_admin):

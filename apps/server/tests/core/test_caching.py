@@ -1,0 +1,11 @@
+from tests.support.factories import build_post_request
+from tests.support.groups import call_api
+
+
+def test_json_responses_forbid_http_caching(client, store, employee):
+    responses = [
+        call_api(client, employee, "POST", "/posts", **build_post_request(store)),
+        call_api(client, employee, "GET", f"/groups/{store.id}/posts"),
+    ]
+
+    assert [response.headers.get("Cache-Control") for response in responses] == ["no-store"] * 2
