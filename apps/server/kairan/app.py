@@ -25,6 +25,7 @@ from kairan.core.settings import Settings
 from kairan.core.tasks import create_celery
 from kairan.core.validation import raise_invalid_field
 from kairan.downloads import routes as download_routes
+from kairan.erasure import routes as erasure_routes
 from kairan.events.redis_manager import RedisEventManager
 from kairan.events.server import disable_websocket_compression, socketio
 from kairan.free_groups import routes as free_group_routes
@@ -60,6 +61,7 @@ BLUEPRINTS = (
     companion_routes.blueprint,
     confirmation_routes.blueprint,
     download_routes.blueprint,
+    erasure_routes.blueprint,
     free_group_routes.blueprint,
     group_admin_routes.blueprint,
     group_routes.blueprint,

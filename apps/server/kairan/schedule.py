@@ -4,10 +4,12 @@ from datetime import timedelta
 
 from kairan.attachments.tasks import delete_expired_uploads
 from kairan.auth.tasks import delete_expired_codes
+from kairan.erasure.tasks import resume_open_erasures
 from kairan.push.tasks import send_pending_pushes
 
 TASK_INTERVALS = (
     (send_pending_pushes, timedelta(minutes=1)),
+    (resume_open_erasures, timedelta(minutes=10)),
     (delete_expired_codes, timedelta(hours=1)),
     (delete_expired_uploads, timedelta(hours=1)),
 )

@@ -22,6 +22,7 @@ import { NewPostScreen } from "../features/editor/NewPostScreen";
 import { PostDetailScreen } from "../features/feed/PostDetailScreen";
 import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
 import { OutboxScreen } from "../features/outbox/OutboxScreen";
+import { DeleteDataScreen } from "../features/profile/DeleteDataScreen";
 import { EditProfileScreen } from "../features/profile/EditProfileScreen";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { TagFeedScreen } from "../features/search/TagFeedScreen";
@@ -63,6 +64,7 @@ export const RootStack = createNativeStackNavigator({
         Broadcasts: BroadcastsScreen,
         BroadcastStore: BroadcastStoreScreen,
         CompanionTools: CompanionToolsScreen,
+        DeleteData: DeleteDataScreen,
         EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
         EditProfile: { screen: EditProfileScreen, options: FORM_OPTIONS },
         EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },

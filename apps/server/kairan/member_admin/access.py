@@ -5,15 +5,15 @@ from kairan.core.errors import NotFoundError
 from kairan.groups.access import require_administrator, select_visible_group_ids
 from kairan.groups.models import Membership
 from kairan.people.queries import select_home_store_id
-from kairan.users.models import Organization, User
+from kairan.users.models import HAS_DELETION_REQUEST, Organization, User
 
 
 def get_administered_member(user: User, member_id: UUID) -> User:
     """Load a user whose home store `user` administers."""
     home_store_id = db.session.scalar(
-        select_home_store_id(member_id).where(
-            Membership.group_id.in_(select_visible_group_ids(user))
-        )
+        select_home_store_id(member_id)
+        .join(User)
+        .where(Membership.group_id.in_(select_visible_group_ids(user)), ~HAS_DELETION_REQUEST)
     )
     if home_store_id is None:
         raise NotFoundError("This member is no longer available to you.")

@@ -10,7 +10,7 @@ from kairan.groups.access import select_managed_group_ids
 from kairan.groups.models import Group, Membership, MembershipKind
 from kairan.member_admin.schemas import MemberAccount, MemberAccountPage, MemberQuery
 from kairan.people.queries import HOME_MEMBER_IDS, build_search_condition
-from kairan.users.models import Role, User
+from kairan.users.models import HAS_DELETION_REQUEST, Role, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 
 ACCOUNTS = (
@@ -30,7 +30,7 @@ ACCOUNTS = (
 
 
 def select_administered_member_ids(user: User) -> Select[UUID]:
-    member_ids = select(User.id).where(User.org_id == user.org_id)
+    member_ids = select(User.id).where(User.org_id == user.org_id, ~HAS_DELETION_REQUEST)
     if user.role is Role.HQ_ADMIN:
         return member_ids
     staff_ids = HOME_MEMBER_IDS.where(Membership.group_id.in_(select_managed_group_ids(user.id)))

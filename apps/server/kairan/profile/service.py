@@ -27,7 +27,8 @@ def update_profile(user: User, request: UpdateProfileRequest) -> None:
     previous_avatar_key = user.avatar_key
     if "avatar_key" in request.model_fields_set:
         user.avatar_key = get_avatar_key(user, request.avatar_key) if request.avatar_key else None
-    if request.display_name:
+    if request.display_name and request.display_name != user.display_name:
+        user.previous_names = sorted({*user.previous_names, user.display_name})
         user.display_name = request.display_name
     db.session.commit()
 

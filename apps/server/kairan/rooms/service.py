@@ -116,12 +116,15 @@ def delete_member(room: Room, user_id: UUID) -> bool:
 
 
 def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> None:
-    """Pass each room of `creator_id` to its longest-standing active member, without committing."""
+    """Pass each room of `creator_id` to its longest-standing member, without committing.
+
+    A deactivated member takes over only if no active one is left.
+    """
     successor_id = (
         select_room_member_ids(Room.id)
         .join(User)
-        .where(User.id != creator_id, User.deactivated_at.is_(None))
-        .order_by(RoomMember.joined_at, RoomMember.user_id)
+        .where(User.id != creator_id)
+        .order_by(User.deactivated_at.is_not(None), RoomMember.joined_at, RoomMember.user_id)
         .limit(1)
         .scalar_subquery()
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, and_, or_
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, and_, exists, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.clock import CURRENT_TIME
@@ -20,6 +20,11 @@ class Role(StrEnum):
 class UserStatus(StrEnum):
     WORKING = "working"
     PRIVATE = "private"
+
+
+class DeletionState(StrEnum):
+    OPEN = "open"
+    DONE = "done"
 
 
 class Organization(Model):
@@ -40,8 +45,13 @@ class User(Model):
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))
     display_name: Mapped[str]
     search_name: Mapped[str] = create_search_column("display_name")
-    email: Mapped[str] = mapped_column(EncryptedText, deferred=True)
-    email_hash: Mapped[bytes] = mapped_column(unique=True, deferred=True)
+    # Older mentions still spell these names, and an erasure has to find them.
+    previous_names: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), server_default="{}", deferred=True
+    )
+    # Both are None after a deletion request, which frees the address for a new account.
+    email: Mapped[str | None] = mapped_column(EncryptedText, deferred=True)
+    email_hash: Mapped[bytes | None] = mapped_column(unique=True, deferred=True)
     role: Mapped[Role]
     # The status that the user last set. `IS_ON_PRIVATE_TIME` also applies `status_until`.
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.WORKING)
@@ -63,6 +73,18 @@ class AuthSession(Model):
     socket_id: Mapped[str | None]
     expires_at: Mapped[datetime]
 
+
+class DeletionRequest(Model):
+    """Stays after the erasure, and marks the user as one who cannot be reactivated."""
+
+    __tablename__ = "deletion_requests"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    requested_at: Mapped[CreationTime]
+    state: Mapped[DeletionState] = mapped_column(default=DeletionState.OPEN)
+
+
+HAS_DELETION_REQUEST = exists().where(DeletionRequest.user_id == User.id)
 
 IS_ON_PRIVATE_TIME = and_(
     User.status == UserStatus.PRIVATE,

@@ -103,8 +103,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("email", sa.LargeBinary(), nullable=False),
-        sa.Column("email_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("previous_names", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("email", sa.LargeBinary(), nullable=True),
+        sa.Column("email_hash", sa.LargeBinary(), nullable=True),
         sa.Column(
             "role",
             sa.Enum("employee", "manager", "hq_admin", name="role", native_enum=False, length=32),
@@ -162,6 +163,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "done", name="deletionstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_deletion_requests")),
+    )
     op.create_table(
         "external_links",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -607,6 +622,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_table("external_links")
+    op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")

@@ -1,6 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
+import TrashIcon from "lucide-react-native/icons/trash";
 import { useSelector } from "react-redux";
 
 import { Card } from "../../components/Card";
+import { MenuRow } from "../../components/MenuRow";
 import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
 import { AdminCard } from "../admin/AdminCard";
@@ -15,6 +18,7 @@ import { SignOutRow } from "./SignOutRow";
 import { StatusCard } from "./StatusCard";
 
 export function MeScreen() {
+  const navigation = useNavigation();
   const supportsPush = useSelector(selectPushPermission) !== "unsupported";
 
   return (
@@ -29,6 +33,13 @@ export function MeScreen() {
           {supportsPush && <PushSettingsRow />}
           <AppearanceRow />
           <SignOutRow />
+          <MenuRow
+            icon={TrashIcon}
+            title="Delete my data"
+            trailingIcon={null}
+            isDestructive
+            onPress={() => navigation.navigate("DeleteData")}
+          />
         </Card>
       </ScrollContent>
     </Screen>

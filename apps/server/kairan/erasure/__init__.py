@@ -1,0 +1,1 @@
+"""Deletion requests, and the job that erases a user's data. See docs/privacy.md."""
