@@ -1,7 +1,7 @@
 import { callApi } from "../support/api";
 import { expect, test } from "../support/fixtures";
 import { getButton, getField, getText, openTab } from "../support/locators";
-import { goOffline, goOnline } from "../support/network";
+import { goOffline, goOnline, restartOffline } from "../support/network";
 import { createMessages, createRoom, openRoom, sendText } from "../support/rooms";
 
 test("a message sent offline shows as sending, then as sent after reconnection", async ({
@@ -36,14 +36,13 @@ test("messages and the queue survive a restart offline and an expired token", as
   await getText(page, "Who opens?").waitFor();
   await goOffline(page);
   await sendText(page, "I do");
+  await getButton(page, "Back").click();
 
-  // The cache is written at most every 500 ms.
-  await page.waitForTimeout(2_000);
   await page.evaluate(() => {
     const tokens = JSON.parse(localStorage["preview.tokens"]);
     localStorage["preview.tokens"] = JSON.stringify({ ...tokens, accessToken: "expired" });
   });
-  await page.reload();
+  await restartOffline(page);
   await openRoom(page);
   await expect(getText(page, "Who opens?")).toBeVisible();
   await goOnline(page);

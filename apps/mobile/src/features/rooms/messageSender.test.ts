@@ -14,12 +14,13 @@ const getItems = () => selectQueueItems(store.getState());
 const sendDraft = () => store.dispatch(queueMessages(buildRoom(), [], null));
 
 beforeEach(async () => {
+  // The socket keeps the timer functions that exist when it is created.
+  jest.useFakeTimers();
   const app = createAppStore(API_URL, buildDeviceServices());
   await app.restoreState();
   store = app.store;
   socket = app.services.apiClient.socket;
   ({ getRequests } = spyOnSends(socket));
-  jest.useFakeTimers();
   store.dispatch(composerDraftChanged({ targetId: ROOM_ID, text: "Hello", mentions: [] }));
   sendDraft();
 });

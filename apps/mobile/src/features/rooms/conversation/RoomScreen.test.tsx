@@ -1,8 +1,9 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildPage } from "../../../testing/builders";
+import { FakePushService } from "../../../testing/FakePushService";
 import { buildErrorResponse, mockEndpoint } from "../../../testing/mockServer";
-import { fillField, pressButton } from "../../../testing/renderScreen";
+import { fillField, pressButton, renderApp } from "../../../testing/renderScreen";
 import {
   buildMessage,
   buildRoomMember,
@@ -11,6 +12,7 @@ import {
   renderRoom,
   ROOM_ID,
 } from "../../../testing/rooms";
+import { buildDeviceServices } from "../../../testing/testDeviceServices";
 import { selectQueueItems } from "../../sendQueue/sendQueueSlice";
 
 async function sendText(text) {
@@ -32,8 +34,8 @@ it("fetches the messages of a gap", async () => {
   await emitServerEvent("message:new", log[3]);
 
   await screen.findByText("Message 11");
-  const texts = screen.getAllByText(/^Message \d+$/).reverse();
-  expect(texts).toEqual(log.map(({ text }) => screen.getByText(text)));
+  const rows = screen.getAllByText(/^Message \d+$/).reverse();
+  for (const [index, { text }] of log.entries()) expect(rows[index]).toHaveTextContent(text);
 });
 
 it("shows a message once, as sent, when its event arrives without an acknowledgement", async () => {
@@ -93,7 +95,7 @@ it("offers no deletion of another person's message", async () => {
   await userEvent.longPress(await screen.findByText("Message 1"), { duration: 700 });
 
   expect(await screen.findByRole("button", { name: "Copy text" })).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Delete" })).not.toBeOnTheScreen();
 });
 
 it("marks the room read and keeps the divider", async () => {
@@ -123,5 +125,14 @@ it("hides the messages from a member who is removed", async () => {
   await emitServerEvent("room:updated", { roomId: ROOM_ID });
 
   expect(await screen.findByText("Not available")).toBeOnTheScreen();
-  expect(screen.queryByText("Message 1")).toBeNull();
+  expect(screen.queryByText("Message 1")).not.toBeOnTheScreen();
+});
+
+it("opens the room of the push that started the app", async () => {
+  mockRoom([buildMessage(1)]);
+  const pushService = new FakePushService("unsupported", { type: "message", refId: ROOM_ID });
+
+  await renderApp(buildDeviceServices({ pushService }));
+
+  expect(await screen.findByText("Message 1")).toBeOnTheScreen();
 });

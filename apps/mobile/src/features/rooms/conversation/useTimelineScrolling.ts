@@ -1,6 +1,5 @@
 import { type RefObject, useRef, useState } from "react";
 import type { FlatList, FlatListProps } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import type { TimelineItem } from "./timeline";
 
@@ -11,7 +10,6 @@ const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 }
 
 /** Opens the inverted list of `items` at its unread divider, and tracks its distance from the end. */
 export function useTimelineScrolling(listRef: RefObject<FlatList | null>, items: TimelineItem[]) {
-  const animated = !useReducedMotion();
   const [isFarFromLatest, setIsFarFromLatest] = useState(false);
   const [unreadIndex] = useState(() => items.findIndex((item) => item.type === "unread"));
   const isPositioned = useRef(unreadIndex === -1);
@@ -37,6 +35,6 @@ export function useTimelineScrolling(listRef: RefObject<FlatList | null>, items:
   return {
     listProps,
     isFarFromLatest,
-    scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0, animated }),
+    scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
   };
 }

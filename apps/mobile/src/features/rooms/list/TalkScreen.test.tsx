@@ -45,7 +45,7 @@ it("searches the rooms of every page, in any character width", async () => {
 
   await fillField("Search rooms and people", "posレジ");
 
-  await waitFor(() => expect(screen.queryByText("Weekend crew")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Weekend crew")).not.toBeOnTheScreen());
   expect(await findRow(/^ＰＯＳレジ/)).toBeOnTheScreen();
 });
 
