@@ -39,7 +39,7 @@ class User(Model):
     """A person. The home store is the group of their `home` membership."""
 
     __tablename__ = "users"
-    __table_args__ = (Index(None, "org_id", "search_name", "id"), Index(None, "org_id", "role"))
+    __table_args__ = (Index(None, "org_id", "role"),)
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))

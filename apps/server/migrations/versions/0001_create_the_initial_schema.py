@@ -125,12 +125,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("email_hash", name=op.f("uq_users_email_hash")),
     )
     op.create_index(op.f("ix_users_org_id_role"), "users", ["org_id", "role"], unique=False)
-    op.create_index(
-        op.f("ix_users_org_id_search_name_id"),
-        "users",
-        ["org_id", "search_name", "id"],
-        unique=False,
-    )
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -627,7 +621,6 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
     op.drop_table("attachments")
-    op.drop_index(op.f("ix_users_org_id_search_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_org_id_role"), table_name="users")
     op.drop_table("users")
     op.drop_table("link_settings")
