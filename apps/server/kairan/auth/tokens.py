@@ -35,7 +35,7 @@ def encode_refresh_token(session_id: UUID, token_id: str) -> str:
 def decode_session_id(token: str, audience: Literal["access", "refresh"]) -> UUID:
     try:
         claims = jwt.decode(token, get_signing_key(), [ALGORITHM], audience=audience)
-    except jwt.InvalidTokenError:
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise UnauthorizedError("invalid_token") from None
     return UUID(claims["sid"])
 

@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import Any, TypeVar
 
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.tag import Tag
 from flask_openapi3.openapi import OpenAPI
@@ -12,8 +13,20 @@ from kairan.core.errors import ErrorResponse
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
 
 
+class JsonProvider(DefaultJSONProvider):
+    # `Any` follows the signature of the overridden method.
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError:
+            # Flask treats only a `ValueError` as malformed JSON.
+            raise ValueError("JSON nesting exceeds the recursion limit") from None
+
+
 class ApiApp(OpenAPI):
     """A Flask app whose views return a pydantic model, `(model, status)`, or None for 204."""
+
+    json_provider_class = JsonProvider
 
     # `Any`, because Flask's `ResponseReturnValue` admits neither models nor None.
     def make_response(self, return_value: Any) -> Response:

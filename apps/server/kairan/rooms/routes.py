@@ -132,7 +132,7 @@ def delete_message(path: MessagePath) -> None:
 
 
 @socketio.on("message:send")
-def handle_message_send(payload: object = None) -> dict[str, object]:
+def handle_message_send(payload: object = None, *_extra_arguments: object) -> dict[str, object]:
     """Return the acknowledgement. A handler that raised would send none."""
     try:
         authenticate_session(flask.session["session_id"])
