@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, false, text
+from sqlalchemy import Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.database import CreationTime, Model, PrimaryKey
@@ -29,8 +29,10 @@ class Notice(Model):
     )
 
     id: Mapped[PrimaryKey]
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # No foreign keys: no row of `users` is ever deleted, and checking them for each notice would
+    # nearly double the time of a broadcast's insert.
+    user_id: Mapped[UUID]
+    actor_id: Mapped[UUID | None]
     type: Mapped[NoticeType]
     ref_id: Mapped[UUID]
     read: Mapped[bool] = mapped_column(server_default=false())

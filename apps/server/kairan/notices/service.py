@@ -1,9 +1,9 @@
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, insert, literal, select
+from sqlalchemy import Select, Uuid, func, insert, literal, select
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
@@ -50,20 +50,24 @@ def add_notices_from_select(
     """Insert a notice for each `(user_id, ref_id)` of `targets`, in the caller's transaction."""
     rows = targets.add_columns(literal(actor_id, Uuid), literal(notice_type.value), CURRENT_TIME)
     columns = ["user_id", "ref_id", "actor_id", "type", "created_at"]
-    notices = db.session.execute(
+    notices = (
         insert(Notice)
         .from_select(columns, rows, include_defaults=False)
         .returning(Notice.user_id, Notice.ref_id)
-    ).all()
+        .cte()
+    )
+    recipients = select(notices.c.ref_id, func.array_agg(notices.c.user_id)).group_by(
+        notices.c.ref_id
+    )
+    user_ids_by_ref_id = dict(db.session.execute(recipients).all())
 
-    user_ids_by_ref_id = defaultdict(list)
-    for notice in notices:
-        user_ids_by_ref_id[notice.ref_id].append(notice.user_id)
     add_notice_pushes(notice_type, user_ids_by_ref_id)
-    return NoticeBatch(notice_type, [notice.user_id for notice in notices])
+    return NoticeBatch(notice_type, list(chain.from_iterable(user_ids_by_ref_id.values())))
 
 
-def add_notice_pushes(notice_type: NoticeType, user_ids_by_ref_id: dict[UUID, list[UUID]]) -> None:
+def add_notice_pushes(
+    notice_type: NoticeType, user_ids_by_ref_id: dict[UUID, Sequence[UUID]]
+) -> None:
     add_pushes(
         Push(user_ids, PushNotice(notice_type.value, ref_id, PUSH_MESSAGES[notice_type]))
         for ref_id, user_ids in user_ids_by_ref_id.items()

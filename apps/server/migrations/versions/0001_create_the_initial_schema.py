@@ -9,6 +9,49 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "confirm_request",
+                "mention",
+                "comment",
+                "reminder",
+                "broadcast",
+                "help_request",
+                "help_decision",
+                "report_delivered",
+                name="noticetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(
+        op.f("ix_notices_ref_id_user_id"), "notices", ["ref_id", "user_id"], unique=False
+    )
+    op.create_index(
+        "ix_notices_unread",
+        "notices",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notices_user_id_created_at_id"),
+        "notices",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -229,51 +272,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("group_id", "user_id", name=op.f("uq_memberships_group_id_user_id")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
-    op.create_table(
-        "notices",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "confirm_request",
-                "mention",
-                "comment",
-                "reminder",
-                "broadcast",
-                "help_request",
-                "help_decision",
-                "report_delivered",
-                name="noticetype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("ref_id", sa.Uuid(), nullable=False),
-        sa.Column("read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notices_actor_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notices_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
-    )
-    op.create_index(
-        op.f("ix_notices_ref_id_user_id"), "notices", ["ref_id", "user_id"], unique=False
-    )
-    op.create_index(
-        "ix_notices_unread",
-        "notices",
-        ["user_id"],
-        unique=False,
-        postgresql_where=sa.text("NOT read"),
-    )
-    op.create_index(
-        op.f("ix_notices_user_id_created_at_id"),
-        "notices",
-        ["user_id", "created_at", "id"],
-        unique=False,
-    )
     op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -607,10 +605,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("broadcast_id IS NOT NULL"),
     )
     op.drop_table("posts")
-    op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
-    op.drop_index("ix_notices_unread", table_name="notices", postgresql_where=sa.text("NOT read"))
-    op.drop_index(op.f("ix_notices_ref_id_user_id"), table_name="notices")
-    op.drop_table("notices")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
@@ -632,3 +626,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pending_pushes_created_at"), table_name="pending_pushes")
     op.drop_table("pending_pushes")
     op.drop_table("organizations")
+    op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
+    op.drop_index("ix_notices_unread", table_name="notices", postgresql_where=sa.text("NOT read"))
+    op.drop_index(op.f("ix_notices_ref_id_user_id"), table_name="notices")
+    op.drop_table("notices")

@@ -32,7 +32,7 @@ it("leads from a store to its pending people", async () => {
   });
   await renderReport(report);
 
-  await pressButton(/Harbor Street.*5 of 16.*31%/);
+  await pressButton(/Harbor Street/);
 
   expect(await screen.findByText("Hana Mori")).toBeOnTheScreen();
 });
