@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
+import AesModule from "expo-crypto/build/aes/ExpoCryptoAES";
 import * as SecureStore from "expo-secure-store";
 
 import { postsApi } from "../features/posts/postsApi";
@@ -41,6 +42,14 @@ it("reads a value back after a restart", async () => {
   await openStorage().setItem("name", "棚卸 🍙");
 
   expect(await openStorage().getItem("name")).toBe("棚卸 🍙");
+});
+
+it("drops the zero bytes that Android 9 appends to a decrypted value", async () => {
+  await openStorage().setItem("name", "棚卸");
+  const paddedPlaintext = new TextEncoder().encode("棚卸" + "\0".repeat(16));
+  jest.spyOn(AesModule, "decryptAsync").mockResolvedValueOnce(paddedPlaintext);
+
+  expect(await openStorage().getItem("name")).toBe("棚卸");
 });
 
 it("keeps the later of two overlapping writes", async () => {

@@ -51,5 +51,9 @@ async function encryptText(text: string, key: AESEncryptionKey): Promise<string>
 async function decryptText(ciphertext: string, key: AESEncryptionKey): Promise<string> {
   // Despite its declared type, `fromCombined` accepts no base64 text on Android.
   const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(bytes), key));
+  const sealedData = AESSealedData.fromCombined(bytes);
+  const plaintext = await aesDecryptAsync(sealedData, key);
+  // Before Android 10, `plaintext` ends with `tagSize` zero bytes, which `JSON.parse` rejects.
+  const byteCount = bytes.length - sealedData.ivSize - sealedData.tagSize;
+  return new TextDecoder().decode(plaintext.slice(0, byteCount));
 }
