@@ -29,6 +29,11 @@ function reportReachability(isInternetReachable) {
   return act(async () => listener({ isInternetReachable }));
 }
 
+function passHealthCheck() {
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+  return act(() => reachabilityTest({ ok: true }));
+}
+
 afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
 
 it("checks reachability against our own server", async () => {
@@ -49,12 +54,30 @@ it("keeps the banner while a check is undecided", async () => {
   expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
 });
 
+it("stays offline when only Android reports the internet as reachable", async () => {
+  await startApp();
+  await reportReachability(false);
+
+  await reportReachability(true);
+
+  expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
+});
+
+it("goes online when the server answers on a network that Android has not validated", async () => {
+  await startApp();
+  await reportReachability(false);
+
+  await passHealthCheck();
+
+  expect(screen.queryByText("Offline – showing saved posts")).not.toBeOnTheScreen();
+});
+
 it("refetches the feed after a reconnect", async () => {
   await startApp();
   await reportReachability(false);
   mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));
 
-  await reportReachability(true);
+  await passHealthCheck();
 
   expect(await screen.findByText(post.title)).toBeOnTheScreen();
 });
@@ -86,7 +109,7 @@ it("sends a sign-out made offline once the server is reachable", async () => {
   await act(() => store.dispatch(signOut()));
   const requests = mockEndpoint("post", "/auth/sign-out");
 
-  await reportReachability(true);
+  await passHealthCheck();
 
   await waitFor(() => expect(requests[0].body).toEqual({ refreshToken: "refresh-1" }));
 });

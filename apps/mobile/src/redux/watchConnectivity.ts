@@ -8,18 +8,26 @@ const REACHABILITY_TIMEOUT_MS = 8_000;
 
 /** Records in the store whether our server answers. Returns a function that stops doing so. */
 export function watchConnectivity(store: AppStore, { baseUrl, socket }: ApiClient): () => void {
+  function setOnline(isOnline: boolean): void {
+    if (isOnline === selectIsOnline(store.getState())) return;
+    store.dispatch(connectivityChanged({ isOnline }));
+  }
+
   NetInfo.configure({
     reachabilityUrl: `${baseUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      setOnline(response.ok);
+      return response.ok;
+    },
     reachabilityRequestTimeout: REACHABILITY_TIMEOUT_MS,
     // Android's own result describes the internet, not our server.
     useNativeReachability: false,
   });
 
-  const unsubscribe = NetInfo.addEventListener(({ isInternetReachable: isOnline }) => {
-    if (typeof isOnline === "boolean" && isOnline !== selectIsOnline(store.getState())) {
-      store.dispatch(connectivityChanged({ isOnline }));
-    }
+  // Listeners still receive Android's result, and no event follows if `reachabilityTest` keeps its
+  // own. So only `reachabilityTest` can end the offline state.
+  const unsubscribe = NetInfo.addEventListener(({ isInternetReachable }) => {
+    if (isInternetReachable === false) setOnline(false);
   });
 
   const checkReachability = () => void NetInfo.refresh();
