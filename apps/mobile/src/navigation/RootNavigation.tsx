@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme, type InitialState } from "@react-
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
+import { Linking } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useAppServices } from "../device/appServices";
@@ -12,15 +13,18 @@ import { RootStack } from "./RootStack";
 
 const Navigation = createStaticNavigation(RootStack);
 
+const INITIAL_LINK_OPTIONS = {
+  // A link that starts the app opens its screen over the tabs, so that Back has a target.
+  config: { initialRouteName: "Main" },
+  // The default discards the link after a timeout of 150 ms, which a slow cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
+};
+
 export function RootNavigation({ initialState }: { initialState?: InitialState }) {
   const theme = useTheme();
   const isSessionRestored = useSelector(selectIsSessionRestored);
   const { device } = useAppServices();
-  // A link that starts the app opens its screen over the tabs, so that Back has a target.
-  const linking = useMemo(
-    () => ({ ...device.linking, config: { initialRouteName: "Main" } }),
-    [device],
-  );
+  const linking = useMemo(() => ({ ...device.linking, ...INITIAL_LINK_OPTIONS }), [device]);
   if (!isSessionRestored) return null;
 
   return (

@@ -10,7 +10,7 @@ import { buildDeviceServices, InMemoryTokenStorage } from "../testing/testDevice
 const SIGNED_OUT = { tokenStorage: new InMemoryTokenStorage(null) };
 const INVITE_URL = "kairan://invite/K7QM4XPD";
 
-function startFromLink(url: string | null, services?: Partial<DeviceServices>) {
+function startFromLink(url: Promise<string> | string | null, services?: Partial<DeviceServices>) {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url);
   const linking = { enabled: true, prefixes: ["kairan://"] };
   return renderApp(buildDeviceServices({ linking, ...services }));
@@ -18,6 +18,14 @@ function startFromLink(url: string | null, services?: Partial<DeviceServices>) {
 
 it("fills in the invite code of the link that started the app", async () => {
   await startFromLink(INVITE_URL, SIGNED_OUT);
+
+  expect(await screen.findByDisplayValue("K7QM4XPD")).toBeOnTheScreen();
+});
+
+it("follows an initial link that the system reports late", async () => {
+  const delayedUrl = new Promise<string>((resolve) => setTimeout(resolve, 1_000, INVITE_URL));
+
+  await startFromLink(delayedUrl, SIGNED_OUT);
 
   expect(await screen.findByDisplayValue("K7QM4XPD")).toBeOnTheScreen();
 });
