@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, useEffect, useRef } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
@@ -52,6 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       topInset={insets.top}
       animationConfigs={ANIMATION}
       onDismiss={handleDismiss}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -75,6 +76,16 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
+/** VoiceOver ignores only the siblings of a modal view, and the navigator is a sibling of this one. */
+function ModalContainer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -87,6 +98,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  container: { pointerEvents: "box-none" },
   background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
   handle: { width: 36, backgroundColor: colors.outline },
   title: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

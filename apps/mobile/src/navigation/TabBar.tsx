@@ -22,7 +22,10 @@ export function TabIcon({ icon, focused, badge }: TabIconProps) {
   return (
     <View>
       <Icon icon={icon} size={24} color={focused ? "primary" : "onSurfaceMuted"} />
-      <View style={styles.badge}>{badge}</View>
+      {/* The tab bar renders both states of the icon, and VoiceOver would read both badges. */}
+      <View accessibilityElementsHidden={focused} style={styles.badge}>
+        {badge}
+      </View>
     </View>
   );
 }
