@@ -39,6 +39,8 @@ export function GrowingTextInput({
       <TextInput
         {...props}
         multiline
+        // On iOS a scrollable input scrolls to each new line before it has grown.
+        scrollEnabled={maxHeight !== undefined}
         value={value}
         variant={variant}
         textAlignVertical="top"

@@ -1,13 +1,26 @@
-import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../theme/tokens";
 
-/** The scrolling body of a form or of a screen of cards, with the standard margins. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps) {
+// From the keyboard to the caret: enough for a `BottomBar` and the field's error, or for a button.
+const CARET_CLEARANCE = 116;
+
+/** The scrolling body of a form or of a screen of cards. Keeps the caret above the keyboard. */
+export function ScrollContent({
+  bottomOffset = CARET_CLEARANCE,
+  contentContainerStyle,
+  ...props
+}: KeyboardAwareScrollViewProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={bottomOffset}
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...props}

@@ -41,7 +41,8 @@ export function CommentThread({
     <ScrollContent
       {...scrollViewProps}
       onScroll={onScroll}
-      scrollEventThrottle={100}
+      // `useThreadScrolling` keeps the composer above the keyboard instead.
+      enabled={false}
       contentContainerStyle={styles.content}
     >
       <View ref={contentRef} collapsable={false}>

@@ -8,23 +8,17 @@ import { Card } from "../../components/Card";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
 import { showToast } from "../../components/toast";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
 import { deleteLocalFiles } from "../attachments/localFiles";
 import { uploadFiles } from "../attachments/uploadThunks";
-import { MentionPicker } from "../mentions/MentionPicker";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import { describeBroadcastScope } from "../posts/broadcastTarget";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
 import { DueTimeField } from "./DueTimeField";
-import { EditorToolbar } from "./EditorToolbar";
-import { FilesField } from "./FilesField";
+import { EditorFields } from "./EditorFields";
 import type { PostFormValues } from "./postForm";
-import { PostTextFields } from "./PostTextFields";
-import { TagsField } from "./TagsField";
-import { useBodyMentions } from "./useBodyMentions";
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const postQuery = useGetPostQuery({ postId: route.params.postId });
@@ -51,7 +45,6 @@ function EditPostForm({ post }: { post: PostResponse }) {
     },
   });
   const { isDirty, isSubmitting } = form.formState;
-  const bodyMentions = useBodyMentions(form);
 
   const submitForm = form.handleSubmit(async (values) => {
     const { title, body, tagNames, confirmDueAt, mentions, files } = values;
@@ -89,14 +82,9 @@ function EditPostForm({ post }: { post: PostResponse }) {
           />
         }
       >
-        <ScrollContent>
-          <PostTextFields bodyController={bodyMentions.controller} />
-          <FilesField />
-          <TagsField />
+        <EditorFields form={form}>
           <Card>{post.requiresConfirm && <DueTimeField />}</Card>
-        </ScrollContent>
-        <MentionPicker {...bodyMentions} />
-        <EditorToolbar onMention={bodyMentions.controller.startMention} />
+        </EditorFields>
         <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
       </Screen>
     </FormProvider>

@@ -5,27 +5,21 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
 import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { groupSelected } from "../groups/currentGroupSlice";
 import { useListGroupsQuery } from "../groups/groupsApi";
-import { MentionPicker } from "../mentions/MentionPicker";
 import type { ChosenStore } from "../posts/broadcastTarget";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { DueTimeField } from "./DueTimeField";
-import { EditorToolbar } from "./EditorToolbar";
-import { FilesField } from "./FilesField";
+import { EditorFields } from "./EditorFields";
 import { canRequireConfirmation, type PostFormValues } from "./postForm";
-import { PostTextFields } from "./PostTextFields";
 import { convertToQueueItem } from "./queuedPost";
 import { RequireConfirmationField } from "./RequireConfirmationField";
 import { SendBroadcastSheet } from "./SendBroadcastSheet";
 import { StorePicker } from "./StorePicker";
-import { TagsField } from "./TagsField";
 import { TargetField } from "./TargetField";
-import { useBodyMentions } from "./useBodyMentions";
 
 interface PostComposerProps extends PropsWithChildren {
   form: UseFormReturn<PostFormValues>;
@@ -46,7 +40,6 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
   const { data: groups = [] } = useListGroupsQuery();
   const group = groups.find(({ id }) => id === groupId);
   const isManager = canRequireConfirmation(broadcastTarget, group);
-  const bodyMentions = useBodyMentions(form);
   const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
   // Null while the store picker is closed.
   const [pickerStores, setPickerStores] = useState<ChosenStore[] | null>(null);
@@ -102,18 +95,13 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
             setPickerStores(Array.isArray(broadcastTarget) ? broadcastTarget : [])
           }
         />
-        <ScrollContent>
-          <PostTextFields bodyController={bodyMentions.controller} />
-          <FilesField />
-          <TagsField />
+        <EditorFields form={form}>
           <Card>
             {isManager && <RequireConfirmationField />}
             {isManager && requiresConfirm && <DueTimeField />}
           </Card>
           {children}
-        </ScrollContent>
-        <MentionPicker {...bodyMentions} />
-        <EditorToolbar onMention={bodyMentions.controller.startMention} />
+        </EditorFields>
         {isSendSheetOpen && broadcastTarget && (
           <SendBroadcastSheet
             target={broadcastTarget}
