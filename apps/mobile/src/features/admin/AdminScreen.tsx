@@ -4,7 +4,7 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { useGetCurrentUserQuery } from "../auth/authApi";
-import { OfflineBanner } from "../connectivity/OfflineBanner";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { useGetAdminOverviewQuery } from "./adminApi";
 import { GroupsCard } from "./GroupsCard";
 import { HeadquartersCard } from "./HeadquartersCard";
@@ -23,7 +23,7 @@ export function AdminScreen() {
       header={<ScreenHeader title="Admin" subtitle={user?.orgName} />}
       background="background"
     >
-      <OfflineBanner text="Offline – changes need a connection" />
+      <ReadOnlyBanner />
       {user && overview ? (
         <ScrollContent>
           {user.role === "hq_admin" && <SetupCallout />}

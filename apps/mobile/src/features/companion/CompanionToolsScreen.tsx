@@ -8,7 +8,7 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { Text } from "../../components/Text";
-import { OfflineBanner } from "../connectivity/OfflineBanner";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { ApiKeyRow } from "./ApiKeyRow";
 import { useGetLinkSettingsQuery, useListApiKeysQuery } from "./companionApi";
 import { COMPANION_TOOLS } from "./companionTools";
@@ -18,7 +18,7 @@ const SCHEME_AND_TRAILING_SLASH = /^https:\/\/|\/$/g;
 export function CompanionToolsScreen() {
   return (
     <Screen header={<ScreenHeader title="Companion tools" />} background="background">
-      <OfflineBanner text="Offline – changes need a connection" />
+      <ReadOnlyBanner />
       <CompanionSettings />
     </Screen>
   );

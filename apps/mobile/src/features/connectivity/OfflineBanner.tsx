@@ -22,6 +22,11 @@ export function OfflineBanner({ text = "Offline – showing saved posts" }: { te
   );
 }
 
+/** The offline banner of a screen whose changes cannot wait in the send queue. */
+export function ReadOnlyBanner() {
+  return <OfflineBanner text="Offline – changes need a connection" />;
+}
+
 const styles = StyleSheet.create({
   banner: {
     flexDirection: "row",

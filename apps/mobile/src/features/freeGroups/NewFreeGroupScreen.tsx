@@ -12,6 +12,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { setServerError } from "../../components/setServerError";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { spacing } from "../../theme/tokens";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { GROUP_NAME_FIELD } from "../groups/groupNameField";
 import { useListGroupsQuery } from "../groups/groupsApi";
 import { useCreateGroupMutation } from "../groups/groupSettingsApi";
@@ -56,6 +57,7 @@ export function NewFreeGroupScreen() {
         />
       }
     >
+      <ReadOnlyBanner />
       <View style={styles.nameField}>
         <FormField
           {...GROUP_NAME_FIELD}

@@ -8,6 +8,7 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { useGetCurrentUserQuery } from "../auth/authApi";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { HelperRow } from "./HelperRow";
 import { HelpRequestCard } from "./HelpRequestCard";
 import { useListHelpMembershipsInfiniteQuery } from "./helpStoresApi";
@@ -28,6 +29,7 @@ export function HelpApprovalsScreen() {
 
   return (
     <Screen header={<ScreenHeader title="Help approvals" />}>
+      <ReadOnlyBanner />
       <QueryList
         query={membershipsQuery}
         items={memberships}

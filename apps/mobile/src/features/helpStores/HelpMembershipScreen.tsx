@@ -15,6 +15,7 @@ import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { useStackNavigation } from "../../components/useStackNavigation";
 import { formatDay } from "../../lib/dates";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { useOpenGroup } from "../groups/useOpenGroup";
 import { useEndHelpMembershipMutation, useListOwnHelpMembershipsQuery } from "./helpStoresApi";
 
@@ -53,6 +54,7 @@ export function HelpMembershipScreen({ route }: StaticScreenProps<{ membershipId
 
   return (
     <Screen header={<ScreenHeader title="Help store" subtitle={membership?.groupName} />}>
+      <ReadOnlyBanner />
       {renderContent()}
     </Screen>
   );

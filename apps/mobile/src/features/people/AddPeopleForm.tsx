@@ -6,6 +6,7 @@ import { Button } from "../../components/Button";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import type { PeopleFilter } from "./peopleApi";
 import { PeoplePicker } from "./PeoplePicker";
 
@@ -52,6 +53,7 @@ export function AddPeopleForm({ targetName, sendMutation, ...pickerProps }: AddP
         />
       }
     >
+      <ReadOnlyBanner />
       <PeoplePicker {...pickerProps} selectedPeople={people} onChange={setPeople} />
       <UnsavedChangesGuard hasChanges={people.length > 0 && !isSubmitting} />
     </Screen>

@@ -8,7 +8,7 @@ import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
 import { AdminCard } from "../admin/AdminCard";
 import { ToolsCard } from "../companion/ToolsCard";
-import { OfflineBanner } from "../connectivity/OfflineBanner";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { JoinHelpStoreRow } from "../helpStores/JoinHelpStoreRow";
 import { PushSettingsRow } from "../push/PushSettingsRow";
 import { selectPushPermission } from "../push/pushSlice";
@@ -23,7 +23,7 @@ export function MeScreen() {
 
   return (
     <Screen header={<ProfileHeader />} background="background">
-      <OfflineBanner text="Offline – changes need a connection" />
+      <ReadOnlyBanner />
       <ScrollContent>
         <StatusCard />
         <AdminCard />

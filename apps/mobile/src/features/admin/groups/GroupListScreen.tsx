@@ -14,6 +14,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SearchField } from "../../../components/SearchField";
 import { formatCount } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { GroupTile } from "../../groups/GroupTile";
 import { useNameSearch } from "../../people/useNameSearch";
 import { type GroupFilter, useListAdministeredGroupsInfiniteQuery } from "../adminApi";
@@ -66,6 +67,7 @@ export function GroupListScreen({
         />
       }
     >
+      <ReadOnlyBanner />
       <QueryList
         key={searchText}
         query={groupsQuery}

@@ -12,6 +12,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { formatCount } from "../../../lib/text";
 import { useGetCurrentUserQuery } from "../../auth/authApi";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { FreeGroupMembersCard } from "../../freeGroups/FreeGroupMembersCard";
 import { LeaveGroupRow } from "../../freeGroups/LeaveGroupRow";
 import { useGetGroupDetailsQuery } from "../../groups/groupSettingsApi";
@@ -36,6 +37,7 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
       header={<ScreenHeader title={group?.name} subtitle={subtitle} />}
       background="background"
     >
+      <ReadOnlyBanner />
       {group && user ? (
         <GroupSettings group={group} user={user} />
       ) : (

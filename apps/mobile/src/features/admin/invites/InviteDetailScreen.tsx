@@ -18,6 +18,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { formatDayAndTime } from "../../../lib/dates";
 import { radius, spacing } from "../../../theme/tokens";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { ROLE_NAMES } from "../../users/userTexts";
 import { CodePanel } from "../CodePanel";
 import { useGetInviteQuery, useRevokeInviteMutation } from "./invitesApi";
@@ -32,6 +33,7 @@ export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: stri
       header={<ScreenHeader title="Invite code" subtitle={invite?.groupName} />}
       background="background"
     >
+      <ReadOnlyBanner />
       {invite ? <InviteDetails invite={invite} /> : <QueryFallback query={inviteQuery} />}
     </Screen>
   );

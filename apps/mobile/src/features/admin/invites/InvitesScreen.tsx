@@ -9,6 +9,7 @@ import { QueryList } from "../../../components/QueryList";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ListSectionTitle } from "../../../components/SectionTitle";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { InviteRow } from "./InviteRow";
 import { useListInvitesInfiniteQuery } from "./invitesApi";
 
@@ -19,6 +20,7 @@ export function InvitesScreen() {
 
   return (
     <Screen header={<ScreenHeader title="Invite codes" />}>
+      <ReadOnlyBanner />
       <QueryList
         query={invitesQuery}
         items={invites}

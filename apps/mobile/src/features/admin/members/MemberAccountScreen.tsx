@@ -19,6 +19,7 @@ import { Text } from "../../../components/Text";
 import { formatDay } from "../../../lib/dates";
 import { spacing } from "../../../theme/tokens";
 import { useGetCurrentUserQuery } from "../../auth/authApi";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { UserAvatar } from "../../users/UserAvatar";
 import { ROLE_NAMES } from "../../users/userTexts";
 import { DeactivateRow, ReactivateRow } from "./ActivationRows";
@@ -31,6 +32,7 @@ export function MemberAccountScreen({ route }: StaticScreenProps<{ userId: strin
 
   return (
     <Screen header={<ScreenHeader title="Member" />} background="background">
+      <ReadOnlyBanner />
       {member ? <AccountDetails member={member} /> : <QueryFallback query={memberQuery} />}
     </Screen>
   );

@@ -17,6 +17,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SearchField } from "../../../components/SearchField";
 import { spacing } from "../../../theme/tokens";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { useNameSearch } from "../../people/useNameSearch";
 import { UserAvatar } from "../../users/UserAvatar";
 import { ROLE_NAMES } from "../../users/userTexts";
@@ -73,6 +74,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
         />
       }
     >
+      <ReadOnlyBanner />
       <View style={styles.filters}>
         <ChoiceChips
           label="Show"

@@ -12,6 +12,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Text } from "../../../components/Text";
 import { spacing } from "../../../theme/tokens";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { useGetRoomQuery } from "../roomsApi";
 import { getRoomTitle } from "../roomTexts";
 import { RoomTile } from "../RoomTile";
@@ -25,6 +26,7 @@ export function RoomDetailsScreen({ route }: StaticScreenProps<{ roomId: string 
 
   return (
     <Screen background="background" header={<ScreenHeader title="Room details" />}>
+      <ReadOnlyBanner />
       {room ? <RoomDetails room={room} /> : <QueryFallback query={roomQuery} />}
     </Screen>
   );

@@ -15,6 +15,7 @@ import { formatDay } from "../../../lib/dates";
 import { capitalizeText } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { AttachmentList } from "../../attachments/AttachmentList";
+import { OfflineBanner } from "../../connectivity/OfflineBanner";
 import { useListRoomFilesInfiniteQuery } from "../messagesApi";
 
 /** Consecutive files that one person shared on one day. */
@@ -42,6 +43,7 @@ export function RoomFilesScreen({ route }: StaticScreenProps<{ roomId: string }>
 
   return (
     <Screen header={<ScreenHeader title="Photos and files" />}>
+      <OfflineBanner text="Offline – showing the saved list" />
       <QueryList
         query={filesQuery}
         items={messages && !isNotFoundError(filesQuery.error) ? groupFiles(messages) : undefined}

@@ -12,6 +12,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useStackNavigation } from "../../../components/useStackNavigation";
 import { spacing } from "../../../theme/tokens";
+import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { PeoplePicker } from "../../people/PeoplePicker";
 import { ROOM_NAME_FIELD } from "../roomNameField";
 import { useOpenRoomMutation } from "../roomsApi";
@@ -55,6 +56,7 @@ export function NewRoomScreen() {
         />
       }
     >
+      <ReadOnlyBanner />
       <View style={styles.nameField}>
         <FormField {...ROOM_NAME_FIELD} control={form.control} />
       </View>
