@@ -13,7 +13,12 @@ const chromiumPath = findChromiumPath();
 export default defineConfig({
   projects: [
     { name: "acceptance", testDir: "tests" },
-    { name: "screenshots", testDir: "captures", testMatch: "*.capture.ts" },
+    {
+      name: "screenshots",
+      testDir: "captures",
+      testMatch: "*.capture.ts",
+      use: { contextOptions: { reducedMotion: "reduce" } },
+    },
   ],
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

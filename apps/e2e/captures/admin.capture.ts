@@ -1,14 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { openAdmin, openSwitcher } from "../support/admin";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
-
-async function pressAndCapture(page: Page, buttonName: string | RegExp, screenshotName: string) {
-  await getButton(page, buttonName).click();
-  await captureScreen(page, screenshotName);
-}
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 test("members", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));

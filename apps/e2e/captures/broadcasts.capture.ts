@@ -4,6 +4,9 @@ import { captureScreen, signInAsDemoUser } from "../support/screenshots";
 
 test("a broadcast's report", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
+  await getButton(page, "Broadcasts, 1 open").waitFor();
+  await captureScreen(page, "home-hq");
+
   await getButton(page, "Broadcasts, 1 open").click();
   await captureScreen(page, "broadcasts");
 

@@ -28,6 +28,10 @@ test("working offline", async ({ openApp }) => {
   await getButton(page, /^Outbox/).click();
   await captureScreen(page, "outbox");
 
+  await getButton(page, "Edit").click();
+  await captureScreen(page, "outbox-edit-post");
+
+  await getButton(page, "Close").click();
   await getButton(page, "Back").click();
   await openTab(page, "Me");
   await getButton(page, "Sign out").click();

@@ -18,3 +18,10 @@ test("sign-in", async ({ openApp }) => {
   await getText(page, "Join your team").waitFor();
   await captureScreen(page, "sign-in-join");
 });
+
+test("an invite code and empty fields", async ({ openApp }) => {
+  const page = await openApp();
+  await getButton(page, "I have an invite code").click();
+  await getButton(page, "Send me a code").click();
+  await captureScreen(page, "sign-in-invite");
+});

@@ -92,4 +92,7 @@ test("empty, long, failed and offline", async ({ openApp, hqAdmin, store, employ
   await goOffline(page);
   await sendText(page, "And the spare aprons?");
   await captureScreen(page, "room-offline");
+
+  await pressAndHold(getText(page, "And the spare aprons?"));
+  await captureScreen(page, "queued-message-menu");
 });

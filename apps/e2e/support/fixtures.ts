@@ -10,7 +10,7 @@ interface Fixtures {
   manager: Account;
   employee: Account;
   /** Opens the app in a new browser context, signed in as `account` if one is given. */
-  openApp: (account?: Account) => Promise<Page>;
+  openApp: (account?: Account, beforeLoad?: (page: Page) => Promise<void>) => Promise<Page>;
 }
 
 /** Each test has its own organization, and fails on any uncaught error in the app. */
@@ -25,9 +25,9 @@ export const test = baseTest.extend<Fixtures>({
 
   openApp: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
-    const uncaughtErrors: Error[] = [];
+    const appErrors: string[] = [];
 
-    await use(async (account) => {
+    await use(async (account, beforeLoad) => {
       const localStorage = [
         { name: "preview.apiUrl", value: API_URL },
         { name: "preview.tokens", value: JSON.stringify(account?.tokens ?? null) },
@@ -37,13 +37,14 @@ export const test = baseTest.extend<Fixtures>({
       });
       contexts.push(context);
       const page = await context.newPage();
-      page.on("pageerror", (error) => uncaughtErrors.push(error));
+      page.on("pageerror", (error) => appErrors.push(error.stack ?? error.message));
+      await beforeLoad?.(page);
       await page.goto("/");
       return page;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors).toEqual([]);
+    expect(appErrors).toEqual([]);
   },
 });
 

@@ -4,27 +4,77 @@ import type { Page } from "@playwright/test";
 
 import { type Account, signInAs } from "./api";
 import { expect } from "./fixtures";
+import { getButton } from "./locators";
 
 const OUTPUT_DIRECTORY = resolve(__dirname, "../../../screenshots");
-const ANIMATION_TIME_MS = 500;
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
+const IDLE_TIME_MS = 120;
+const WIDE_VIEWPORT = { width: 390, height: 844 };
+const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-/** Saves the current screen in both color schemes at both widths, ending on light at 390 pt. */
-export async function captureScreen(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ["dark", "light"] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_TIME_MS);
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${colorScheme}-${viewport.width}/${name}.png`,
-        style: ".status-bar { display: none }",
-      });
+// Each variant differs from the previous one in one setting, which minimizes rendering.
+const VARIANTS = [
+  { colorScheme: "light", viewport: WIDE_VIEWPORT },
+  { colorScheme: "light", viewport: NARROW_VIEWPORT },
+  { colorScheme: "dark", viewport: NARROW_VIEWPORT },
+  { colorScheme: "dark", viewport: WIDE_VIEWPORT },
+] as const;
+
+/** Resolves when nothing but a spinner has changed in the document for `IDLE_TIME_MS`. */
+function waitUntilIdle(page: Page) {
+  return page.evaluate(async (idleTimeMs) => {
+    let hasChanged = true;
+    const observer = new MutationObserver((records) => {
+      hasChanged ||= records.some(
+        ({ target }) => !target.parentElement?.closest("[role=progressbar]"),
+      );
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (hasChanged) {
+      hasChanged = false;
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => setTimeout(resolve, idleTimeMs));
+      await new Promise(requestAnimationFrame);
     }
+    observer.disconnect();
+  }, IDLE_TIME_MS);
+}
+
+async function applyVariant(page: Page, { colorScheme, viewport }: (typeof VARIANTS)[number]) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+}
+
+export function getSkeleton(page: Page) {
+  return page.getByRole("progressbar", { name: "Loading" }).first();
+}
+
+/** Saves the current screen in each of `VARIANTS`, then restores the first. */
+export async function captureVariants(page: Page, name: string) {
+  await page.mouse.move(0, 0);
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await waitUntilIdle(page);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${variant.colorScheme}-${variant.viewport.width}/${name}.png`,
+      style: ".status-bar { display: none }",
+    });
   }
+  await applyVariant(page, VARIANTS[0]);
+}
+
+export async function waitUntilLoaded(page: Page) {
+  await waitUntilIdle(page);
+  await getSkeleton(page).waitFor({ state: "hidden" });
+}
+
+export async function captureScreen(page: Page, name: string) {
+  await waitUntilLoaded(page);
+  await captureVariants(page, name);
+}
+
+export async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
+  await getButton(page, buttonName).click();
+  await captureScreen(page, name);
 }
 
 export async function signInAsDemoUser(firstName: string) {
