@@ -14,7 +14,7 @@ from kairan.broadcasts import routes as broadcast_routes
 from kairan.comments import routes as comment_routes
 from kairan.companion import routes as companion_routes
 from kairan.confirmations import routes as confirmation_routes
-from kairan.core.database import close_session, db, parse_database_url
+from kairan.core.database import db, parse_database_url
 from kairan.core.encryption import TextCipher
 from kairan.core.error_handlers import handle_exception
 from kairan.core.errors import ErrorResponse
@@ -23,6 +23,7 @@ from kairan.core.routing import ApiApp
 from kairan.core.services import Services
 from kairan.core.settings import Settings
 from kairan.core.tasks import create_celery
+from kairan.core.transactions import install_transaction_hooks
 from kairan.core.validation import raise_invalid_field
 from kairan.downloads import routes as download_routes
 from kairan.erasure import routes as erasure_routes
@@ -126,7 +127,7 @@ def initialize_extensions(app: Flask, settings: Settings, services: Services) ->
     app.extensions["text_cipher"] = TextCipher(settings.encryption_key.get_secret_value())
     app.extensions["celery"] = create_celery(app, settings.redis_url)
     db.init_app(app)
-    app.teardown_appcontext(close_session)
+    install_transaction_hooks(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     limiter.init_app(app)
     event_manager = RedisEventManager(settings.redis_url) if settings.redis_url else None

@@ -3,7 +3,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SelectBase, and_, false, func, or_, select
+from sqlalchemy import Select, and_, bindparam, false, func, or_, select
 
 from kairan.confirmations.models import REMINDER_INTERVAL, Reminder
 from kairan.confirmations.schemas import ConfirmationsResponse, ConfirmedMember, PendingMember
@@ -12,11 +12,11 @@ from kairan.core.pagination import PageQuery, paginate_ascending
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, IS_GROUP_MANAGER, Membership
 from kairan.groups.queries import GROUP_MEMBER_COLUMNS, select_member_ids
-from kairan.posts.access import include_hq_admins
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.queries import is_unconfirmed_by
 from kairan.posts.responses import build_post_page
 from kairan.posts.schemas import PostPage
+from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
 
 PostIds = Collection[UUID] | Select[UUID]
@@ -28,6 +28,13 @@ DUE_ORDER = func.coalesce(Post.confirm_due_at, Post.created_at + timedelta(days=
 IS_READER = Confirmation.user_id != Post.author_id
 IS_LATE = and_(IS_READER, func.coalesce(Confirmation.confirmed_at > Post.confirm_due_at, false()))
 IS_BEFORE_EDIT = and_(IS_READER, Confirmation.post_version < Post.version)
+
+# The members who track the confirmations of a post, and the caller.
+TRACKER_IDS = (
+    select_member_ids(bindparam("group_id"))
+    .join(User, User.id == Membership.user_id)
+    .where(or_(IS_GROUP_MANAGER, User.id == bindparam("author_id"), User.id == VIEWER_ID))
+)
 
 
 # `Any`, because callers read the columns by name.
@@ -73,13 +80,3 @@ def get_unconfirmed_page(viewer: User, query: PageQuery) -> PostPage:
         Post.group_id.in_(select_readable_group_ids(viewer.id)), is_unconfirmed_by(viewer)
     )
     return build_post_page(viewer, paginate_ascending(keys, query))
-
-
-def select_event_recipient_ids(post: Post, actor: User) -> SelectBase:
-    """Select the users who track the confirmations of `post`, and `actor`."""
-    member_ids = (
-        select_member_ids(post.group_id)
-        .join(User, User.id == Membership.user_id)
-        .where(or_(IS_GROUP_MANAGER, User.id == post.author_id, User.id == actor.id))
-    )
-    return include_hq_admins(post, member_ids)

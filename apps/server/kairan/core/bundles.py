@@ -1,7 +1,10 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from typing import Any
 
+from sqlalchemy import Executable
 from sqlalchemy.orm import Bundle
+
+from kairan.core.database import db
 
 
 class DictBundle(Bundle[dict[str, Any]]):
@@ -13,3 +16,12 @@ class DictBundle(Bundle[dict[str, Any]]):
     ) -> Callable[[Any], dict[str, Any]]:
         column_readers = list(zip(labels, procs, strict=True))
         return lambda row: {label: read_column(row) for label, read_column in column_readers}
+
+
+def fetch_dictionaries(
+    statement: Executable, parameters: Mapping[str, object]
+) -> list[dict[str, Any]]:
+    """Return the rows of `statement` by column name, several times faster than `Row._asdict`."""
+    rows = db.session.execute(statement, parameters)
+    names = tuple(rows.keys())
+    return [dict(zip(names, row, strict=True)) for row in rows.all()]

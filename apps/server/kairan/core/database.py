@@ -1,12 +1,10 @@
 import enum
-from contextlib import suppress
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, SQLColumnExpression, Text, func, make_url
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kairan.core.clock import get_current_time
@@ -46,12 +44,6 @@ class Model(DeclarativeBase):
 
 # A session lasts one request, so reloading every object after a commit would only add statements.
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
-
-
-def close_session(_error: BaseException | None) -> None:
-    """End the session, so that a lost connection cannot replace a finished response with a 500."""
-    with suppress(OperationalError):
-        db.session.close()
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -1,5 +1,6 @@
 """Celery setup. Feature packages declare their tasks with `celery.shared_task`."""
 
+import time
 from typing import Any
 
 from celery import Celery, Task
@@ -7,6 +8,10 @@ from flask import Flask
 
 from kairan.core.database import db
 from kairan.core.redis_circuit import REDIS_TIMEOUT_OPTIONS, redis_circuit
+
+COALESCING_DELAY_SECONDS = 0.25
+
+start_times_by_task_name: dict[str, float] = {}
 
 
 def create_celery(app: Flask, broker_url: str | None) -> Celery:
@@ -33,11 +38,19 @@ def create_celery(app: Flask, broker_url: str | None) -> Celery:
     return celery
 
 
-def enqueue_task(task: "Task[..., object]", *args: object) -> None:
+def enqueue_task(task: "Task[..., object]", *args: object, delay_seconds: float = 0) -> None:
     """Enqueue `task` without failing the committed write that caused it.
 
     A broker outage drops the call, so a scheduled task must find the same work in the database.
     """
     # Releases the caller's connection. An eager task takes its own, which could exhaust the pool.
     db.session.commit()
-    redis_circuit.call(lambda: task.delay(*args))
+    redis_circuit.call(lambda: task.apply_async(args, countdown=delay_seconds))
+
+
+def enqueue_coalesced_task(task: "Task[[], object]") -> None:
+    """Have `task` start after this call. The calls within the delay share one run."""
+    now = time.monotonic()
+    if task.app.conf.task_always_eager or now >= start_times_by_task_name.get(task.name, now):
+        start_times_by_task_name[task.name] = now + COALESCING_DELAY_SECONDS
+        enqueue_task(task, delay_seconds=COALESCING_DELAY_SECONDS)

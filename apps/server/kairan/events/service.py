@@ -1,5 +1,5 @@
 import logging
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from sqlalchemy import ARRAY, SelectBase, Uuid, func, literal, select
@@ -15,11 +15,13 @@ logger = logging.getLogger(__name__)
 UserIds = Collection[UUID] | SelectBase
 
 
-def publish_event(event: Event, recipient_ids: UserIds) -> None:
+def publish_event(
+    event: Event, recipient_ids: UserIds, parameters: Mapping[str, object] | None = None
+) -> None:
     """Emit `event` to every signed-in device of the users in `recipient_ids`.
 
     Call this after the commit. It never raises, because the write has already succeeded, and
-    clients recover a lost event by refetching.
+    clients recover a lost event by refetching. `parameters` are those of a module-level statement.
     """
     if not isinstance(recipient_ids, SelectBase):
         # One array, because a statement takes at most 65,535 parameters.
@@ -28,7 +30,8 @@ def publish_event(event: Event, recipient_ids: UserIds) -> None:
         session_ids = db.session.scalars(
             select(AuthSession.id).where(
                 AuthSession.user_id.in_(recipient_ids), AuthSession.expires_at > CURRENT_TIME
-            )
+            ),
+            parameters,
         ).all()
         emit_to_sessions(event, session_ids)
     except Exception:

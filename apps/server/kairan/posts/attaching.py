@@ -64,6 +64,7 @@ def get_attachments_by_post_id(
     post_ids: Sequence[UUID],
 ) -> defaultdict[UUID, list[AttachmentResponse]]:
     attachments_by_post_id = defaultdict(list)
-    for row in db.session.execute(ATTACHMENT_ROWS, {"post_ids": post_ids}):
+    rows = db.session.execute(ATTACHMENT_ROWS, {"post_ids": post_ids}).all() if post_ids else []
+    for row in rows:
         attachments_by_post_id[row.post_id].append(AttachmentResponse.model_validate(row._asdict()))
     return attachments_by_post_id

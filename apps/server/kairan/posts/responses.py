@@ -3,18 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, case, func, or_, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from kairan.core.bundles import DictBundle
-from kairan.core.database import db
+from kairan.core.bundles import DictBundle, fetch_dictionaries
 from kairan.core.pagination import IdPage
 from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
 from kairan.mentions.queries import build_mentions_column
 from kairan.posts.access import VIEWER_CAN_MANAGE_POST, VIEWER_IS_RECIPIENT
 from kairan.posts.attaching import get_attachments_by_post_id
-from kairan.posts.models import Comment, Confirmation, Post, PostTag, Tag
+from kairan.posts.models import Comment, Confirmation, Post, PostAttachment, PostTag, Tag
 from kairan.posts.schemas import PostPage, PostResponse
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
@@ -64,6 +63,7 @@ POST_ROWS = (
         Post.body,
         build_mentions_column(Post.mentioned_user_ids),
         TAGS.label("tags"),
+        exists().where(PostAttachment.post_id == Post.id).label("has_attachments"),
         COMMENT_COUNT.label("comment_count"),
         Post.version,
         Post.requires_confirm,
@@ -83,10 +83,10 @@ POST_ROWS = (
 
 def list_post_responses(viewer: User, post_ids: Sequence[UUID]) -> list[PostResponse]:
     """Return the posts in the order of `post_ids`. The caller has checked read access."""
-    rows = db.session.execute(POST_ROWS, {"viewer_id": viewer.id, "post_ids": post_ids})
-    attachments = get_attachments_by_post_id(post_ids)
+    rows = fetch_dictionaries(POST_ROWS, {"viewer_id": viewer.id, "post_ids": post_ids})
+    attachments = get_attachments_by_post_id([row["id"] for row in rows if row["has_attachments"]])
     posts_by_id = {
-        row.id: PostResponse(**row._asdict(), attachments=attachments[row.id]) for row in rows
+        row["id"]: PostResponse(**row, attachments=attachments[row["id"]]) for row in rows
     }
     return [posts_by_id[post_id] for post_id in post_ids]
 

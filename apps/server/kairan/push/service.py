@@ -6,10 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kairan.core.database import db
 from kairan.core.push import Push
-from kairan.core.tasks import enqueue_task
+from kairan.core.tasks import enqueue_coalesced_task
 from kairan.push.models import PendingPush, PushDevice
 from kairan.push.schemas import RegisterDeviceRequest
 from kairan.push.tasks import send_pending_pushes
+
+INSERT_PUSH = insert(PendingPush).execution_options(dml_strategy="raw")
 
 
 def register_device(session_id: UUID, request: RegisterDeviceRequest) -> None:
@@ -28,8 +30,8 @@ def add_pushes(pushes: Iterable[Push]) -> None:
     """Store `pushes` in the caller's transaction. Call `deliver_pushes` after the commit."""
     rows = [{"user_ids": user_ids, **notice._asdict()} for user_ids, notice in pushes if user_ids]
     if rows:
-        db.session.execute(insert(PendingPush), rows)
+        db.session.execute(INSERT_PUSH, rows)
 
 
 def deliver_pushes() -> None:
-    enqueue_task(send_pending_pushes)
+    enqueue_coalesced_task(send_pending_pushes)

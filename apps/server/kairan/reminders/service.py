@@ -2,11 +2,10 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on, insert
 
 from kairan.confirmations.models import REMINDER_INTERVAL, Reminder
-from kairan.confirmations.queries import PostIds, select_event_recipient_ids
-from kairan.confirmations.service import require_confirmable
+from kairan.confirmations.queries import PostIds
+from kairan.confirmations.service import publish_to_trackers, require_confirmable
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
-from kairan.events.service import publish_event
 from kairan.notices.models import NoticeType
 from kairan.notices.service import add_notices_from_select, deliver_notices
 from kairan.posts.access import require_post_manager
@@ -21,7 +20,7 @@ def send_post_reminders(sender: User, post: Post, request: SendRemindersRequest)
     require_confirmable(post)
 
     reminded_count = send_reminders(sender, [post.id], request)
-    publish_event(RemindersSentEvent(post_id=post.id), select_event_recipient_ids(post, sender))
+    publish_to_trackers(RemindersSentEvent(post_id=post.id), post, sender)
     return reminded_count
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, Executable, FromClause, Integer, Select, Uuid, any
 from kairan.attachments.models import Attachment
 from kairan.attachments.queries import ATTACHMENT_COLUMNS
 from kairan.attachments.schemas import AttachmentResponse
-from kairan.core.bundles import DictBundle
+from kairan.core.bundles import DictBundle, fetch_dictionaries
 from kairan.core.database import db
 from kairan.core.pagination import PageQuery, decode_cursor, encode_cursor
 from kairan.mentions.queries import build_mentions_column
@@ -108,9 +108,8 @@ def fetch_messages(
     statement: Executable, parameters: Mapping[str, object]
 ) -> list[MessageResponse]:
     """Execute a statement that is built on `select_message_rows`. `reply_to` stays empty."""
-    rows = db.session.execute(statement, parameters)
-    names = tuple(rows.keys())
-    messages = [MessageResponse.model_validate(dict(zip(names, row, strict=True))) for row in rows]
+    rows = fetch_dictionaries(statement, parameters)
+    messages = [MessageResponse.model_validate(row) for row in rows]
     load_attachments(messages)
     return messages
 

@@ -1,0 +1,39 @@
+"""The start and end of a request's database session.
+
+psycopg discards a connection's prepared statements at every ROLLBACK, and planning the hot
+statements takes longer than executing them. So a successful request never ends with a ROLLBACK.
+"""
+
+from contextlib import suppress
+from http import HTTPStatus
+
+from flask import Flask, Response, request
+from sqlalchemy.exc import OperationalError
+
+from kairan.core.database import db
+
+
+def install_transaction_hooks(app: Flask) -> None:
+    app.before_request(skip_transaction_for_reads)
+    app.after_request(end_read_transaction)
+    app.teardown_appcontext(close_session)
+
+
+def skip_transaction_for_reads() -> None:
+    """Save two round trips. Under READ COMMITTED each statement has its own snapshot anyway."""
+    if request.method == "GET" and request.authorization:
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+def end_read_transaction(response: Response) -> Response:
+    """Commit the transaction that the reads after a service's own commit have opened."""
+    if response.status_code < HTTPStatus.BAD_REQUEST:
+        with suppress(OperationalError):
+            db.session.commit()
+    return response
+
+
+def close_session(_error: BaseException | None) -> None:
+    """End the session, so that a lost connection cannot replace a finished response with a 500."""
+    with suppress(OperationalError):
+        db.session.close()
