@@ -1,10 +1,10 @@
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from kairan.companion.models import LinkSettings
-from kairan.companion.schemas import LinksChangedEvent, UpdateLinkSettingsRequest
+from kairan.companion.schemas import UpdateLinkSettingsRequest
+from kairan.companion.tasks import publish_link_change
 from kairan.core.database import db
-from kairan.events.service import publish_event
+from kairan.core.tasks import enqueue_task
 from kairan.users.access import require_hq_admin
 from kairan.users.models import User
 
@@ -18,4 +18,4 @@ def update_link_settings(user: User, request: UpdateLinkSettingsRequest) -> None
         .on_conflict_do_update(index_elements=[LinkSettings.org_id], set_=urls)
     )
     db.session.commit()
-    publish_event(LinksChangedEvent(), select(User.id).where(User.org_id == user.org_id))
+    enqueue_task(publish_link_change, user.org_id)
