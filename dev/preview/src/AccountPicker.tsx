@@ -1,4 +1,5 @@
 import type { TokenResponse } from "@kairan/mobile/src/api/schema";
+import { getInitials } from "@kairan/mobile/src/lib/text";
 import axios from "axios";
 import { useEffect, useState } from "react";
 
@@ -29,10 +30,10 @@ export function AccountPicker() {
   }, []);
 
   return (
-    <nav className="account-picker">
-      <h2>Demo accounts</h2>
+    <nav className="account-picker" aria-label="Demo accounts">
       {accounts.map(({ email, name, description }) => (
         <button key={email} onClick={() => signIn(email)}>
+          <span aria-hidden>{getInitials(name)}</span>
           <strong>{name}</strong>
           {description}
         </button>

@@ -1,12 +1,25 @@
+import { Logo } from "@kairan/mobile/src/components/Logo";
+import { useAppFonts } from "@kairan/mobile/src/theme/useAppFonts";
+
 import { AccountPicker } from "./AccountPicker";
 import "./preview.css";
 
 /** Holds the app at phone size. The iframe gives it a window of that size to measure. */
 export function DesktopFrame() {
+  useAppFonts();
+
   return (
     <main className="desktop-frame">
       <iframe title="Kairan" src={location.href} allow="clipboard-write" />
-      <AccountPicker />
+      <aside>
+        <h1>
+          <Logo size={40} />
+          Kairan
+        </h1>
+        <p>The phone app, running in your browser. Choose someone to sign in as.</p>
+        <AccountPicker />
+        <p>Post a notice as Maya, confirm it as Ren, then check as Maya who has seen it.</p>
+      </aside>
     </main>
   );
 }
