@@ -24,7 +24,7 @@ class DemoAccount(NamedTuple):
 DEMO_ACCOUNTS = (
     DemoAccount("ren@example.com", "Ren Sato", "Employee, Harbor Street"),
     DemoAccount("maya@example.com", "Maya Okafor", "Manager, Harbor Street"),
-    DemoAccount("grace@example.com", "Grace Kim", "HQ admin"),
+    DemoAccount("grace@example.com", "Grace Kim", "HQ admin, Juniper Coffee"),
 )
 
 HQ_STAFF = "Grace Kim, Daniel Moreau, Ingrid Solberg, Kwame Boateng"

@@ -62,7 +62,7 @@ ROOM_TEXTS = (
         "Ren Priya Hana Yuki Diego",
         (
             MessageText("Ren", 2 * DAY, "Practice after close on Wednesday?"),
-            MessageText("Hana", 2 * DAY - 20, "Yes please, my tulips look like onions."),
+            MessageText("Yuki", 2 * DAY - 20, "Yes please, my tulips look like onions."),
             MessageText("Priya", DAY + 2 * HOUR, "The wide mugs from the shelf work best."),
             MessageText("Priya", DAY + 2 * HOUR, file="photo"),
         ),
@@ -89,13 +89,13 @@ ROOM_TEXTS = (
         None,
         "Hana Maya",
         (
-            MessageText("Maya", 3 * HOUR, "How was your first week, Hana?"),
+            MessageText("Maya", 3 * HOUR, "Welcome, Hana! How is your first day going?"),
             MessageText("Hana", 22, "Really good! Could I shadow on the bar next?"),
         ),
         unread=("Maya", 1),
     ),
     RoomText(
-        "Store managers",
+        "Managers' corner",
         "Grace Maya Felix Leila Victor Clara Andre",
         (
             MessageText("Grace", 5 * HOUR, "Next month's visits, for your diaries.", "Visit plan"),

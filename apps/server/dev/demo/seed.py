@@ -19,11 +19,12 @@ def seed_demo_data() -> None:
     seed_post_files(chain)
     seed_comments(chain)
     seed_notices(chain)
+    # Before the helpers join, who would otherwise receive the reports of two stores.
+    seed_companion_tools(chain)
     seed_help_stores(chain)
     seed_broadcasts(chain)
     seed_free_groups(chain)
     seed_invites(chain)
-    seed_companion_tools(chain)
     seed_rooms(chain)
     seed_read_markers()
     db.session.commit()
