@@ -93,9 +93,9 @@ def count_open_broadcasts(admin: User) -> int:
         .join(Membership, Membership.group_id == Group.id)
         .where(IS_ACTIVE_MEMBERSHIP, IS_PENDING)
     )
-    open_ids = select_broadcast_ids(admin).where(
-        Broadcast.requires_confirm, pending_copies.exists()
-    )
+    # LIMIT stops at the first pending member. EXISTS may be planned as a join of all members.
+    is_open = pending_copies.limit(1).scalar_subquery().is_not(None)
+    open_ids = select_broadcast_ids(admin).where(Broadcast.requires_confirm, is_open)
     return db.session.scalars(open_ids.with_only_columns(func.count())).one()
 
 
