@@ -27,6 +27,7 @@ from kairan.core.transactions import install_transaction_hooks
 from kairan.core.validation import raise_invalid_field
 from kairan.downloads import routes as download_routes
 from kairan.erasure import routes as erasure_routes
+from kairan.erasure.commands import erase_user
 from kairan.events.redis_manager import RedisEventManager
 from kairan.events.server import disable_websocket_compression, socketio
 from kairan.free_groups import routes as free_group_routes
@@ -116,6 +117,7 @@ def create_app(settings: Settings, services: Services) -> ApiApp:
     app.before_request(authenticate_request)
     app.register_error_handler(Exception, handle_exception)
     app.cli.add_command(create_organization)
+    app.cli.add_command(erase_user)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     return app
