@@ -3,10 +3,19 @@ import { act, screen } from "@testing-library/react-native";
 import AesModule from "expo-crypto/build/aes/ExpoCryptoAES";
 import * as SecureStore from "expo-secure-store";
 
+import { commentsApi } from "../features/comments/commentsApi";
 import { postsApi } from "../features/posts/postsApi";
-import { buildPage, buildPost, HOME_STORE_ID } from "../testing/builders";
+import { messagesApi } from "../features/rooms/messagesApi";
+import {
+  buildAttachment,
+  buildExternalLinks,
+  buildPage,
+  buildPost,
+  HOME_STORE_ID,
+} from "../testing/builders";
 import { buildNetworkError, mockEndpoint } from "../testing/mockServer";
-import { fillField, pressButton, renderApp } from "../testing/renderScreen";
+import { fillField, pressButton, renderApp, renderScreen } from "../testing/renderScreen";
+import { buildMessage, mockRoom, ROOM_ID } from "../testing/rooms";
 import { buildDeviceServices } from "../testing/testDeviceServices";
 import { writePost } from "../testing/writePost";
 import { createEncryptedStorage } from "./encryptedStorage";
@@ -84,6 +93,29 @@ it("stores no text of the cache, the queue or a draft in the clear", async () =>
     expect(rawValue + atob(rawValue)).not.toContain("MARKER");
     expect(await openStorage().getItem(name)).toContain("MARKER");
   }
+});
+
+it("stores no comment, message, file name or survey category in the clear", async () => {
+  const attachment = buildAttachment({ fileName: "MARKER file.pdf" });
+  const summary = { period: "Autumn", categories: [{ name: "MARKER category", score: 91 }] };
+  mockEndpoint("get", "/posts/:postId/comments", buildPage([{ text: "MARKER comment" }]));
+  mockEndpoint("get", "/me/external-links", buildExternalLinks({ summary }));
+  mockRoom([buildMessage(1, { text: "MARKER message", attachment })]);
+  const device = buildDeviceServices({ stateStorage: openStorage() });
+  const { store, closeApp } = await renderScreen("SurveySummary", undefined, device);
+  await screen.findAllByText("MARKER category");
+  await act(() =>
+    store.dispatch(commentsApi.endpoints.listComments.initiate({ postId: "post-1" })),
+  );
+  await act(() => store.dispatch(messagesApi.endpoints.getMessageHistory.initiate(ROOM_ID)));
+
+  await closeApp();
+
+  for (const [, rawValue] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
+    expect(rawValue + atob(rawValue)).not.toContain("MARKER");
+  }
+  const markers = (await openStorage().getItem("persist:offlineCache")).match(/(?<=MARKER )\w+/g);
+  expect(new Set(markers)).toEqual(new Set(["comment", "message", "file", "category"]));
 });
 
 it("keeps a queued post beside 200 cached posts of 5,000 Japanese characters", async () => {
