@@ -49,8 +49,8 @@ test("a colleague's open post loses the name and the comment", async ({
 
   await deleteOwnData(await openApp(employee));
 
-  await expect(getText(managerPage, "Former member")).toBeVisible();
   await expect(getText(managerPage, comment.text)).toBeHidden();
+  await expect(getText(managerPage, "Former member")).toBeVisible();
   await expect(managerPage.getByText("Ren Sato")).toHaveCount(0);
 });
 
