@@ -68,7 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
   backCard: {
     top: 6,
     left: 6,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.outline,
     transform: [{ rotate: "-8deg" }],
   },
   frontCard: {

@@ -12,12 +12,12 @@ export function SkeletonLine({ width }: { width: DimensionValue }) {
 }
 
 /** Stands in for a list during its first load. */
-export function SkeletonRows() {
+export function SkeletonRows({ maxRowCount }: { maxRowCount?: number }) {
   const styles = useStyles();
 
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
-      {ROW_OPACITIES.map((opacity) => (
+      {ROW_OPACITIES.slice(0, maxRowCount).map((opacity) => (
         <View key={opacity} style={[styles.row, { opacity }]}>
           <Tile tone="slate" size={40} />
           <View style={styles.lines}>

@@ -8,6 +8,7 @@ import { Button } from "../../components/Button";
 import { ListRow } from "../../components/ListRow";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
+import { SkeletonRows } from "../../components/Skeleton";
 import { formatCount } from "../../lib/text";
 import { MIN_TOUCH_SIZE } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
@@ -44,7 +45,8 @@ export const CommentList = memo(function CommentList({
       <ListSectionTitle
         title={post.commentCount > 0 ? formatCount(post.commentCount, "comment") : "Comments"}
       />
-      {isLoading && <ActivityIndicator aria-label="Loading comments" style={styles.spinner} />}
+      {isLoading && isListMissing && <SkeletonRows maxRowCount={post.commentCount} />}
+      {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading comments" style={styles.spinner} />}
       {!isLoading && isListMissing && (
         <ListRow
           title="The comments didn't load."

@@ -5,6 +5,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { createStyles } from "../../theme/createStyles";
 import { type ColorName, radius, spacing } from "../../theme/tokens";
+import { useIsNarrowScreen } from "../../theme/useIsNarrowScreen";
 
 interface ShortcutCardProps {
   icon: LucideIcon;
@@ -17,14 +18,16 @@ interface ShortcutCardProps {
 
 export function ShortcutCard({ icon, title, detail, highlightColor, onPress }: ShortcutCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
+
 
   return (
-    <Touchable aria-label={`${title}, ${detail}`} onPress={onPress} style={styles.card}>
+    <Touchable aria-label={`${title}, ${detail}`} onPress={onPress} style={[styles.card, isNarrow && styles.narrowCard]}>
       <Icon icon={icon} color={highlightColor ?? "onSurface"} />
-      <Text variant="label" style={styles.title}>
+      <Text variant={isNarrow ? "caption" : "label"} weight="semibold" style={styles.title}>
         {title}
       </Text>
-      <Text variant="caption" color={highlightColor ?? "onSurfaceMuted"}>
+      <Text variant="caption" color={highlightColor ?? "onSurfaceMuted"} style={styles.detail}>
         {detail}
       </Text>
     </Touchable>
@@ -40,5 +43,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
+  narrowCard: { minWidth: 0, alignItems: "center", paddingLeft: 3, paddingRight: 3 },
   title: { marginTop: spacing.xs + 2, letterSpacing: -0.2 },
+  detail: { letterSpacing: -0.2 },
 }));

@@ -78,11 +78,15 @@ function GroupSettings({ group, user }: { group: GroupDetails; user: CurrentUser
               onPress={() => navigation.navigate("ManageTags", { groupId })}
             />
           )}
+        </Card>
+      )}
+      {isFreeGroup && <FreeGroupMembersCard group={group} />}
+      {!archived && (
+        <Card>
           {isFreeGroup && isMember && <LeaveGroupRow group={group} userId={user.id} />}
           {permissions.canArchive && <ArchiveRow group={group} />}
         </Card>
       )}
-      {isFreeGroup && <FreeGroupMembersCard group={group} />}
     </ScrollContent>
   );
 }

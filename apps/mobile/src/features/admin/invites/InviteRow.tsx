@@ -11,19 +11,22 @@ import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatCode } from "../../../lib/codes";
 import { spacing } from "../../../theme/tokens";
+import { useIsNarrowScreen } from "../../../theme/useIsNarrowScreen";
 import { ROLE_NAMES } from "../../users/userTexts";
 import { shareMessage } from "../shareMessage";
 import { buildInviteMessage, describeUsesLeft } from "./inviteTexts";
 
 export function InviteRow({ invite }: { invite: InviteResponse }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
+
   return (
     <View style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
         style={styles.summary}
       >
-        <IconTile icon={QrCodeIcon} tone="primary" size={44} />
+        {!isNarrow && <IconTile icon={QrCodeIcon} tone="primary" size={44} />}
         <View style={styles.texts}>
           <Text variant="title" style={styles.code}>
             {formatCode(invite.code)}
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 180,
+    flexBasis: 140,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

@@ -1,5 +1,4 @@
-import CircleIcon from "lucide-react-native/icons/circle";
-import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import CheckIcon from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
 
 import type { TagColor } from "../../../api/schema";
@@ -38,7 +37,7 @@ export function TagColorPicker({ value, onChange }: TagColorPickerProps) {
             tone={color}
             role="radio"
             aria-checked={color === value}
-            leadingIcon={color === value ? CircleCheckIcon : CircleIcon}
+            leadingIcon={color === value ? CheckIcon : undefined}
             onPress={() => onChange(color)}
           />
         ))}

@@ -40,7 +40,7 @@ export function MessageMenu({ message, onReply, onClose }: MessageMenuProps) {
         icon={TrashIcon}
         tone="error"
         title="Delete this message?"
-        message="It disappears for everyone in the room. You can't undo this."
+        message="It will be gone for everyone in the room. This can't be undone."
         acceptLabel="Delete message"
         sendMutation={() => deleteMessage(message)}
         onSuccess={() => dispatch(clearCachedMessage(message))}
