@@ -1,3 +1,6 @@
+import { act, render } from "@testing-library/react-native";
+
+import { AppProviders } from "../../AppProviders";
 import { createAppStore } from "../../redux/createAppStore";
 import { keepSocketConnected } from "../../redux/keepSocketConnected";
 import { API_URL } from "../../testing/mockServer";
@@ -19,6 +22,7 @@ beforeEach(async () => {
   const app = createAppStore(API_URL, buildDeviceServices());
   await app.restoreState();
   store = app.store;
+  render(<AppProviders store={store} services={app.services} />);
   socket = app.services.apiClient.socket;
   ({ getRequests } = spyOnSends(socket));
   store.dispatch(composerDraftChanged({ targetId: ROOM_ID, text: "Hello", mentions: [] }));
@@ -43,7 +47,7 @@ it.each([
 });
 
 it("fails a message after three attempts with one clientId", async () => {
-  await jest.advanceTimersByTimeAsync(120_000);
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
 
   const [{ id, status }] = getItems();
   expect(status).toBe("failed");
