@@ -10,6 +10,8 @@ const REACHABILITY_TIMEOUT_MS = 8_000;
 export function watchConnectivity(store: AppStore, { baseUrl, socket }: ApiClient): () => void {
   function setOnline(isOnline: boolean): void {
     if (isOnline === selectIsOnline(store.getState())) return;
+    // An attempt that began without a network can hang until its 20-second timeout.
+    if (isOnline && socket.active && !socket.connected) socket.disconnect().connect();
     store.dispatch(connectivityChanged({ isOnline }));
   }
 
