@@ -46,7 +46,9 @@ export const CommentList = memo(function CommentList({
         title={post.commentCount > 0 ? formatCount(post.commentCount, "comment") : "Comments"}
       />
       {isLoading && isListMissing && <SkeletonRows maxRowCount={post.commentCount} />}
-      {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading comments" style={styles.spinner} />}
+      {query.isFetchingNextPage && (
+        <ActivityIndicator aria-label="Loading comments" style={styles.spinner} />
+      )}
       {!isLoading && isListMissing && (
         <ListRow
           title="The comments didn't load."

@@ -20,9 +20,12 @@ export function ShortcutCard({ icon, title, detail, highlightColor, onPress }: S
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
 
-
   return (
-    <Touchable aria-label={`${title}, ${detail}`} onPress={onPress} style={[styles.card, isNarrow && styles.narrowCard]}>
+    <Touchable
+      aria-label={`${title}, ${detail}`}
+      onPress={onPress}
+      style={[styles.card, isNarrow && styles.narrowCard]}
+    >
       <Icon icon={icon} color={highlightColor ?? "onSurface"} />
       <Text variant={isNarrow ? "caption" : "label"} weight="semibold" style={styles.title}>
         {title}
