@@ -108,6 +108,8 @@ def create_app(settings: Settings, services: Services) -> ApiApp:
             "pool_size": 20,
             "max_overflow": 0,
             "pool_pre_ping": True,
+            # The connection that was used last has the most prepared statements.
+            "pool_use_lifo": True,
             "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
         },
     )

@@ -33,7 +33,7 @@ MARK_REQUESTS_READ = (
     )
     .values(read=True)
 )
-INSERT_CONFIRMATION = (
+NEW_CONFIRMATION = (
     insert(Confirmation)
     .values(
         post_id=ORIGINAL_ID,
@@ -43,9 +43,9 @@ INSERT_CONFIRMATION = (
     )
     .on_conflict_do_nothing()
     .returning(Confirmation.confirmed_at)
-    .add_cte(MARK_REQUESTS_READ.cte())
-    .execution_options(dml_strategy="raw")
+    .cte()
 )
+INSERT_CONFIRMATION = select(NEW_CONFIRMATION.c.confirmed_at).add_cte(MARK_REQUESTS_READ.cte())
 
 
 def create_confirmation(user: User, post: Post, post_version: int | None) -> None:

@@ -11,7 +11,8 @@ from kairan.push.models import PendingPush, PushDevice
 from kairan.push.schemas import RegisterDeviceRequest
 from kairan.push.tasks import send_pending_pushes
 
-INSERT_PUSH = insert(PendingPush).execution_options(dml_strategy="raw")
+# Names the table, because the ORM would copy the statement at each execution.
+INSERT_PUSH = insert(db.metadata.tables[PendingPush.__tablename__])
 
 
 def register_device(session_id: UUID, request: RegisterDeviceRequest) -> None:

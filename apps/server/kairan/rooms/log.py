@@ -98,7 +98,7 @@ def add_entry(entry: NewEntry) -> list[MessageResponse]:
 
 def list_recipients(room_id: UUID) -> list[Recipient]:
     """Call this under the room's lock, so that the members are those at the time of the entry."""
-    rows = db.session.execute(RECIPIENT_ROWS, {"target_room_id": room_id})
+    rows = db.session.execute(RECIPIENT_ROWS, {"target_room_id": room_id}).all()
     return [Recipient(*row) for row in rows]
 
 
