@@ -19,7 +19,9 @@ def connection(app_context):
     """The connection of every session. A session's commit only releases a savepoint on it."""
     with db.engine.connect() as connection, patch.dict(db.engines, {None: connection}):
         connection.begin_nested()
-        yield connection
+        # A GET request asks for AUTOCOMMIT, which an open transaction refuses.
+        with patch.object(connection, "execution_options", return_value=connection):
+            yield connection
 
 
 @pytest.fixture(scope="module")
