@@ -51,8 +51,10 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     flexShrink: 1,
     gap: spacing.xs + 2,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md + 2,
     borderRadius: radius.pill,

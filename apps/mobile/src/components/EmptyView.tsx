@@ -60,8 +60,9 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.md,
-    padding: spacing.xxxl,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxxl,
+    paddingVertical: spacing.sm,
   },
   picture: { width: 168, height: 120, marginBottom: spacing.sm },
   card: { position: "absolute", width: 138, height: 92, borderRadius: radius.card },
@@ -83,5 +84,5 @@ const useStyles = createStyles(({ colors }) => ({
   cardHeader: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   icon: { position: "absolute", right: 0, bottom: 0 },
   title: { fontSize: 19, lineHeight: 25 },
-  action: { marginTop: spacing.sm },
+  action: { marginTop: spacing.sm, minWidth: 132 },
 }));

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
@@ -23,8 +23,14 @@ export function HeaderBar({ children, below }: HeaderBarProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, backgroundColor: colors.header },
+const useStyles = createStyles(({ colors, dark }) => ({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: dark ? StyleSheet.hairlineWidth : 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.header,
+  },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
   below: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 }));

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import CheckIcon from "lucide-react-native/icons/check";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 
 import { CountBadge } from "./CountBadge";
@@ -16,6 +17,7 @@ export interface MenuRowProps {
   /** Null for a row that acts at once instead of opening a screen. */
   trailingIcon?: LucideIcon | null;
   isDestructive?: boolean;
+  isSelected?: boolean;
   role?: "link";
   onPress: () => void;
 }
@@ -27,6 +29,7 @@ export function MenuRow({
   badgeCount = 0,
   trailingIcon = ChevronRightIcon,
   isDestructive = false,
+  isSelected,
   ...rowProps
 }: MenuRowProps) {
   const color = isDestructive ? "error" : undefined;
@@ -34,6 +37,7 @@ export function MenuRow({
   return (
     <ListRow
       {...rowProps}
+      aria-selected={isSelected}
       titleColor={color}
       titleWeight="medium"
       leading={<Icon icon={icon} color={color} />}
@@ -45,6 +49,7 @@ export function MenuRow({
             </Text>
           )}
           <CountBadge count={badgeCount} tone="warningSolid" />
+          {isSelected && <Icon icon={CheckIcon} color="primary" />}
           {trailingIcon && <Icon icon={trailingIcon} size={18} color="onSurfaceMuted" />}
         </>
       }

@@ -45,12 +45,12 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, dark }) => ({
   track: {
     flexDirection: "row",
     padding: 3,
     borderRadius: radius.control,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: dark ? colors.background : colors.surfaceVariant,
   },
   segment: {
     flex: 1,
@@ -61,6 +61,10 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 36,
     borderRadius: radius.avatar,
   },
-  selectedSegment: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  selectedSegment: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: dark ? colors.outline : colors.surface,
+  },
   label: { flexShrink: 1, fontSize: 14 },
 }));

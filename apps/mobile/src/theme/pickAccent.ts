@@ -1,6 +1,6 @@
 import type { ToneName } from "./themes";
 
-const ACCENT_NAMES: ToneName[] = ["green", "blue", "violet", "pink", "red", "orange", "teal"];
+const ACCENT_NAMES: ToneName[] = ["orange", "teal", "pink", "red", "blue", "violet", "green"];
 
 /** Returns the same accent for the same `key` on every phone. */
 export function pickAccent(key: string): ToneName {

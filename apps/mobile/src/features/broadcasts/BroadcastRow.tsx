@@ -57,7 +57,9 @@ function RowLayout({ title, subtitle, onPress, children }: RowLayoutProps) {
       <IconTile icon={MegaphoneIcon} tone="violet" />
       <View style={styles.content}>
         <View>
-          <Text weight="semibold">{title}</Text>
+          <Text weight="semibold" numberOfLines={3}>
+            {title}
+          </Text>
           <Text variant="bodySmall" color="onSurfaceMuted">
             {subtitle}
           </Text>

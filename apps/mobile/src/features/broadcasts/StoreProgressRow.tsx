@@ -38,7 +38,7 @@ export function StoreProgressRow({ store, report }: StoreProgressRowProps) {
     >
       <View style={styles.line}>
         <View style={styles.texts}>
-          <Text weight="semibold" style={styles.name}>
+          <Text weight="semibold" numberOfLines={2} style={styles.name}>
             {store.name}
           </Text>
           <Text variant="bodySmall" color="onSurfaceMuted">

@@ -28,7 +28,7 @@ export const FollowUpRow = memo(function FollowUpRow({ post }: { post: PostRespo
         </SplitRow>
       }
     >
-      <Text variant="caption" color="onSurfaceMuted">
+      <Text variant="caption" color="onSurfaceMuted" numberOfLines={2}>
         {post.groupName} · {post.author.displayName} · {formatTimestamp(post.createdAt)}
       </Text>
       {post.progress && <ProgressLine progress={post.progress} />}

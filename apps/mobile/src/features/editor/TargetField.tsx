@@ -1,4 +1,3 @@
-import CheckIcon from "lucide-react-native/icons/check";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import MegaphoneIcon from "lucide-react-native/icons/megaphone";
 import { useState } from "react";
@@ -34,7 +33,7 @@ export function TargetField({ groups, onChooseStores }: TargetFieldProps) {
     setValue("broadcastTarget", null, { shouldDirty: true });
   }
 
-  const options: (MenuRowProps & { isSelected: boolean })[] = groups.map((group) => ({
+  const options: MenuRowProps[] = groups.map((group) => ({
     icon: GROUP_ICONS[group.type],
     title: group.name,
     isSelected: !broadcastTarget && group.id === groupId,
@@ -72,14 +71,7 @@ export function TargetField({ groups, onChooseStores }: TargetFieldProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ActionSheet
-          title="Post to"
-          actions={options.map(({ isSelected, ...option }) => ({
-            ...option,
-            trailingIcon: isSelected ? CheckIcon : null,
-          }))}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <ActionSheet title="Post to" actions={options} onClose={() => setIsSheetOpen(false)} />
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import CopyIcon from "lucide-react-native/icons/copy";
+import DownloadIcon from "lucide-react-native/icons/download";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import PencilIcon from "lucide-react-native/icons/pencil";
-import ShareIcon from "lucide-react-native/icons/share";
 import TrashIcon from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native-paper";
@@ -49,7 +49,7 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
             },
             post.canManage &&
               post.requiresConfirm && {
-                icon: ShareIcon,
+                icon: DownloadIcon,
                 title: "Export confirmations",
                 subtitle: "A CSV file for a spreadsheet",
                 onPress: () =>

@@ -29,7 +29,12 @@ export const PinnedPostCard = memo(function PinnedPostCard({
       <SplitRow>
         <View style={styles.author}>
           <UserAvatarButton user={post.author} size={22} />
-          <Text variant="caption" color="onSurfaceVariant" style={styles.authorText}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={2}
+            style={styles.authorText}
+          >
             {post.author.displayName} · {detail}
           </Text>
         </View>

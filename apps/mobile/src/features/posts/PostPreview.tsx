@@ -29,7 +29,7 @@ export function PostPreview({ post, header, searchText, style, children }: PostP
     <Touchable accessible={false} role="article" onPress={openPost} style={[styles.preview, style]}>
       {header}
       <View style={styles.texts}>
-        <Text role="link" variant="title" suppressHighlighting onPress={openPost}>
+        <Text role="link" variant="title" numberOfLines={3} suppressHighlighting onPress={openPost}>
           <HighlightedText text={post.title} searchText={searchText} />
         </Text>
         <Text color="onSurfaceVariant" numberOfLines={2}>

@@ -5,17 +5,12 @@ import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
-import { Button } from "../../components/Button";
-import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
+import { FormScreen } from "../../components/FormScreen";
 import { IconText } from "../../components/IconText";
 import { QueryFallback } from "../../components/QueryFallback";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
 import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
-import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { validateRequiredText } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
@@ -44,16 +39,17 @@ export function EditProfileScreen() {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);
 
-  const saveButton = user && (
-    <Button label="Save" variant="header" size="small" isLoading={isLoading} onPress={submitForm} />
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader title="Edit profile" dismissButton="close" action={saveButton} />}
+    <FormScreen
+      title="Edit profile"
+      submitLabel="Save"
+      isSubmitting={isLoading}
+      hasChanges={form.formState.isDirty && !isSuccess}
+      errorMessage={form.formState.errors.root?.message}
+      onSubmit={submitForm}
     >
       {user ? (
-        <ScrollContent>
+        <>
           <ProfilePhotoField user={user} />
           <FormField
             control={form.control}
@@ -65,7 +61,6 @@ export function EditProfileScreen() {
             enterKeyHint="done"
             onSubmitEditing={() => submitForm()}
           />
-          <FieldError message={form.formState.errors.root?.message} />
           <View style={styles.address}>
             <Text variant="label" color="onSurfaceVariant">
               E-mail address
@@ -76,12 +71,11 @@ export function EditProfileScreen() {
               text="Only you, your store's managers and headquarters can see your address."
             />
           </View>
-        </ScrollContent>
+        </>
       ) : (
         <QueryFallback query={userQuery} />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSuccess} />
-    </Screen>
+    </FormScreen>
   );
 }
 

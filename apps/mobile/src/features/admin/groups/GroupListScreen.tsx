@@ -1,9 +1,11 @@
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePageItems } from "../../../api/pagination";
 import type { AdministeredGroup } from "../../../api/schema";
+import { FloatingButton } from "../../../components/FloatingButton";
 import { Icon } from "../../../components/Icon";
 import { ListRow, type ListRowProps } from "../../../components/ListRow";
 import { NoResultsView } from "../../../components/NoResultsView";
@@ -24,6 +26,8 @@ interface GroupListScreenProps extends PropsWithChildren {
   subtitle?: string;
   filter: GroupFilter;
   emptyView: ReactElement;
+  /** The floating button, which gives way to the action of `emptyView`. */
+  createAction?: { label: string; onPress: () => void };
   /** The group that has a check, in a list from which one is chosen. */
   checkedGroupId?: string;
   /** Makes every row a checkbox, for a list from which several are chosen. */
@@ -37,6 +41,7 @@ export function GroupListScreen({
   subtitle,
   filter,
   emptyView,
+  createAction,
   checkedGroupId,
   selectedGroupIds,
   onSelect,
@@ -86,6 +91,9 @@ export function GroupListScreen({
           searchText ? <NoResultsView searchText={searchText} onClear={clearSearch} /> : emptyView
         }
       />
+      {createAction && groups?.length !== 0 && (
+        <FloatingButton icon={PlusIcon} showsLabel {...createAction} />
+      )}
       {children}
     </Screen>
   );

@@ -1,7 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import PlusIcon from "lucide-react-native/icons/plus";
 
-import { FloatingButton } from "../../../components/FloatingButton";
 import { GroupListScreen } from "./GroupListScreen";
 import { NoStoresView } from "./NoStoresView";
 
@@ -13,13 +11,7 @@ export function StoresScreen() {
       filter={{ type: "store" }}
       emptyView={<NoStoresView />}
       onSelect={(store) => navigation.navigate("GroupSettings", { groupId: store.id })}
-    >
-      <FloatingButton
-        icon={PlusIcon}
-        label="New store"
-        showsLabel
-        onPress={() => navigation.navigate("NewStore")}
-      />
-    </GroupListScreen>
+      createAction={{ label: "New store", onPress: () => navigation.navigate("NewStore") }}
+    />
   );
 }

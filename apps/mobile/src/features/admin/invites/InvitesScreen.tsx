@@ -17,6 +17,7 @@ export function InvitesScreen() {
   const navigation = useNavigation();
   const invitesQuery = useListInvitesInfiniteQuery();
   const invites = usePageItems(invitesQuery);
+  const createAction = { label: "New invite", onPress: () => navigation.navigate("NewInvite", {}) };
 
   return (
     <Screen header={<ScreenHeader title="Invite codes" />}>
@@ -35,15 +36,11 @@ export function InvitesScreen() {
             icon={TicketIcon}
             title="No active invites"
             message="New people need an invite code the first time they sign in."
+            action={createAction}
           />
         }
       />
-      <FloatingButton
-        icon={PlusIcon}
-        label="New invite"
-        showsLabel
-        onPress={() => navigation.navigate("NewInvite", {})}
-      />
+      {invites?.length !== 0 && <FloatingButton icon={PlusIcon} showsLabel {...createAction} />}
     </Screen>
   );
 }
