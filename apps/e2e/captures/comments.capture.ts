@@ -8,8 +8,6 @@ test("comments and the mention picker", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
   await openPost(page, POST_TITLE);
   await getText(page, "No, only the regular bottle.").waitFor();
-  await captureScreen(page, "comments");
-
   await getField(page, "Your comment").pressSequentially("Thanks! @");
   await captureScreen(page, "comment-mention-picker");
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { GroupResponse } from "../../mobile/src/api/schema";
 import { type Account, callApi, createMember, createPost, createStore } from "../support/api";
+import { createKeyHeaders } from "../support/companion";
 import { API_URL } from "../support/environment";
 import { buildPdf, buildPhoto } from "../support/files";
 import { buildTexts, connectSocket, createMessages } from "../support/rooms";
@@ -59,6 +60,7 @@ export async function createLongestContent(hqAdmin: Account) {
     name: LONGEST_NAMES.freeGroup,
     memberIds,
   });
+  await deliverSurveyResult(hqAdmin, employee);
   await createHelpers(hqAdmin, store);
   await createPosts(hqAdmin, manager, employee, store);
   await createConversation(manager, employee);
@@ -145,4 +147,20 @@ async function createConversation(manager: Account, employee: Account) {
   const directRoom = await callApi(manager, "POST", "/rooms", { memberIds: [employee.id] });
   await createMessages(employee, directRoom.id, "お疲れさまです。");
   await createMessages(manager, directRoom.id, BODY);
+}
+
+async function deliverSurveyResult(hqAdmin: Account, employee: Account) {
+  const summary = {
+    period: "2026年度 下期 従業員満足度調査（10月1日〜12月31日）",
+    categories: [
+      { name: "上司や先輩からの日々の声かけとサポートへの満足度", score: 100 },
+      { name: "Fairness of the shift plan during holidays and seasonal peaks", score: 78.25 },
+      { name: "Pay", score: 0 },
+    ],
+  };
+  await fetch(`${API_URL}/integrations/survey-results`, {
+    method: "PUT",
+    headers: { ...(await createKeyHeaders(hqAdmin)), "Content-Type": "application/json" },
+    body: JSON.stringify({ items: [{ email: employee.email, summary }] }),
+  });
 }

@@ -45,7 +45,7 @@ async function applyVariant(page: Page, { colorScheme, viewport }: (typeof VARIA
 }
 
 export function getSkeleton(page: Page) {
-  return page.getByRole("progressbar", { name: "Loading" }).first();
+  return page.getByRole("progressbar", { name: "Loading", exact: true }).first();
 }
 
 /** Saves the current screen in each of `VARIANTS`, then restores the first. */
