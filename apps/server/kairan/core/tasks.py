@@ -30,7 +30,13 @@ def create_celery(app: Flask, broker_url: str | None) -> Celery:
         task_publish_retry=False,
         task_acks_late=True,
         task_reject_on_worker_lost=True,
-        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        broker_transport_options={
+            **REDIS_TIMEOUT_OPTIONS,
+            "max_retries": 0,
+            # With it, a worker that holds unacknowledged tasks crashes when it loses Redis.
+            # Scheduled tasks find lost work in the database, so nothing needs redelivery.
+            "ack_emulation": False,
+        },
         # A worker would otherwise exit after 100 attempts to reconnect.
         broker_connection_max_retries=None,
     )
