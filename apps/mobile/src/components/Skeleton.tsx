@@ -2,7 +2,6 @@ import { type DimensionValue, View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { radius, spacing } from "../theme/tokens";
-import { Tile } from "./Tile";
 
 const ROW_OPACITIES = [1, 0.9, 0.75, 0.6, 0.45, 0.3];
 
@@ -19,7 +18,7 @@ export function SkeletonRows({ maxRowCount }: { maxRowCount?: number }) {
     <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
       {ROW_OPACITIES.slice(0, maxRowCount).map((opacity) => (
         <View key={opacity} style={[styles.row, { opacity }]}>
-          <Tile tone="slate" size={40} />
+          <View style={styles.tile} />
           <View style={styles.lines}>
             <SkeletonLine width="40%" />
             <SkeletonLine width="95%" />
@@ -31,8 +30,9 @@ export function SkeletonRows({ maxRowCount }: { maxRowCount?: number }) {
   );
 }
 
-const useStyles = createStyles(({ tones }) => ({
-  line: { height: 8, borderRadius: radius.pill, backgroundColor: tones.slate.background },
+const useStyles = createStyles(({ colors }) => ({
+  line: { height: 8, borderRadius: radius.pill, backgroundColor: colors.outline },
+  tile: { width: 40, height: 40, borderRadius: radius.avatar, backgroundColor: colors.outline },
   rows: { flexShrink: 1, overflow: "hidden" },
   row: { flexDirection: "row", gap: spacing.md, padding: spacing.lg },
   lines: { flex: 1, gap: spacing.md, paddingTop: spacing.xxs },

@@ -6,14 +6,16 @@ import { Logo } from "../../components/Logo";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
 
-const MIN_WINDOW_HEIGHT_FOR_HERO = 660;
+const MIN_WINDOW_HEIGHT_FOR_HERO = 560;
+const MIN_WINDOW_HEIGHT_FOR_DESCRIPTION = 720;
 
 /** The welcome above the sign-in form. It shrinks to one row when the form needs the space. */
 export function SignInHero() {
   const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / fontScale;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  if (isKeyboardVisible || height / fontScale < MIN_WINDOW_HEIGHT_FOR_HERO) {
+  if (isKeyboardVisible || scaledHeight < MIN_WINDOW_HEIGHT_FOR_HERO) {
     return (
       <HeaderBar>
         <Logo size={36} />
@@ -32,9 +34,11 @@ export function SignInHero() {
           <Text role="heading" variant="display" color="onHeader" style={styles.slogan}>
             {"Every shift,\non the same page."}
           </Text>
-          <Text variant="bodyLarge" color="onHeaderMuted">
-            Kairan keeps store news and team talk in one place, away from your personal chats.
-          </Text>
+          {scaledHeight >= MIN_WINDOW_HEIGHT_FOR_DESCRIPTION && (
+            <Text variant="bodyLarge" color="onHeaderMuted">
+              Kairan keeps store news and team talk in one place, away from your personal chats.
+            </Text>
+          )}
         </View>
       }
     />

@@ -4,11 +4,9 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { usePageItems } from "../../api/pagination";
 import type { PostResponse } from "../../api/schema";
-import { Button } from "../../components/Button";
-import { ListRow } from "../../components/ListRow";
+import { SectionFallback } from "../../components/SectionFallback";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
-import { SkeletonRows } from "../../components/Skeleton";
 import { formatCount } from "../../lib/text";
 import { MIN_TOUCH_SIZE } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
@@ -37,7 +35,6 @@ export const CommentList = memo(function CommentList({
     (item) => !comments.some((comment) => comment.clientId === item.id),
   );
   const isListMissing = !query.currentData && post.commentCount > 0;
-  const isLoading = isListMissing ? query.isFetching : query.isFetchingNextPage;
   const targetRowProps = { ref: targetRowRef, style: { backgroundColor: colors.surfaceVariant } };
 
   return (
@@ -45,20 +42,11 @@ export const CommentList = memo(function CommentList({
       <ListSectionTitle
         title={post.commentCount > 0 ? formatCount(post.commentCount, "comment") : "Comments"}
       />
-      {isLoading && isListMissing && <SkeletonRows maxRowCount={post.commentCount} />}
+      {isListMissing && <SectionFallback query={query} contentName="comments" />}
       {query.isFetchingNextPage && (
         <ActivityIndicator aria-label="Loading comments" style={styles.spinner} />
       )}
-      {!isLoading && isListMissing && (
-        <ListRow
-          title="The comments didn't load."
-          titleWeight="regular"
-          trailing={
-            <Button label="Retry" variant="secondary" size="small" onPress={query.refetch} />
-          }
-        />
-      )}
-      {!isLoading && query.hasNextPage && (
+      {!query.isFetchingNextPage && query.hasNextPage && (
         <ShowMoreButton label="Show earlier comments" onPress={() => query.fetchNextPage()} />
       )}
       <View role="list" aria-label="Comments">

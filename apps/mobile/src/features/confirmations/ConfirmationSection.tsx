@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { PostResponse } from "../../api/schema";
 import { ExpandableRows } from "../../components/ExpandableRows";
 import { IconText } from "../../components/IconText";
-import { QueryFallback } from "../../components/QueryFallback";
+import { SectionFallback } from "../../components/SectionFallback";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { spacing } from "../../theme/tokens";
 import { useGetConfirmationsQuery } from "./confirmationsApi";
@@ -19,7 +19,8 @@ export function ConfirmationSection({ post }: { post: PostResponse }) {
   const confirmationsQuery = useGetConfirmationsQuery({ postId: post.id });
   const [chosenList, setChosenList] = useState<"pending" | "confirmed">();
   const confirmations = confirmationsQuery.currentData;
-  if (!confirmations) return <QueryFallback query={confirmationsQuery} />;
+  if (!confirmations)
+    return <SectionFallback query={confirmationsQuery} contentName="confirmations" />;
 
   const { pendingMembers, confirmedMembers, lastRemindedAt } = confirmations;
   const shownList = chosenList ?? (pendingMembers.length > 0 ? "pending" : "confirmed");

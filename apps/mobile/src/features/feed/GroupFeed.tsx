@@ -49,6 +49,7 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
 
   return (
     <>
+      {!items && query.isError && <ShortcutCards />}
       <QueryList
         query={query}
         items={items}

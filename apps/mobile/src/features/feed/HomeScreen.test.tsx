@@ -63,6 +63,15 @@ it("loads the feed on Retry after an error", async () => {
   expect(await screen.findByText("Back online")).toBeOnTheScreen();
 });
 
+it("keeps the Outbox reachable when the feed fails to load", async () => {
+  mockEndpoint("get", "/groups/:groupId/posts", buildErrorResponse(500, "internal_error"));
+
+  await renderApp();
+
+  await screen.findByText("This didn't load");
+  expect(screen.getByRole("button", { name: /^Outbox/ })).toBeOnTheScreen();
+});
+
 it("shows the feed of the group chosen in the switcher", async () => {
   const club = buildGroup({
     id: "group-club",

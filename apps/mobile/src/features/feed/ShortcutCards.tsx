@@ -22,6 +22,7 @@ export function ShortcutCards() {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       <ShortcutCard
@@ -41,5 +42,6 @@ export function ShortcutCards() {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

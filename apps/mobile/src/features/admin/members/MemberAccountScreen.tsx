@@ -59,7 +59,8 @@ function AccountDetails({ member }: { member: MemberAccount }) {
       <Card>
         <ListRow title={member.email} titleWeight="medium" leading={<Icon icon={MailIcon} />} />
         <ListRow
-          title={`At ${member.homeStoreName} since ${formatDay(member.joinedAt)}`}
+          title={`At ${member.homeStoreName}`}
+          subtitle={`Since ${formatDay(member.joinedAt)}`}
           titleWeight="medium"
           leading={<Icon icon={CalendarIcon} />}
         />

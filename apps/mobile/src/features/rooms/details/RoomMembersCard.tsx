@@ -11,7 +11,7 @@ import { IconButton } from "../../../components/IconButton";
 import { Label } from "../../../components/Label";
 import { MenuRow } from "../../../components/MenuRow";
 import { MutationPrompt } from "../../../components/MutationPrompt";
-import { QueryFallback } from "../../../components/QueryFallback";
+import { SectionFallback } from "../../../components/SectionFallback";
 import { formatCount } from "../../../lib/text";
 import { selectCurrentUserId } from "../../auth/authSlice";
 import { UserRow } from "../../users/UserRow";
@@ -24,7 +24,13 @@ export function RoomMembersCard({ room }: { room: RoomResponse }) {
   const [removeMember] = useRemoveRoomMemberMutation();
   const [memberToRemove, setMemberToRemove] = useState<RoomMemberResponse | null>(null);
   const members = membersQuery.currentData;
-  if (!members) return <QueryFallback query={membersQuery} />;
+  if (!members) {
+    return (
+      <Card title="Members">
+        <SectionFallback query={membersQuery} contentName="members" />
+      </Card>
+    );
+  }
 
   function renderRow(member: RoomMemberResponse): ReactElement {
     const removeButton = isCreator && (
