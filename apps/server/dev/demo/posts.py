@@ -54,7 +54,7 @@ def seed_store_posts(store: Group, staff: list[User]) -> None:
 
     for index, text in enumerate(post_texts.ROUTINE_POSTS):
         age = timedelta(hours=5 + 5 * index**2, minutes=generator.randrange(60))
-        publish_demo_post(store, generator.choice(staff[:5]), text, age)
+        publish_demo_post(store, staff[(index + 2) % 5], text, age)
 
     for text, age_in_days, readers in (
         (post_texts.FIRE_DRILL, 4, employees[:-2]),
