@@ -6,7 +6,7 @@ import { type Account, signInAs } from "./api";
 import { expect } from "./fixtures";
 import { getButton } from "./locators";
 
-const OUTPUT_DIRECTORY = resolve(__dirname, "../../../screenshots");
+export const OUTPUT_DIRECTORY = resolve(__dirname, "../../../screenshots");
 const IDLE_TIME_MS = 120;
 const WIDE_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 640 };
