@@ -47,6 +47,13 @@ const startApp = () => renderApp(buildDeviceServices({ stateStorage: openStorage
 
 beforeEach(() => AsyncStorage.clear());
 
+it("reads a value after a transient storage failure", async () => {
+  await openStorage().setItem("queue", "Low on lids");
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("database is locked"));
+
+  expect(await openStorage().getItem("queue")).toBe("Low on lids");
+});
+
 it("reads a value back after a restart", async () => {
   await openStorage().setItem("name", "棚卸 🍙");
 

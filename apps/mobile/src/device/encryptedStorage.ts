@@ -3,6 +3,8 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 
 import type { StateStorage } from "./DeviceServices";
 
+const READ_RETRY_DELAYS_MS = [100, 500, 2000];
+
 /** Holds the encryption key, as hexadecimal text. */
 export interface KeyStorage {
   loadKey(): Promise<string | null>;
@@ -23,7 +25,7 @@ export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
 
   return {
     async getItem(name) {
-      const [ciphertext, key] = await Promise.all([AsyncStorage.getItem(name), getKey()]);
+      const [ciphertext, key] = await Promise.all([readCiphertext(name), getKey()]);
       return ciphertext && decryptText(ciphertext, key);
     },
     setItem: (name, text) =>
@@ -32,6 +34,18 @@ export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
       ),
     removeItem: (name) => scheduleWrite(() => AsyncStorage.removeItem(name)),
   };
+}
+
+/** Retries, because redux-persist overwrites a value whose read has failed. */
+async function readCiphertext(name: string): Promise<string | null> {
+  for (const delayMs of READ_RETRY_DELAYS_MS) {
+    try {
+      return await AsyncStorage.getItem(name);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    }
+  }
+  return AsyncStorage.getItem(name);
 }
 
 async function loadOrCreateKey(keyStorage: KeyStorage): Promise<AESEncryptionKey> {
