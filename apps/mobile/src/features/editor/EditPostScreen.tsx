@@ -18,7 +18,7 @@ import { describeBroadcastScope } from "../posts/broadcastTarget";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
 import { DueTimeField } from "./DueTimeField";
 import { EditorFields } from "./EditorFields";
-import type { PostFormValues } from "./postForm";
+import { mergeTagNames, type PostFormValues } from "./postForm";
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const postQuery = useGetPostQuery({ postId: route.params.postId });
@@ -41,19 +41,21 @@ function EditPostForm({ post }: { post: PostResponse }) {
       // Only selects who is offered for a mention. The server drops anyone without a copy.
       broadcastTarget: post.broadcastId ? "allStores" : null,
       tagNames: post.tags.map((tag) => tag.name),
+      typedTagName: "",
       files: post.attachments,
     },
   });
   const { isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
-    const { title, body, tagNames, confirmDueAt, mentions, files } = values;
+    const { title, body, confirmDueAt, mentions, files } = values;
     const attachmentIds = await dispatch(uploadFiles(files)).catch((error: unknown) =>
       showToast("error", getErrorMessage(error)),
     );
     if (!attachmentIds) return;
 
     const mentionedUserIds = getMentionedUserIds({ text: body, mentions });
+    const tagNames = mergeTagNames(values.tagNames, values.typedTagName);
     const changes = { title, body, tagNames, confirmDueAt, attachmentIds, mentionedUserIds };
     const { error } = await updatePost({ postId: post.id, ...changes });
     if (error) return;

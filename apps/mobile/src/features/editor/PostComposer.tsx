@@ -5,6 +5,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { showToast } from "../../components/toast";
 import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
@@ -47,6 +48,8 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
   const submitForm = form.handleSubmit((values) => {
     // The first press of a double tap has already closed the screen.
     if (!navigation.isFocused()) return;
+    // The user can lose a group while its post is a draft or in the queue.
+    if (!broadcastTarget && !group) return showToast("error", "Choose a group to post to.");
     onSubmit(convertToQueueItem(clientId, values, group));
     if (broadcastTarget) {
       setIsSendSheetOpen(false);

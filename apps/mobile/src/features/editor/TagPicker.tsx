@@ -1,6 +1,6 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import TagIcon from "lucide-react-native/icons/tag";
-import { useForm, useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 
 import { fieldLimits } from "../../api/fieldLimits";
 import type { TagSummary } from "../../api/schema";
@@ -8,6 +8,7 @@ import { Chip, ChipRow } from "../../components/Chip";
 import { FormField } from "../../components/FormField";
 import { containsText, isSameText } from "../../lib/text";
 import { validateRequiredText } from "../../lib/validation";
+import type { PostFormValues } from "./postForm";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -18,26 +19,26 @@ interface TagPickerProps {
 
 /** Finds one of `tags` by name, or takes the typed name for a new tag. */
 export function TagPicker({ tags, onPick }: TagPickerProps) {
-  const form = useForm({ defaultValues: { name: "" } });
-  const typedName = useWatch({ control: form.control, name: "name" }).trim();
+  const form = useFormContext<PostFormValues>();
+  const typedName = useWatch({ control: form.control, name: "typedTagName" }).trim();
   const suggestions = tags
     .filter((tag) => containsText(tag.name, typedName))
     .slice(0, MAX_SUGGESTION_COUNT);
   const existingTag = tags.find((tag) => isSameText(tag.name, typedName));
-  const submitName = form.handleSubmit(() => onPick(existingTag?.name ?? typedName));
+
+  async function submitName(): Promise<void> {
+    if (typedName && (await form.trigger("typedTagName"))) onPick(existingTag?.name ?? typedName);
+  }
 
   return (
     <>
       <FormField
         control={form.control}
-        name="name"
+        name="typedTagName"
         rules={{
           validate: (name) =>
-            validateRequiredText(
-              name,
-              fieldLimits.CreatePostRequest.tagNames,
-              "Type a name for the tag.",
-            ),
+            name.trim() === "" ||
+            validateRequiredText(name, fieldLimits.CreatePostRequest.tagNames, ""),
         }}
         label="Find or create a tag"
         icon={TagIcon}

@@ -1,7 +1,7 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import XIcon from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
@@ -16,15 +16,17 @@ import { TagPicker } from "./TagPicker";
 const MAX_TAG_COUNT = fieldLimits.CreatePostRequest.tagNames.maxItems;
 
 export function TagsField() {
+  const { getValues, setValue } = useFormContext<PostFormValues>();
   const groupId = useWatch<PostFormValues, "groupId">({ name: "groupId" });
   const { field } = useController<PostFormValues, "tagNames">({ name: "tagNames" });
   const { currentData: groupTags = [] } = useListTagsQuery({ groupId });
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(() => getValues("typedTagName") !== "");
   const chosenNames = field.value;
   const isChosen = (name: string) => chosenNames.some((chosenName) => isSameText(chosenName, name));
 
   function addTag(name: string): void {
     if (!isChosen(name)) field.onChange([...chosenNames, name]);
+    setValue("typedTagName", "", { shouldDirty: true, shouldValidate: true });
     setIsPicking(false);
   }
 

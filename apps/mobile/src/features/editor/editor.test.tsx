@@ -56,6 +56,28 @@ it("refuses a title of spaces beside the field", async () => {
   expect(await screen.findByText("Give your post a title.")).toBeOnTheScreen();
 });
 
+it("posts a tag that was typed and not picked", async () => {
+  const requests = mockEndpoint("post", "/posts", buildPost());
+  await renderEditor();
+  await fillPost();
+  await pressButton("Add tag");
+  await fillField("Find or create a tag", "Deliveries ");
+
+  await pressButton("Post");
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { tagNames: ["Deliveries"] } }]));
+});
+
+it("asks for another group when the user has lost the chosen one", async () => {
+  await renderScreen("NewPost", { groupId: "group-old-town" });
+  await fillPost();
+
+  await pressButton("Post");
+
+  expect(await screen.findByText("Choose a group to post to.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Low on lids");
+});
+
 it("accepts a tag of 20 emoji", async () => {
   await renderEditor();
 

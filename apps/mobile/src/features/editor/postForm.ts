@@ -7,6 +7,8 @@ export type PostFormValues = Required<
 > & {
   mentions: Mention[];
   files: DraftFile[];
+  /** The text of the tag picker. */
+  typedTagName: string;
   /** Takes precedence over `groupId`. */
   broadcastTarget: BroadcastTarget | null;
 };
@@ -16,6 +18,7 @@ export const EMPTY_POST: Omit<PostFormValues, "groupId"> = {
   title: "",
   body: "",
   tagNames: [],
+  typedTagName: "",
   mentions: [],
   files: [],
   requiresConfirm: false,
@@ -25,6 +28,12 @@ export const EMPTY_POST: Omit<PostFormValues, "groupId"> = {
 /** Whether `values` are worth keeping as a draft. */
 export function hasContent({ title, body, tagNames, files }: PostFormValues): boolean {
   return [title.trim(), body.trim(), tagNames, files].some((value) => value.length > 0);
+}
+
+/** Returns the tags to submit, with one that the user typed and did not pick. */
+export function mergeTagNames(tagNames: string[], typedTagName: string): string[] {
+  const typedName = typedTagName.trim();
+  return typedName ? [...tagNames, typedName] : tagNames;
 }
 
 export function canRequireConfirmation(

@@ -1,11 +1,11 @@
 import type { JoinedGroup } from "../../api/schema";
 import { describeTarget } from "../posts/broadcastTarget";
 import type { NewQueueItem, QueueItem } from "../sendQueue/queueItem";
-import { canRequireConfirmation, EMPTY_POST, type PostFormValues } from "./postForm";
+import { canRequireConfirmation, EMPTY_POST, mergeTagNames, type PostFormValues } from "./postForm";
 
 export function convertToQueueItem(
   clientId: string,
-  { groupId, body, files, ...payload }: PostFormValues,
+  { groupId, body, files, typedTagName, ...payload }: PostFormValues,
   group: JoinedGroup | undefined,
 ): NewQueueItem<"post"> {
   const { broadcastTarget } = payload;
@@ -19,6 +19,7 @@ export function convertToQueueItem(
     files,
     payload: {
       ...payload,
+      tagNames: mergeTagNames(payload.tagNames, typedTagName),
       requiresConfirm: payload.requiresConfirm && canRequireConfirmation(broadcastTarget, group),
     },
   };
