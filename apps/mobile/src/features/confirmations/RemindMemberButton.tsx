@@ -1,11 +1,13 @@
 import BellRingIcon from "lucide-react-native/icons/bell-ring";
 import MoonIcon from "lucide-react-native/icons/moon";
 import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import type { PendingMember } from "../../api/schema";
 import { PromptSheet } from "../../components/PromptSheet";
 import { TileButton } from "../../components/TileButton";
 import { getFirstName } from "../../lib/text";
+import { selectCurrentUserId } from "../auth/authSlice";
 import { useReminders } from "./useReminders";
 
 interface RemindMemberButtonProps {
@@ -19,6 +21,7 @@ export function RemindMemberButton({ postId, member }: RemindMemberButtonProps) 
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const closePrompt = () => setIsPromptOpen(false);
   const remindMember = () => sendReminders({ userId: member.id });
+  if (useSelector(selectCurrentUserId) === member.id) return null;
 
   return (
     <>

@@ -98,6 +98,13 @@ it("lets a manager both confirm and remind on another's post", async () => {
   expect(screen.getByRole("button", { name: "I confirmed" })).toBeEnabled();
 });
 
+it("does not offer a pending manager to remind themselves", async () => {
+  await renderPost([buildMember({ id: CURRENT_USER_ID, displayName: "Sam Reed" })]);
+  await screen.findByText("Sam Reed");
+
+  expect(screen.queryByRole("button", { name: "Remind Sam Reed" })).not.toBeOnTheScreen();
+});
+
 it("offers no reminder to an author who is not a manager", async () => {
   await renderPost([ren], { canManage: false });
   await screen.findByText("Ren Sato");
