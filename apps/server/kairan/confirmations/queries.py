@@ -12,6 +12,7 @@ from kairan.core.pagination import PageQuery, paginate_ascending
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, IS_GROUP_MANAGER, Membership
 from kairan.groups.queries import GROUP_MEMBER_COLUMNS, select_member_ids
+from kairan.posts.copies import is_duplicate_for
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.queries import is_unconfirmed_by
 from kairan.posts.responses import build_post_page
@@ -77,6 +78,8 @@ def get_confirmations(post: Post) -> ConfirmationsResponse:
 
 def get_unconfirmed_page(viewer: User, query: PageQuery) -> PostPage:
     keys = select(DUE_ORDER, Post.id).where(
-        Post.group_id.in_(select_readable_group_ids(viewer.id)), is_unconfirmed_by(viewer)
+        Post.group_id.in_(select_readable_group_ids(viewer.id)),
+        is_unconfirmed_by(viewer),
+        ~is_duplicate_for(viewer),
     )
     return build_post_page(viewer, paginate_ascending(keys, query))

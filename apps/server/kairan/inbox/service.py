@@ -1,14 +1,21 @@
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, select, update
 
 from kairan.core.database import db
 from kairan.events.service import publish_event
 from kairan.notices.models import Notice
 from kairan.notices.schemas import NoticesReadEvent
+from kairan.posts.copies import select_copy_ids
+from kairan.posts.models import Comment, Post
 from kairan.users.models import User
 
 
 def mark_source_read(user: User, notice: Notice) -> None:
     mark_notices_read(user, Notice.ref_id == notice.ref_id)
+
+
+def mark_post_notices_read(user: User, post: Post) -> None:
+    source_ids = select_copy_ids(post).union_all(select(Comment.id).filter_by(post_id=post.id))
+    mark_notices_read(user, Notice.ref_id.in_(source_ids))
 
 
 def mark_notices_read(user: User, *conditions: ColumnElement[bool]) -> None:

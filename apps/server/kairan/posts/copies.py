@@ -2,16 +2,33 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, update
+from sqlalchemy import ColumnElement, Select, false, func, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import aliased
 
 from kairan.core.database import db
+from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership, MembershipKind
 from kairan.posts.models import Post
+from kairan.users.models import User
 
 
 def is_copy_of(post: Post) -> ColumnElement[bool]:
     return Post.broadcast_id == post.broadcast_id if post.broadcast_id else Post.id == post.id
+
+
+def is_duplicate_for(user: User) -> ColumnElement[bool]:
+    """Match all but one of the copies in the groups of `user`, preferring the home store's."""
+    copy = aliased(Post)
+    preferred_group_id = (
+        select_readable_group_ids(user.id)
+        .join(copy, copy.group_id == Membership.group_id)
+        .where(copy.broadcast_id == Post.original_id)
+        .order_by(Membership.kind != MembershipKind.HOME, Membership.group_id)
+        .limit(1)
+        .scalar_subquery()
+    )
+    return func.coalesce(Post.group_id != preferred_group_id, false())
 
 
 def select_copy_ids(post: Post) -> Select[UUID]:

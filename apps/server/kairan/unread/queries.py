@@ -3,6 +3,7 @@ from sqlalchemy import Select, func, select
 from kairan.core.database import db
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import Membership
+from kairan.posts.copies import is_duplicate_for
 from kairan.posts.models import Post
 from kairan.posts.queries import is_unconfirmed_by
 from kairan.unread.schemas import GroupCounts
@@ -18,6 +19,7 @@ def list_group_counts(user: User) -> list[GroupCounts]:
     rows = db.session.execute(
         select_readable_group_ids(user.id).add_columns(
             select_unconfirmed_count(user).label("unconfirmed_count"),
+            select_unconfirmed_count(user).where(is_duplicate_for(user)).label("duplicate_count"),
             select_unread_count().label("unread_count"),
             READ_UNTIL.label("read_until"),
         )

@@ -8,7 +8,7 @@ const post = buildPost({ requiresConfirm: true });
 let app, requests;
 
 beforeEach(async () => {
-  const counts = { groupId: HOME_STORE_ID, unconfirmedCount: 1, unreadCount: 0 };
+  const counts = { groupId: HOME_STORE_ID, unconfirmedCount: 1, duplicateCount: 0, unreadCount: 0 };
   mockEndpoint("get", "/me/group-counts", buildPage([counts]));
   mockEndpoint("get", "/me/unconfirmed-posts", buildPage([post]));
   mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));

@@ -9,6 +9,7 @@ import { CommentThread, type CommentThreadProps } from "../comments/CommentThrea
 import { ConfirmationSection } from "../confirmations/ConfirmationSection";
 import { ConfirmBar } from "../confirmations/ConfirmBar";
 import { RemindControls } from "../confirmations/RemindControls";
+import { useMarkPostNoticesRead } from "../notices/useMarkPostNoticesRead";
 import { countPendingMembers } from "../posts/confirmationRules";
 import { useLocallyConfirmedPost } from "../posts/localConfirmations";
 import { RemovedPostView } from "../posts/RemovedPostView";
@@ -18,6 +19,7 @@ export function PostDetail(props: CommentThreadProps) {
   const post = useLocallyConfirmedPost(props.post);
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  useMarkPostNoticesRead(post.id);
 
   if (post.deleted) return <RemovedPostView />;
 

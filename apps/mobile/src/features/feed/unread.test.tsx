@@ -14,7 +14,13 @@ import { pressButton, renderApp, renderScreen } from "../../testing/renderScreen
 const YESTERDAY = subDays(new Date(), 1).toISOString();
 
 function mockCounts(fields) {
-  const counts = { groupId: HOME_STORE_ID, unconfirmedCount: 0, unreadCount: 0, ...fields };
+  const counts = {
+    groupId: HOME_STORE_ID,
+    unconfirmedCount: 0,
+    duplicateCount: 0,
+    unreadCount: 0,
+    ...fields,
+  };
   mockEndpoint("get", "/me/group-counts", buildPage([{ readUntil: YESTERDAY, ...counts }]));
 }
 
@@ -74,4 +80,12 @@ it("shows another group's unread count in the switcher", async () => {
   await pressButton("Harbor Street, switch group");
 
   expect(await screen.findByRole("button", { name: /Old Town/ })).toHaveTextContent(/99\+/);
+});
+
+it("omits the duplicate of a broadcast from the number of posts to confirm", async () => {
+  mockCounts({ unconfirmedCount: 3, duplicateCount: 1 });
+
+  await renderApp();
+
+  expect(await screen.findByRole("button", { name: "To confirm, 2 posts" })).toBeOnTheScreen();
 });

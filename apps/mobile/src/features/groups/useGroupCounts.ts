@@ -17,6 +17,12 @@ export function useGroupCounts(groupId: string): GroupCounts | undefined {
   return useAllGroupCounts().find((counts) => counts.groupId === groupId);
 }
 
+/** Counts a broadcast once, however many of the user's stores have a copy. */
 export function useTotalUnconfirmedCount(): number {
-  return useAllGroupCounts().reduce((total, counts) => total + counts.unconfirmedCount, 0);
+  const totalCount = useAllGroupCounts().reduce(
+    (total, counts) => total + counts.unconfirmedCount - counts.duplicateCount,
+    0,
+  );
+  // Queued confirmations of two copies subtract the same broadcast twice.
+  return Math.max(0, totalCount);
 }

@@ -36,6 +36,12 @@ export const noticesApi = baseApi.injectEndpoints({
       // The source still opens offline, and the notice keeps its unread mark.
       extraOptions: { showsErrorInline: true },
     }),
+    markPostNoticesRead: build.mutation<void, { postId: string }>({
+      query: ({ postId }) => ({ method: "POST", url: `/posts/${postId}/notices/read` }),
+      invalidatesTags: (_, error) => (error ? [] : ["Notices"]),
+      // The user did not ask for this call, so a failure only leaves the badge unchanged.
+      extraOptions: { showsErrorInline: true },
+    }),
     markAllNoticesRead: build.mutation<void, void>({
       query: () => ({ method: "POST", url: "/notices/read-all" }),
       invalidatesTags: ["Notices"],
@@ -48,5 +54,6 @@ export const {
   useLazyFindLatestNoticeQuery,
   useGetUnreadNoticeCountQuery,
   useMarkNoticeReadMutation,
+  useMarkPostNoticesReadMutation,
   useMarkAllNoticesReadMutation,
 } = noticesApi;

@@ -5,7 +5,7 @@ import { buildPage, buildPost, CURRENT_USER_ID } from "../../testing/builders";
 import { FakePushService } from "../../testing/FakePushService";
 import { mockEndpoint } from "../../testing/mockServer";
 import { buildNotice, buildPostNotice } from "../../testing/noticeBuilders";
-import { pressButton, renderApp } from "../../testing/renderScreen";
+import { pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
 
 const post = buildPost();
@@ -23,7 +23,19 @@ async function openNotifications(pushService = new FakePushService()) {
   return app;
 }
 
-beforeEach(() => mockEndpoint("get", `/posts/${post.id}`, post));
+beforeEach(() => {
+  mockEndpoint("get", `/posts/${post.id}`, post);
+  mockEndpoint("post", `/posts/${post.id}/notices/read`);
+});
+
+it("marks a post's notices as read when the post is opened from elsewhere", async () => {
+  mockNotices(buildPostNotice(post, { read: false }));
+  const requests = mockEndpoint("post", `/posts/${post.id}/notices/read`);
+
+  await renderScreen("PostDetail", { postId: post.id });
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+});
 
 describe("the list", () => {
   it("opens a notice's post and marks the notice as read", async () => {

@@ -1,0 +1,34 @@
+from tests.support.broadcasts import create_broadcast, get_copy
+from tests.support.comments import create_comment
+from tests.support.factories import create_help_membership, create_post
+from tests.support.groups import call_api, list_values
+
+
+def mark_post_notices_read(client, user, post_id):
+    call_api(client, user, "POST", f"/posts/{post_id}/notices/read")
+
+
+def test_notices_of_the_post_and_its_comments_are_read(client, store, manager, employee):
+    post = create_post(store, manager, mentionedUserIds=[employee.id])
+    create_comment(post, manager, mentionedUserIds=[employee.id])
+
+    mark_post_notices_read(client, employee, post.id)
+
+    assert list_values(client, employee, "/notices", "read") == [True, True]
+
+
+def test_notice_of_another_post_stays_unread(client, store, manager, employee):
+    create_post(store, manager, requiresConfirm=True)
+
+    mark_post_notices_read(client, employee, create_post(store, manager).id)
+
+    assert list_values(client, employee, "/notices", "read") == [False]
+
+
+def test_any_copy_reads_the_notice_of_a_broadcast(client, hq_admin, other_store, employee):
+    create_help_membership(other_store, employee)
+    create_broadcast(hq_admin)
+
+    mark_post_notices_read(client, employee, get_copy(client, employee, other_store)["id"])
+
+    assert list_values(client, employee, "/notices", "read") == [True]
