@@ -91,7 +91,7 @@ export function GroupListScreen({
           searchText ? <NoResultsView searchText={searchText} onClear={clearSearch} /> : emptyView
         }
       />
-      {createAction && groups?.length !== 0 && (
+      {createAction && !!groups?.length && (
         <FloatingButton icon={PlusIcon} showsLabel {...createAction} />
       )}
       {children}

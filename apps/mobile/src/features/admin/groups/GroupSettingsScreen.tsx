@@ -34,7 +34,7 @@ export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: stri
 
   return (
     <Screen
-      header={<ScreenHeader title={group?.name} subtitle={subtitle} />}
+      header={<ScreenHeader title={group?.name ?? "Group settings"} subtitle={subtitle} />}
       background="background"
     >
       <ReadOnlyBanner />

@@ -40,7 +40,7 @@ export function InvitesScreen() {
           />
         }
       />
-      {invites?.length !== 0 && <FloatingButton icon={PlusIcon} showsLabel {...createAction} />}
+      {!!invites?.length && <FloatingButton icon={PlusIcon} showsLabel {...createAction} />}
     </Screen>
   );
 }

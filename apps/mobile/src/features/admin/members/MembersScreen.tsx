@@ -98,12 +98,14 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
         )}
         emptyView={renderEmptyView()}
       />
-      <FloatingButton
-        icon={UserRoundPlusIcon}
-        label="Invite"
-        showsLabel
-        onPress={() => navigation.navigate("NewInvite", { store })}
-      />
+      {members && (
+        <FloatingButton
+          icon={UserRoundPlusIcon}
+          label="Invite"
+          showsLabel
+          onPress={() => navigation.navigate("NewInvite", { store })}
+        />
+      )}
     </Screen>
   );
 }
