@@ -1,5 +1,6 @@
 """The demo organization, its stores and its staff."""
 
+import random
 import unicodedata
 from dataclasses import dataclass, field
 from datetime import timedelta
@@ -91,11 +92,12 @@ def seed_people() -> DemoChain:
             chain.add_member(store, Role.EMPLOYEE if index else Role.MANAGER, name)
 
     now = get_current_time()
-    db.session.execute(
-        update(Membership)
-        .where(Membership.user_id != chain.users_by_name["Hana Mori"].id)
-        .values(joined_at=now - timedelta(days=200))
-    )
+    for name, user in chain.users_by_name.items():
+        day_count = 0 if name == "Hana Mori" else random.Random(name).randint(90, 1200)
+        joined_at = now - timedelta(days=day_count)
+        db.session.execute(
+            update(Membership).filter_by(user_id=user.id).values(joined_at=joined_at)
+        )
     db.session.execute(
         update(User).where(User.id == Membership.user_id).values(created_at=Membership.joined_at)
     )
