@@ -21,6 +21,12 @@ SESSION_USER = (
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > CURRENT_TIME)
 )
+SET_SOCKET_ID = (
+    update(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"))
+    .values(socket_id=bindparam("new_socket_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 def authenticate_request() -> None:
@@ -56,7 +62,7 @@ def handle_connect(handshake: object = None) -> None:
 def register_socket(session_id: UUID) -> None:
     authenticate_session(session_id)
     socket_id: str = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds `sid`.
-    db.session.execute(update(AuthSession).filter_by(id=session_id).values(socket_id=socket_id))
+    db.session.execute(SET_SOCKET_ID, {"session_id": session_id, "new_socket_id": socket_id})
     db.session.commit()
     # Flask-SocketIO keeps `flask.session` in memory for the lifetime of the socket.
     flask.session["session_id"] = session_id
