@@ -49,7 +49,7 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
 
   return (
     <>
-      {!items && query.isError && <ShortcutCards />}
+      {!items && !!query.error && <ShortcutCards />}
       <QueryList
         query={query}
         items={items}
