@@ -16,9 +16,9 @@ export function DesktopFrame() {
           <Logo size={40} />
           Kairan
         </h1>
-        <p>The phone app, running in your browser. Choose someone to sign in as.</p>
+        <p>The phone app, running in your browser. Choose a demo account.</p>
         <AccountPicker />
-        <p>Post a notice as Maya, confirm it as Ren, then check as Maya who has seen it.</p>
+        <p>Confirm the pinned post as Ren, then see it counted as Maya.</p>
       </aside>
     </main>
   );
