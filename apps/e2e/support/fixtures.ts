@@ -1,4 +1,10 @@
-import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
+import {
+  test as baseTest,
+  type BrowserContext,
+  type ConsoleMessage,
+  expect,
+  type Page,
+} from "@playwright/test";
 
 import type { GroupResponse } from "../../mobile/src/api/schema";
 import { type Account, createHqAdmin, createMember, createStore } from "./api";
@@ -13,7 +19,16 @@ interface Fixtures {
   openApp: (account?: Account, beforeLoad?: (page: Page) => Promise<void>) => Promise<Page>;
 }
 
-/** Each test has its own organization, and fails on any uncaught error in the app. */
+// Libraries request the native animation driver, which a phone has and a browser lacks.
+const NATIVE_DRIVER_WARNING = "Animated: `useNativeDriver` is not supported";
+
+/** Excludes the browser's own reports of failed requests, which have no arguments. */
+function isAppErrorOrWarning(message: ConsoleMessage) {
+  if (message.text().startsWith(NATIVE_DRIVER_WARNING)) return false;
+  return ["error", "warning"].includes(message.type()) && message.args().length > 0;
+}
+
+/** Each test has its own organization, and fails on any error or warning from the app. */
 export const test = baseTest.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   hqAdmin: async ({}, use) => use(await createHqAdmin()),
@@ -38,6 +53,9 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => appErrors.push(error.stack ?? error.message));
+      page.on("console", (message) => {
+        if (isAppErrorOrWarning(message)) appErrors.push(message.text());
+      });
       await beforeLoad?.(page);
       await page.goto("/");
       return page;
