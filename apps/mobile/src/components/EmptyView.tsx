@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { createStyles } from "../theme/createStyles";
 import type { ToneName } from "../theme/themes";
 import { radius, spacing } from "../theme/tokens";
+import { useIsNarrowScreen } from "../theme/useIsNarrowScreen";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
 import { SkeletonLine } from "./Skeleton";
@@ -21,10 +22,11 @@ interface EmptyViewProps {
 /** Fills a screen that has no content with a picture, a line and the next action. */
 export function EmptyView({ icon, tone = "primarySolid", title, message, action }: EmptyViewProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden style={[styles.picture, isNarrow && styles.smallPicture]}>
         <View style={[styles.card, styles.backCard]} />
         <View style={[styles.card, styles.frontCard]}>
           <View style={styles.cardHeader}>
@@ -65,6 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   picture: { width: 168, height: 120, marginBottom: spacing.sm },
+  smallPicture: { marginTop: -spacing.xs, marginBottom: -spacing.sm, transform: [{ scale: 0.75 }] },
   card: { position: "absolute", width: 138, height: 92, borderRadius: radius.card },
   backCard: {
     top: 6,

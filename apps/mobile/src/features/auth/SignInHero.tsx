@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.xl,
   },
-  slogan: { marginTop: spacing.sm, fontSize: 32, lineHeight: 37 },
+  slogan: { marginTop: spacing.sm, fontSize: 30, lineHeight: 36 },
 });
