@@ -22,11 +22,13 @@ export function NewPostScreen({ route }: StaticScreenProps<NewPostParams>) {
   const store = useStore<RootState>();
   const [clientId] = useState(randomUUID);
   const hasDraft = useSelector((state: RootState) => !!selectPostDraft(state, groupId));
+  const savedDraft = selectPostDraft(store.getState(), groupId);
   const form = useForm<PostFormValues>({
     defaultValues: {
       ...EMPTY_POST,
-      ...route.params,
-      ...selectPostDraft(store.getState(), groupId),
+      groupId,
+      ...savedDraft,
+      broadcastTarget: savedDraft?.broadcastTarget ?? route.params.broadcastTarget ?? null,
     },
   });
 

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildCurrentUser, HOME_STORE_ID } from "../../testing/builders";
 import { buildPendingResponse, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 
@@ -32,6 +33,16 @@ it("keeps the draft out of another group's editor", async () => {
   await renderScreen("NewPost", { groupId: "group-other" }, app.services.device);
 
   expect(await screen.findByLabelText("Title")).toHaveDisplayValue("");
+});
+
+it("addresses a group's draft to all stores when it opens as a broadcast", async () => {
+  mockEndpoint("get", "/me", buildCurrentUser({ role: "hq_admin" }));
+  const params = { groupId: HOME_STORE_ID, broadcastTarget: "allStores" };
+  await app.closeApp();
+
+  await renderScreen("NewPost", params, app.services.device);
+
+  expect(await screen.findByRole("button", { name: "Post to: All stores" })).toBeOnTheScreen();
 });
 
 it("removes the draft once it is posted", async () => {

@@ -78,6 +78,15 @@ it("asks for another group when the user has lost the chosen one", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Low on lids");
 });
 
+it("offers no sixth tag", async () => {
+  await renderEditor();
+
+  for (const name of ["Menu", "Rota", "Safety", "Stock", "Till"]) await createTag(name);
+
+  await screen.findByText("5 of 5");
+  expect(screen.queryByRole("button", { name: "Add tag" })).not.toBeOnTheScreen();
+});
+
 it("accepts a tag of 20 emoji", async () => {
   await renderEditor();
 
