@@ -28,6 +28,10 @@ export function isNotFoundError(error: unknown): boolean {
   return isApiError(error) && error.code === "not_found";
 }
 
+export function isForbiddenError(error: unknown): boolean {
+  return isApiError(error) && error.code === "forbidden";
+}
+
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : "Something went wrong. Try again.";
 }

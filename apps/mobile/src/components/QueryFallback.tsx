@@ -1,7 +1,7 @@
 import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
 import LockIcon from "lucide-react-native/icons/lock";
 
-import { getErrorMessage, isNotFoundError } from "../api/apiError";
+import { getErrorMessage, isForbiddenError, isNotFoundError } from "../api/apiError";
 import { EmptyView } from "./EmptyView";
 import { SkeletonRows } from "./Skeleton";
 
@@ -16,7 +16,7 @@ export function QueryFallback({ query }: { query: QueryStatus }) {
   if (!query.error || query.isFetching) return <SkeletonRows />;
 
   const message = getErrorMessage(query.error);
-  if (isNotFoundError(query.error)) {
+  if (isNotFoundError(query.error) || isForbiddenError(query.error)) {
     return <EmptyView icon={LockIcon} tone="slate" title="Not available" message={message} />;
   }
   return (

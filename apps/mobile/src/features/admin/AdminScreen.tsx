@@ -1,3 +1,4 @@
+import { isForbiddenError } from "../../api/apiError";
 import { Card } from "../../components/Card";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
@@ -16,7 +17,7 @@ export function AdminScreen() {
   const { data: user } = useGetCurrentUserQuery();
   // Invites and requests also lapse with time, for which no event is sent.
   const overviewQuery = useGetAdminOverviewQuery(undefined, { refetchOnMountOrArgChange: true });
-  const overview = overviewQuery.data;
+  const overview = isForbiddenError(overviewQuery.error) ? undefined : overviewQuery.data;
 
   return (
     <Screen

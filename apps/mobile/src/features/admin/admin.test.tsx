@@ -9,7 +9,7 @@ import {
   buildMemberAccount,
 } from "../../testing/adminBuilders";
 import { buildCurrentUser, buildPage } from "../../testing/builders";
-import { mockEndpoint } from "../../testing/mockServer";
+import { buildErrorResponse, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
 
 // Jest has no embedded manifest, from which expo-linking reads the app's scheme.
@@ -45,6 +45,17 @@ describe("the Admin menu", () => {
 
     expect(await screen.findByText("Store and help code")).toBeOnTheScreen();
     expect(screen.queryAllByText(/^(Stores|Headquarters)$/)).toEqual([]);
+  });
+
+  it("closes for a manager who is demoted while it is open", async () => {
+    mockRole("manager");
+    const { emitServerEvent } = await renderScreen("Admin");
+    await screen.findByText("Store and help code");
+    mockEndpoint("get", "/admin/overview", buildErrorResponse(403, "forbidden"));
+
+    await emitServerEvent("group:changed", {});
+
+    expect(await screen.findByText("Not available")).toBeOnTheScreen();
   });
 
   it("leads an HQ admin without stores to create one", async () => {
