@@ -1,29 +1,19 @@
 import type { InitialState } from "@react-navigation/native";
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 
-import { baseApi } from "../api/baseApi";
 import type { ServerEvents } from "../api/schema";
 import { AppProviders } from "../AppProviders";
 import { connectivityChanged } from "../features/connectivity/connectivitySlice";
 import { RootNavigation } from "../navigation/RootNavigation";
-import { type AppStore, createAppStore } from "../redux/createAppStore";
+import { createAppStore } from "../redux/createAppStore";
 import { API_URL } from "./mockServer";
+import { runningStores, stopStore } from "./runningStores";
 import { buildDeviceServices } from "./testDeviceServices";
-
-const createdStores: AppStore[] = [];
-
-/** Cancels the queue's retries and the cache's expiry timers, which would keep Jest running. */
-function stopStore(store: AppStore) {
-  store.dispatch(connectivityChanged({ isOnline: false }));
-  store.dispatch(baseApi.util.resetApiState());
-}
-
-afterEach(() => createdStores.splice(0).forEach(stopStore));
 
 /** Renders the whole app with the real store. Its socket never connects. */
 export async function renderApp(device = buildDeviceServices(), initialState?: InitialState) {
   const { store, services, persistor, restoreState } = createAppStore(API_URL, device);
-  createdStores.push(store);
+  runningStores.add(store);
   await restoreState();
 
   render(
@@ -56,13 +46,20 @@ export async function renderApp(device = buildDeviceServices(), initialState?: I
   return { store, services, emitServerEvent, setOnline, closeApp };
 }
 
-/** Renders the app with the screen `name` open over the tabs. */
+/** Renders the screen `name`. Going back leads to the Outbox, the cheapest screen to render. */
 export function renderScreen<Name extends keyof ReactNavigation.RootParamList>(
   name: Name,
   params?: ReactNavigation.RootParamList[Name],
   device = buildDeviceServices(),
 ) {
-  return renderApp(device, { routes: [{ name: "Main" }, { name, params }] });
+  return renderApp(device, { routes: [{ name: "Outbox" }, { name, params }] });
+}
+
+export function renderScreenOverHome<Name extends keyof ReactNavigation.RootParamList>(
+  name: Name,
+  params?: ReactNavigation.RootParamList[Name],
+) {
+  return renderApp(buildDeviceServices(), { routes: [{ name: "Main" }, { name, params }] });
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -1,6 +1,9 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+
+import { cleanup, configure } from "@testing-library/react-native";
 
 import { mockServer } from "./mockServer";
+import { runningStores, stopStore } from "./runningStores";
 
 // The drawer and toast libraries each import a deprecated React Native module.
 const LIBRARY_WARNING_PATTERN = /^(InteractionManager|SafeAreaView) has been deprecated/;
@@ -10,8 +13,16 @@ console.warn = (message, ...details) => {
   if (!LIBRARY_WARNING_PATTERN.test(message)) printWarning(message, ...details);
 };
 
+// React captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
-afterEach(() => mockServer.resetHandlers());
+// The library's own cleanup yields first, which lets a late response render outside `act`.
+afterEach(() => {
+  cleanup();
+  runningStores.forEach(stopStore);
+  mockServer.resetHandlers();
+});
 afterAll(() => mockServer.close());

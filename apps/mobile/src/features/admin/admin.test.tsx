@@ -10,7 +10,12 @@ import {
 } from "../../testing/adminBuilders";
 import { buildCurrentUser, buildPage } from "../../testing/builders";
 import { buildErrorResponse, mockEndpoint } from "../../testing/mockServer";
-import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
+import {
+  fillField,
+  pressButton,
+  renderScreen,
+  renderScreenOverHome,
+} from "../../testing/renderScreen";
 
 // Jest has no embedded manifest, from which expo-linking reads the app's scheme.
 jest.mock("expo-constants", () => ({
@@ -150,7 +155,7 @@ describe("a tag", () => {
 
   it("is saved with its new name and color", async () => {
     const requests = mockEndpoint("patch", "/tags/tag-1", tag);
-    await renderScreen("EditTag", { tag });
+    await renderScreenOverHome("EditTag", { tag });
 
     await fillField("Tag name", "Drinks");
     await chooseOption("Pink");
@@ -162,7 +167,7 @@ describe("a tag", () => {
 
   it("is deleted without a question about unsaved changes", async () => {
     mockEndpoint("delete", "/tags/tag-1");
-    await renderScreen("EditTag", { tag });
+    await renderScreenOverHome("EditTag", { tag });
 
     await fillField("Tag name", "Drinks");
     await pressButton("Delete tag");

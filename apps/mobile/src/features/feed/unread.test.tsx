@@ -9,7 +9,7 @@ import {
   HOME_STORE_ID,
 } from "../../testing/builders";
 import { mockEndpoint } from "../../testing/mockServer";
-import { pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
+import { pressButton, renderApp, renderScreenOverHome } from "../../testing/renderScreen";
 
 const YESTERDAY = subDays(new Date(), 1).toISOString();
 
@@ -62,7 +62,7 @@ it("shows no divider for the user's own post", async () => {
 
 it("marks the feed as read only once it is on screen", async () => {
   const requests = mockFeedWith(buildPost());
-  await renderScreen("Search", { groupId: HOME_STORE_ID });
+  await renderScreenOverHome("Search", { groupId: HOME_STORE_ID });
   await screen.findByText("New since yesterday", { includeHiddenElements: true });
   expect(requests).toEqual([]);
 
