@@ -1,5 +1,7 @@
 import { useMemo } from "react";
 
+import { getReadableData, type QueryResult } from "./getReadableData";
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -15,9 +17,9 @@ export const cursorPagination = {
 };
 
 /** Flattens the loaded pages of an infinite query. Undefined until the first page arrives. */
-export function usePageItems<Item>(query: {
-  currentData?: { pages: Page<Item>[] };
-}): Item[] | undefined {
-  const pages = query.currentData?.pages;
+export function usePageItems<Item>(
+  query: QueryResult<{ pages: Page<Item>[] }>,
+): Item[] | undefined {
+  const pages = getReadableData(query)?.pages;
   return useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 }

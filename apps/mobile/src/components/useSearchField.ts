@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useDebounce } from "use-debounce";
 
-const DEBOUNCE_DELAY_MS = 200;
+export const SEARCH_DEBOUNCE_MS = 200;
 
 /** Holds the text of a field that searches on the server. `searchText` follows it, debounced. */
 export function useSearchField(maxLength: number) {
   const [value, onChangeText] = useState("");
-  const [searchText] = useDebounce(value.trim(), DEBOUNCE_DELAY_MS);
+  const [searchText] = useDebounce(value.trim(), SEARCH_DEBOUNCE_MS);
   return {
     searchText,
     inputProps: { value, onChangeText, maxLength },

@@ -7,7 +7,7 @@ import type { NewQueueItem, QueueItem } from "../features/sendQueue/queueItem";
 import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
 import { createRootReducer } from "../redux/rootReducer";
 
-export interface SendAttempt {
+interface SendAttempt {
   item: QueueItem;
   resolve: () => void;
   /** Rejects with the HTTP `status`, or as a timeout if it is null. */
@@ -37,6 +37,11 @@ export async function createQueueStore(device: DeviceServices, maxFailureCount?:
       attempts.push({ item, resolve, reject });
     });
 
+  const senders = (["post", "comment", "confirmation"] as const).map((kind) => ({
+    kind,
+    maxFailureCount,
+    send,
+  }));
   const store = configureStore({
     reducer: createRootReducer(device.stateStorage),
     middleware: (getDefaultMiddleware) =>
@@ -44,7 +49,7 @@ export async function createQueueStore(device: DeviceServices, maxFailureCount?:
         thunk: { extraArgument: { apiClient, device } },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSendQueueMiddleware([{ kind: "post", maxFailureCount, send }])),
+      }).concat(createSendQueueMiddleware(senders)),
   });
   const persistor = persistStore(store);
   await flushQueue();

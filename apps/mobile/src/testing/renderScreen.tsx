@@ -62,6 +62,12 @@ export function renderScreenOverHome<Name extends keyof ReactNavigation.RootPara
   return renderApp(buildDeviceServices(), { routes: [{ name: "Main" }, { name, params }] });
 }
 
+/** Starts on the tab `name`, so that Home does not render. */
+export function renderTab(name: string, device = buildDeviceServices()) {
+  const params = { screen: "Tabs", params: { screen: name } };
+  return renderApp(device, { routes: [{ name: "Main", params }] });
+}
+
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -2,7 +2,7 @@ import { type ApiError, convertToApiError } from "../../api/apiError";
 import type { AttachmentResponse } from "../../api/schema";
 import type { AppThunk } from "../../device/appServices";
 import { selectCurrentUserId } from "../auth/authSlice";
-import { type DraftFile, isLocalFile, type LocalFile } from "./localFiles";
+import { type DraftFile, getFileKey, isLocalFile, type LocalFile } from "./localFiles";
 import { selectUpload, uploadChanged } from "./uploadsSlice";
 
 const BASE_TIMEOUT_MS = 30_000;
@@ -16,12 +16,10 @@ const MISSING_FILE_ERROR: ApiError = {
   field: "file",
 };
 
-/** Uploads `file` unless an earlier call has, and reports progress. Rejects with an `ApiError`. */
+/** Uploads `file` and reports progress. Rejects with an `ApiError`. */
 export function uploadFile(file: LocalFile): AppThunk<Promise<AttachmentResponse>> {
-  return async (dispatch, getState, { apiClient, device }) => {
+  return async (dispatch, _getState, { apiClient, device }) => {
     const { localId } = file;
-    const previousUpload = selectUpload(getState(), localId);
-    if (previousUpload?.status === "uploaded") return previousUpload.attachment;
 
     const part = await device.localFileStorage.createFormPart(localId, file.mime);
     if (!part) throw MISSING_FILE_ERROR;
@@ -51,13 +49,17 @@ export function uploadFile(file: LocalFile): AppThunk<Promise<AttachmentResponse
   };
 }
 
-/** Uploads the local ones among `files` one at a time, and returns every attachment id in order. */
+/** Uploads those of `files` that no earlier call has, and returns every attachment id in order. */
 export function uploadFiles(files: DraftFile[]): AppThunk<Promise<string[]>> {
   return async (dispatch, getState) => {
     const userId = selectCurrentUserId(getState());
     const attachmentIds: string[] = [];
     for (const file of files) {
-      const attachment = isLocalFile(file) ? await dispatch(uploadFile(file)) : file;
+      const upload = selectUpload(getState(), getFileKey(file));
+      const currentFile = upload?.status === "uploaded" ? upload.attachment : file;
+      const attachment = isLocalFile(currentFile)
+        ? await dispatch(uploadFile(currentFile))
+        : currentFile;
       if (selectCurrentUserId(getState()) !== userId)
         throw new Error("Session ended during upload");
       attachmentIds.push(attachment.id);

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import { isNotFoundError } from "../../api/apiError";
+import { getReadableData } from "../../api/getReadableData";
 import type { BroadcastReport, SendRemindersRequest } from "../../api/schema";
 import { BottomBar } from "../../components/BottomBar";
 import { QueryFallback } from "../../components/QueryFallback";
@@ -22,7 +22,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 export function BroadcastReportScreen({ route }: StaticScreenProps<{ broadcastId: string }>) {
   const query = useGetBroadcastReportQuery(route.params, { pollingInterval: POLL_INTERVAL_MS });
-  const report = isNotFoundError(query.error) ? undefined : query.currentData;
+  const report = getReadableData(query);
 
   if (!report) {
     return (

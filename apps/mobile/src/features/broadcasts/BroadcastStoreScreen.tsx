@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import MessageSquareIcon from "lucide-react-native/icons/message-square";
 import { StyleSheet, View } from "react-native";
 
-import { isNotFoundError } from "../../api/apiError";
+import { getReadableData } from "../../api/getReadableData";
 import type { PostResponse } from "../../api/schema";
 import { BottomBar } from "../../components/BottomBar";
 import { Card } from "../../components/Card";
@@ -23,7 +23,7 @@ import { RemovedPostView } from "../posts/RemovedPostView";
 /** Who in one store has confirmed its copy of a broadcast. */
 export function BroadcastStoreScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const postQuery = useGetPostQuery(route.params, { refetchOnMountOrArgChange: true });
-  const post = isNotFoundError(postQuery.error) ? undefined : postQuery.currentData;
+  const post = getReadableData(postQuery);
 
   return (
     <Screen header={<ScreenHeader title={post?.groupName ?? "Store"} subtitle={post?.title} />}>

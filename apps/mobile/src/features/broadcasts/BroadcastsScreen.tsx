@@ -19,7 +19,11 @@ export function BroadcastsScreen() {
   const { data: user } = useGetCurrentUserQuery();
   const broadcastsQuery = useListBroadcastsInfiniteQuery();
   const broadcasts = usePageItems(broadcastsQuery);
-  const queuedItems = useQueueItems("post").filter((item) => item.payload.broadcastTarget);
+  // After a lost response, the server lists a broadcast that is still queued.
+  const queuedItems = useQueueItems("post").filter(
+    (item) =>
+      item.payload.broadcastTarget && !broadcasts?.some(({ post }) => post.clientId === item.id),
+  );
   const items =
     queuedItems.length > 0 ? [...queuedItems.reverse(), ...(broadcasts ?? [])] : broadcasts;
   const writeAction = user && {

@@ -8,6 +8,7 @@ import {
   buildUser,
   CURRENT_USER_ID,
 } from "../../testing/builders";
+import { mockFeed } from "../../testing/mockFeed";
 import { buildErrorResponse, buildPendingResponse, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
@@ -163,9 +164,7 @@ it("does not offer an employee to delete another's comment", async () => {
 });
 
 it("counts the comments in the feed", async () => {
-  mockEndpoint("get", "/groups/:groupId/posts", ({ query }) =>
-    buildPage(query.needsConfirmation ? [] : [buildPost({ commentCount: 4 })]),
-  );
+  mockFeed({ posts: [buildPost({ commentCount: 4 })] });
 
   await renderApp();
 

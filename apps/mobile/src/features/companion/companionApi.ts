@@ -12,7 +12,8 @@ const companionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getExternalLinks: build.query<ExternalLinksResponse, void>({
       query: () => ({ url: "/me/external-links" }),
-      providesTags: ["Links"],
+      // The role decides whether the supervisor site is included.
+      providesTags: ["Links", "CurrentUser"],
     }),
     getLinkSettings: build.query<LinkSettingsResponse, void>({
       query: () => ({ url: "/link-settings" }),

@@ -1,9 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { buildExternalLinks } from "../../testing/builders";
+import { buildExternalLinks, HOME_STORE_ID } from "../../testing/builders";
 import { buildErrorResponse, mockEndpoint } from "../../testing/mockServer";
-import { pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
+import { pressButton, renderScreen, renderTab } from "../../testing/renderScreen";
 
 const TOOL_URL = "https://tool.example/";
 const openUrl = jest.spyOn(Linking, "openURL");
@@ -21,8 +21,7 @@ function mockScores(scoresByName) {
 
 async function renderMeTab(links) {
   mockLinks(links);
-  await renderApp();
-  await userEvent.press(await screen.findByText("Me"));
+  await renderTab("Me");
 }
 
 it.each([
@@ -109,4 +108,15 @@ it("loads the summary on Retry", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("Autumn 2026")).toBeOnTheScreen();
+});
+
+it("adds the supervisor site when the user becomes a manager", async () => {
+  mockLinks({ mysteryShopperUrl: TOOL_URL });
+  const { emitServerEvent } = await renderTab("Me");
+  await screen.findByText("Mystery-shopper reports");
+  mockLinks({ supervisorUrl: TOOL_URL });
+
+  await emitServerEvent("group:changed", { groupId: HOME_STORE_ID });
+
+  expect(await screen.findByText("Supervisor site")).toBeOnTheScreen();
 });

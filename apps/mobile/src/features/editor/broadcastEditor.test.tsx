@@ -1,11 +1,15 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { buildBroadcastCopy } from "../../testing/broadcastBuilders";
+import { buildBroadcastCopy, buildBroadcastReport } from "../../testing/broadcastBuilders";
 import { buildCurrentUser, buildGroup, buildPage, HOME_STORE_ID } from "../../testing/builders";
 import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderScreen } from "../../testing/renderScreen";
 
 const STORES = ["Airport", "Old Town"].map((name) => buildGroup({ id: `store-${name}`, name }));
+
+const BROADCAST_PARAMS = { groupId: HOME_STORE_ID, broadcastTarget: "allStores" };
+
+let app;
 
 beforeEach(async () => {
   mockEndpoint("get", "/me", buildCurrentUser({ role: "hq_admin" }));
@@ -13,7 +17,7 @@ beforeEach(async () => {
   mockEndpoint("get", "/admin/groups", buildPage(STORES));
   mockEndpoint("get", "/broadcasts", buildPage([]));
   mockEndpoint("post", "/broadcasts/audience", { storeCount: 2, personCount: 28 });
-  await renderScreen("NewPost", { groupId: HOME_STORE_ID, broadcastTarget: "allStores" });
+  app = await renderScreen("NewPost", BROADCAST_PARAMS);
   await fillField("Title", "Winter drinks");
   await fillField("Post text", "From Friday.");
 });
@@ -59,6 +63,20 @@ it("queues the broadcast when the server cannot be reached", async () => {
   await pressButton("Send");
 
   expect(await screen.findByText("Post to all stores")).toBeOnTheScreen();
+});
+
+it("lists a broadcast once when its response is lost", async () => {
+  const requests = mockEndpoint("post", "/broadcasts", buildNetworkError);
+  await pressButton("Post");
+  await pressButton("Send");
+  await screen.findByText(/Trying again soon/);
+  const post = buildBroadcastCopy({ clientId: requests[0].body.clientId });
+  mockEndpoint("get", "/broadcasts", buildPage([buildBroadcastReport({ post })]));
+
+  await app.emitServerEvent("broadcast:changed", { broadcastId: post.broadcastId });
+
+  await screen.findByText("5 of 16 confirmed");
+  expect(screen.getAllByText("Winter drinks")).toHaveLength(1);
 });
 
 it("shows why the stores were refused instead of offering to send", async () => {

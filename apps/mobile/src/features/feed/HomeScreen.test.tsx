@@ -1,14 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildGroup, buildPage, buildPost, HOME_STORE_ID } from "../../testing/builders";
+import { buildGroup, buildPage, buildPost } from "../../testing/builders";
+import { mockFeed } from "../../testing/mockFeed";
 import { buildErrorResponse, mockEndpoint } from "../../testing/mockServer";
 import { pressButton, renderApp } from "../../testing/renderScreen";
-
-function mockFeed({ posts = [], pinnedPosts = [], groupId = HOME_STORE_ID }) {
-  mockEndpoint("get", `/groups/${groupId}/posts`, ({ query }) =>
-    buildPage(query.needsConfirmation ? pinnedPosts : posts),
-  );
-}
 
 it("pins an unconfirmed post above newer posts", async () => {
   mockFeed({

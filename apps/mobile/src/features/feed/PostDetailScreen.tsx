@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 
-import { isNotFoundError } from "../../api/apiError";
+import { getReadableData } from "../../api/getReadableData";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -22,7 +22,7 @@ type PostDetailParams = {
 export function PostDetailScreen({ route }: StaticScreenProps<PostDetailParams>) {
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const postQuery = useGetPostQuery({ postId: route.params.postId });
-  const post = isNotFoundError(postQuery.error) ? undefined : postQuery.currentData;
+  const post = getReadableData(postQuery);
 
   return (
     <Screen

@@ -8,6 +8,7 @@ import {
   buildPost,
   HOME_STORE_ID,
 } from "../../testing/builders";
+import { mockFeed } from "../../testing/mockFeed";
 import { mockEndpoint } from "../../testing/mockServer";
 import { pressButton, renderApp, renderScreenOverHome } from "../../testing/renderScreen";
 
@@ -27,9 +28,7 @@ function mockCounts(fields) {
 /** Returns the list that collects the requests to mark `newPost` as read. */
 function mockFeedWith(newPost) {
   const posts = [newPost, buildPost({ title: "Seen post", createdAt: YESTERDAY })];
-  mockEndpoint("get", "/groups/:groupId/posts", ({ query }) =>
-    buildPage(query.needsConfirmation ? [] : posts),
-  );
+  mockFeed({ posts });
   mockCounts({ unreadCount: 1 });
   return mockEndpoint("post", `/posts/${newPost.id}/read`, () => {
     mockCounts({ readUntil: newPost.createdAt });

@@ -1,8 +1,10 @@
-import { baseApi } from "../../api/baseApi";
+import { createThrottledInvalidator } from "../../api/createThrottledInvalidator";
 import type { AppSocket } from "../../api/socket";
 import type { AppDispatch } from "../../device/appServices";
 import { GROUP_CHANGE_TAGS } from "./groupChangeTags";
 
 export function subscribeToGroupEvents(socket: AppSocket, dispatch: AppDispatch): void {
-  socket.on("group:changed", () => dispatch(baseApi.util.invalidateTags(GROUP_CHANGE_TAGS)));
+  // HQ receives this event whenever anyone joins or leaves any group.
+  const invalidateTags = createThrottledInvalidator(dispatch);
+  socket.on("group:changed", () => invalidateTags(GROUP_CHANGE_TAGS));
 }

@@ -1,10 +1,13 @@
 import { baseApi } from "../../api/baseApi";
+import { createThrottledInvalidator } from "../../api/createThrottledInvalidator";
 import type { AppSocket } from "../../api/socket";
-import type { AppDispatch, AppThunk } from "../../device/appServices";
-import { selectCurrentUserId } from "../auth/authSlice";
+import type { AppDispatch } from "../../device/appServices";
+import { NOTICE_LIST_TAG } from "./noticesApi";
 
 export function subscribeToNoticeEvents(socket: AppSocket, dispatch: AppDispatch): void {
-  const refreshNotices = () => dispatch(baseApi.util.invalidateTags(["Notices"]));
+  const invalidateTags = createThrottledInvalidator(dispatch);
+  const refreshNotices = () => invalidateTags(["Notices"]);
+  const refreshList = () => dispatch(baseApi.util.invalidateTags([NOTICE_LIST_TAG]));
   const refreshNoticesOfPost = ({ postId }: { postId: string }) =>
     dispatch(baseApi.util.invalidateTags([{ type: "Notices", id: postId }]));
 
@@ -12,13 +15,8 @@ export function subscribeToNoticeEvents(socket: AppSocket, dispatch: AppDispatch
   socket.on("notice:read", refreshNotices);
   socket.on("post:changed", refreshNoticesOfPost);
   socket.on("comment:changed", refreshNoticesOfPost);
-  socket.on("confirmation:new", ({ userId }) => dispatch(refreshAfterConfirmation(userId)));
-}
-
-/** The server marks the requests to confirm a post as read for the user who confirms it. */
-function refreshAfterConfirmation(userId: string): AppThunk {
-  return (dispatch, getState) => {
-    if (userId !== selectCurrentUserId(getState())) return;
-    dispatch(baseApi.util.invalidateTags(["Notices"]));
-  };
+  socket.on("broadcast:changed", refreshList);
+  socket.on("message:new", ({ deletedMessageId }) => {
+    if (deletedMessageId) refreshList();
+  });
 }

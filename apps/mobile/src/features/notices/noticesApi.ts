@@ -2,11 +2,14 @@ import { baseApi, type CacheTag } from "../../api/baseApi";
 import { type Cursor, cursorPagination } from "../../api/pagination";
 import type { NoticeFilter, NoticePage, NoticeResponse, UnreadNoticeCount } from "../../api/schema";
 
+/** Refetches the lists without the unread count. */
+export const NOTICE_LIST_TAG: CacheTag = { type: "Notices", id: "list" };
+
 function getSourceTags({ source }: NoticeResponse): CacheTag[] {
   return source && "postId" in source ? [{ type: "Notices", id: source.postId }] : [];
 }
 
-export const noticesApi = baseApi.injectEndpoints({
+const noticesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listNotices: build.infiniteQuery<NoticePage, NoticeFilter, Cursor>({
       infiniteQueryOptions: cursorPagination,
@@ -16,7 +19,7 @@ export const noticesApi = baseApi.injectEndpoints({
       }),
       // The user's groups decide which sources are readable.
       providesTags: (data) => [
-        "Notices",
+        NOTICE_LIST_TAG,
         "Groups",
         ...(data?.pages.flatMap((page) => page.items.flatMap(getSourceTags)) ?? []),
       ],

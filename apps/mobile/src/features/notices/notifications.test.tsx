@@ -5,7 +5,7 @@ import { buildPage, buildPost, CURRENT_USER_ID } from "../../testing/builders";
 import { FakePushService } from "../../testing/FakePushService";
 import { mockEndpoint } from "../../testing/mockServer";
 import { buildNotice, buildPostNotice } from "../../testing/noticeBuilders";
-import { pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
+import { pressButton, renderApp, renderScreen, renderTab } from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
 
 const post = buildPost();
@@ -17,10 +17,8 @@ function mockNotices(...notices: NoticeResponse[]) {
   return mockEndpoint("get", "/notices", buildPage(notices));
 }
 
-async function openNotifications(pushService = new FakePushService()) {
-  const app = await renderApp(buildDeviceServices({ pushService }));
-  await userEvent.press(await screen.findByText("Notifications"));
-  return app;
+function openNotifications(pushService = new FakePushService()) {
+  return renderTab("Notifications", buildDeviceServices({ pushService }));
 }
 
 beforeEach(() => {
@@ -61,16 +59,19 @@ describe("the list", () => {
     expect(await screen.findByText(post.title)).toBeOnTheScreen();
   });
 
-  it("replaces the title of a post that is removed while it is listed", async () => {
-    mockNotices(buildPostNotice(post));
-    const { emitServerEvent } = await openNotifications();
-    await screen.findByText(post.title);
+  it.each(["post:changed", "broadcast:changed"])(
+    "replaces a removed post's title on %s",
+    async (eventName) => {
+      mockNotices(buildPostNotice(post));
+      const { emitServerEvent } = await openNotifications();
+      await screen.findByText(post.title);
 
-    mockNotices(buildPostNotice({ ...post, title: "", deleted: true }));
-    await emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
+      mockNotices(buildPostNotice({ ...post, title: "", deleted: true }));
+      await emitServerEvent(eventName, { postId: post.id, groupId: post.groupId });
 
-    expect(await screen.findByText("This post was removed")).toBeOnTheScreen();
-  });
+      expect(await screen.findByText("This post was removed")).toBeOnTheScreen();
+    },
+  );
 
   it("says when a source is no longer readable", async () => {
     mockNotices(buildNotice({ source: null }));
@@ -147,8 +148,7 @@ describe("push", () => {
 
   it("opens the system settings from Me when the permission is denied", async () => {
     const device = buildDeviceServices({ pushService: new FakePushService("denied") });
-    await renderApp(device);
-    await userEvent.press(await screen.findByText("Me"));
+    await renderTab("Me", device);
 
     await pressButton(/^Alerts/);
 

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildGroup, buildPage, buildPost } from "../../testing/builders";
+import { mockFeed } from "../../testing/mockFeed";
 import {
   buildErrorResponse,
   buildNetworkError,
@@ -18,9 +19,7 @@ const readStoredText = () => [...device.stateStorage.values.values()].join();
 
 async function openFeed(group = helpStore) {
   mockEndpoint("get", "/groups", buildPage([group, buildGroup()]));
-  mockEndpoint("get", "/groups/group-help/posts", ({ query }) =>
-    buildPage(query.needsConfirmation ? [] : [post]),
-  );
+  mockFeed({ groupId: helpStore.id, posts: [post] });
   const app = await renderApp(device);
   await screen.findByText(post.title);
   return app;

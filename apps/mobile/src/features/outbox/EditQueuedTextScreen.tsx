@@ -32,6 +32,8 @@ export function EditQueuedTextScreen({ route }: StaticScreenProps<{ itemId: stri
   const { isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(({ text }) => {
+    // The first press of a double tap has already closed the screen.
+    if (!navigation.isFocused()) return;
     dispatch(itemEdited({ id: itemId, text }));
     navigation.goBack();
   });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildPage, buildPost, buildTokens } from "../../testing/builders";
+import { buildPost, buildTokens } from "../../testing/builders";
 import { buildQueueItem } from "../../testing/createQueueStore";
+import { mockFeed } from "../../testing/mockFeed";
 import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
 import { buildPickedFile } from "../../testing/testFileServices";
@@ -130,9 +131,7 @@ describe("a post whose response was lost", () => {
 
   it("is shown once when the feed lists it", async () => {
     const post = buildPost(requests[0].body);
-    mockEndpoint("get", "/groups/:groupId/posts", ({ query }) =>
-      buildPage(query.needsConfirmation ? [] : [post]),
-    );
+    mockFeed({ posts: [post] });
 
     await app.emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
 

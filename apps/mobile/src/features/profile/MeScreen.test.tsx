@@ -3,14 +3,8 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { CurrentUser } from "../../api/schema";
 import { buildCurrentUser } from "../../testing/builders";
 import { buildErrorResponse, mockEndpoint } from "../../testing/mockServer";
-import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
+import { fillField, pressButton, renderScreen, renderTab } from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
-
-async function openMeTab(device = buildDeviceServices()) {
-  const app = await renderApp(device);
-  await userEvent.press(await screen.findByText("Me"));
-  return app;
-}
 
 /** Answers `method path` with the changed user, whom `GET /me` returns from then on. */
 function mockUserChange(method: "put" | "patch", path: string, changes: Partial<CurrentUser>) {
@@ -27,7 +21,7 @@ async function selectStatus(name: string) {
 
 it("starts private time without an end", async () => {
   const requests = mockUserChange("put", "/me/status", { status: "private" });
-  await openMeTab();
+  await renderTab("Me");
 
   await selectStatus("Private time");
   await pressButton("No end");
@@ -39,7 +33,7 @@ it("starts private time without an end", async () => {
 it("ends private time", async () => {
   mockEndpoint("get", "/me", buildCurrentUser({ status: "private" }));
   const requests = mockUserChange("put", "/me/status", { status: "working" });
-  await openMeTab();
+  await renderTab("Me");
 
   await selectStatus("Working");
 
@@ -49,7 +43,7 @@ it("ends private time", async () => {
 it("stays on Working when private time is refused", async () => {
   const message = "Choose an end time in the future.";
   mockEndpoint("put", "/me/status", buildErrorResponse(422, "invalid_field", message));
-  await openMeTab();
+  await renderTab("Me");
 
   await selectStatus("Private time");
   await pressButton(/^In 1 hour/);
@@ -60,12 +54,12 @@ it("stays on Working when private time is refused", async () => {
 
 it("keeps the chosen appearance across a restart", async () => {
   const device = buildDeviceServices();
-  const { closeApp } = await openMeTab(device);
+  const { closeApp } = await renderTab("Me", device);
   await pressButton(/^Appearance/);
   await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
 
   await closeApp();
-  await openMeTab(device);
+  await renderTab("Me", device);
 
   expect(await screen.findByText("Dark")).toBeOnTheScreen();
   expect(device.setAppearance).toHaveBeenLastCalledWith("dark");
@@ -73,7 +67,7 @@ it("keeps the chosen appearance across a restart", async () => {
 
 it("shows a saved name on the Me tab", async () => {
   const requests = mockUserChange("patch", "/me", { displayName: "Ren S." });
-  await openMeTab();
+  await renderTab("Me");
   await screen.findByText("Ren Sato");
   await pressButton("Edit profile");
 

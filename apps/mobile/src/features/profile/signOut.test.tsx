@@ -1,11 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildNetworkError, mockEndpoint } from "../../testing/mockServer";
-import { pressButton, renderApp } from "../../testing/renderScreen";
+import { pressButton, renderTab } from "../../testing/renderScreen";
 
 async function signOutFromMeTab() {
-  const app = await renderApp();
-  await userEvent.press(await screen.findByText("Me"));
+  const app = await renderTab("Me");
   await pressButton("Sign out");
   await pressButton("Sign out of this phone");
   await screen.findByRole("button", { name: "Send me a code" });

@@ -93,3 +93,17 @@ it("opens a tag's feed from its label on a post", async () => {
 
   expect(await screen.findByText("Fire drill")).toBeOnTheScreen();
 });
+
+it("closes a tag's feed when the user loses its group", async () => {
+  mockEndpoint("get", POSTS_PATH, buildPage([buildPost({ title: "Door code" })]));
+  const { emitServerEvent } = await renderScreen("TagFeed", {
+    groupId: HOME_STORE_ID,
+    tagId: tag.id,
+  });
+  await screen.findByText("Door code");
+  mockEndpoint("get", POSTS_PATH, buildErrorResponse(404, "not_found"));
+
+  await emitServerEvent("group:changed", { groupId: HOME_STORE_ID });
+
+  expect(await screen.findByText("Not available")).toBeOnTheScreen();
+});

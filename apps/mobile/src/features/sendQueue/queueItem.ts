@@ -14,7 +14,7 @@ export interface NewQueueItem<Kind extends QueueItemKind = QueueItemKind> {
   /** The request's `clientId`, which makes a resend idempotent. */
   id: string;
   kind: Kind;
-  /** The room, post or group within which items are sent in order. */
+  /** The room, post or group within which items of one kind are sent in order. */
   targetId: string;
   /** Names the item in the Outbox, such as "Post to Harbor Street". */
   label: string;

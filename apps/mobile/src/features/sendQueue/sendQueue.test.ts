@@ -6,7 +6,7 @@ import { saveLocalFile } from "../attachments/localFiles";
 import { sessionEnded, tokensReceived } from "../auth/authSlice";
 import { connectivityChanged } from "../connectivity/connectivitySlice";
 import { discardItem } from "./queueThunks";
-import { editingStarted, itemQueued, selectQueueItems } from "./sendQueueSlice";
+import { editingStarted, itemQueued, itemRetried, selectQueueItems } from "./sendQueueSlice";
 
 let device, store, attempts, apiClient;
 
@@ -45,6 +45,13 @@ it("holds back only the items of a busy target", () => {
   queueItem("3", { targetId: "b" });
 
   expect(getSentIds()).toEqual(["1", "3"]);
+});
+
+it("sends a confirmation while a comment on its post is unanswered", () => {
+  queueItem("1", { kind: "comment" });
+  queueItem("2", { kind: "confirmation" });
+
+  expect(getSentIds()).toEqual(["1", "2"]);
 });
 
 it("fails an item with the message of a 4xx, and sends the next", async () => {
@@ -182,6 +189,17 @@ describe("an item with two files", () => {
     await failAttempts(2, 503);
 
     expect(apiClient.sendRequest).toHaveBeenCalledTimes(2);
+  });
+
+  it("uploads again after a refusal, since the server may have deleted the files", async () => {
+    finishSecondUpload({ id: "second" });
+    await flushQueue();
+    await failAttempts(1, 422);
+
+    store.dispatch(itemRetried("1"));
+    await flushQueue();
+
+    expect(attempts[1].item.attachmentIds).toEqual(["uploaded", "uploaded"]);
   });
 
   it("keeps its local files until it is acknowledged", async () => {

@@ -53,10 +53,12 @@ export function createSendQueueMiddleware(senders: Sender[]): Middleware {
 function selectNextItem(state: RootState): QueueItem | undefined {
   if (!selectIsSignedIn(state) || !selectIsOnline(state)) return undefined;
 
-  const blockedTargetIds = new Set<string>();
+  const blockedKeys = new Set<string>();
   for (const item of selectQueueItems(state)) {
-    if (item.status === "waiting" && !blockedTargetIds.has(item.targetId)) return item;
-    if (item.status !== "failed") blockedTargetIds.add(item.targetId);
+    // With the kind in the key, an unsent comment does not block the confirmation of its post.
+    const key = `${item.kind}:${item.targetId}`;
+    if (item.status === "waiting" && !blockedKeys.has(key)) return item;
+    if (item.status !== "failed") blockedKeys.add(key);
   }
   return undefined;
 }

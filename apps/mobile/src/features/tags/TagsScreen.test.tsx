@@ -2,20 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import { buildPage, buildTag, HOME_STORE_ID } from "../../testing/builders";
 import { mockEndpoint } from "../../testing/mockServer";
-import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
+import { fillField, pressButton, renderTab } from "../../testing/renderScreen";
 
 function mockTags(tags) {
   mockEndpoint("get", "/groups/:groupId/tags", buildPage(tags));
 }
 
-function renderTagsTab() {
-  const params = { screen: "Tabs", params: { screen: "Tags" } };
-  return renderApp(undefined, { routes: [{ name: "Main", params }] });
-}
-
 it("updates a tag's count and latest title when the server announces a post", async () => {
   mockTags([buildTag({ name: "Safety", postCount: 1 })]);
-  const { emitServerEvent } = await renderTagsTab();
+  const { emitServerEvent } = await renderTab("Tags");
   await screen.findByRole("button", { name: "Safety, 1 post" });
   mockTags([buildTag({ name: "Safety", postCount: 2, latestPostTitle: "Fire drill" })]);
 
@@ -27,7 +22,7 @@ it("updates a tag's count and latest title when the server announces a post", as
 
 it("filters the tags by name, in any character width", async () => {
   mockTags([buildTag({ name: "Safety" }), buildTag({ name: "Menu" })]);
-  await renderTagsTab();
+  await renderTab("Tags");
 
   await fillField("Search tags", "ＭＥＮ ");
 
@@ -36,7 +31,7 @@ it("filters the tags by name, in any character width", async () => {
 });
 
 it("offers to write a post in a group without tags", async () => {
-  await renderTagsTab();
+  await renderTab("Tags");
   await screen.findByText("No tags yet");
 
   await pressButton("Write a post");

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 
-import { isNotFoundError } from "../../api/apiError";
+import { getReadableData } from "../../api/getReadableData";
 import type { GroupMember } from "../../api/schema";
 import { NoResultsView } from "../../components/NoResultsView";
 import { QueryList } from "../../components/QueryList";
@@ -19,7 +19,7 @@ export function TeamScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const [searchText, setSearchText] = useState("");
   const group = useListGroupsQuery().data?.find(({ id }) => id === groupId);
   const membersQuery = useListMembersQuery(groupId);
-  const allMembers = isNotFoundError(membersQuery.error) ? undefined : membersQuery.currentData;
+  const allMembers = getReadableData(membersQuery);
   const members = allMembers?.filter((member) => matchesSearch(member, searchText));
 
   const header = (

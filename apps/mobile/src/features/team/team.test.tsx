@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import type { GroupMember, UserSummary } from "../../api/schema";
+import type { GroupMember } from "../../api/schema";
 import {
   buildMember,
   buildPage,
@@ -8,6 +8,7 @@ import {
   buildUser,
   HOME_STORE_ID,
 } from "../../testing/builders";
+import { mockFeed } from "../../testing/mockFeed";
 import { buildNetworkError, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 
@@ -16,13 +17,6 @@ const MOON_LABEL = "On private time";
 function renderTeam(...members: GroupMember[]) {
   mockEndpoint("get", "/groups/:groupId/members", buildPage(members));
   return renderScreen("Team", { groupId: HOME_STORE_ID });
-}
-
-function mockFeed(author: UserSummary) {
-  const post = buildPost({ author });
-  return mockEndpoint("get", "/groups/:groupId/posts", ({ query }) =>
-    buildPage(query.needsConfirmation ? [] : [post]),
-  );
 }
 
 it("marks a helper and names their store", async () => {
@@ -46,7 +40,7 @@ it("opens the profile sheet from an avatar in the feed", async () => {
   const author = buildUser();
   const details = { homeStoreName: "Old Town", createdAt: "2026-06-15T12:00Z", isActive: true };
   mockEndpoint("get", `/users/${author.id}`, { ...author, ...details });
-  mockFeed(author);
+  mockFeed({ posts: [buildPost({ author })] });
   await renderApp();
 
   await pressButton("Profile of Tom Becker");
@@ -65,7 +59,7 @@ it("shows the known status in the profile sheet when the server is unreachable",
 
 it("shows a colleague's moon in the feed without refetching it", async () => {
   const author = buildUser();
-  const requests = mockFeed(author);
+  const requests = mockFeed({ posts: [buildPost({ author })] });
   const { emitServerEvent } = await renderApp();
   await screen.findByText("Tom Becker");
   const requestCount = requests.length;

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import PencilIcon from "lucide-react-native/icons/pencil";
 import TagIcon from "lucide-react-native/icons/tag";
 
-import { isNotFoundError } from "../../../api/apiError";
+import { getReadableData } from "../../../api/getReadableData";
 import type { CurrentUser, GroupDetails } from "../../../api/schema";
 import { Card } from "../../../components/Card";
 import { MenuRow } from "../../../components/MenuRow";
@@ -28,7 +28,7 @@ const TYPE_NAMES = { store: "Store", free: "Free group", hq: "Headquarters" };
 export function GroupSettingsScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const groupQuery = useGetGroupDetailsQuery({ groupId: route.params.groupId });
   const { data: user } = useGetCurrentUserQuery();
-  const group = isNotFoundError(groupQuery.error) ? undefined : groupQuery.currentData;
+  const group = getReadableData(groupQuery);
   const subtitle =
     group && `${TYPE_NAMES[group.type]} · ${formatCount(group.memberCount, "member")}`;
 

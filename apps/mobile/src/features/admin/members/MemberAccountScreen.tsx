@@ -4,7 +4,7 @@ import CalendarIcon from "lucide-react-native/icons/calendar";
 import MailIcon from "lucide-react-native/icons/mail";
 import { StyleSheet, View } from "react-native";
 
-import { isNotFoundError } from "../../../api/apiError";
+import { getReadableData } from "../../../api/getReadableData";
 import type { MemberAccount } from "../../../api/schema";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
@@ -28,7 +28,7 @@ import { RoleRow } from "./RoleRow";
 
 export function MemberAccountScreen({ route }: StaticScreenProps<{ userId: string }>) {
   const memberQuery = useGetMemberAccountQuery({ userId: route.params.userId });
-  const member = isNotFoundError(memberQuery.error) ? undefined : memberQuery.currentData;
+  const member = getReadableData(memberQuery);
 
   return (
     <Screen header={<ScreenHeader title="Member" />} background="background">

@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import InfoIcon from "lucide-react-native/icons/info";
 
-import { isNotFoundError } from "../../../api/apiError";
+import { getReadableData } from "../../../api/getReadableData";
 import type { RoomResponse } from "../../../api/schema";
 import { HeaderIconButton } from "../../../components/HeaderIconButton";
 import { QueryFallback } from "../../../components/QueryFallback";
@@ -16,9 +16,9 @@ import { Conversation } from "./Conversation";
 
 export function RoomScreen({ route }: StaticScreenProps<{ roomId: string }>) {
   const roomQuery = useGetRoomQuery(route.params.roomId, { refetchOnMountOrArgChange: true });
-  const room = roomQuery.currentData;
+  const room = getReadableData(roomQuery);
 
-  if (!room || isNotFoundError(roomQuery.error)) {
+  if (!room) {
     return (
       <Screen header={<ScreenHeader title="Talk" />}>
         <QueryFallback query={roomQuery} />

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import LockIcon from "lucide-react-native/icons/lock";
 import { StyleSheet, View } from "react-native";
 
-import { isNotFoundError } from "../../../api/apiError";
+import { getReadableData } from "../../../api/getReadableData";
 import type { RoomResponse } from "../../../api/schema";
 import { Card } from "../../../components/Card";
 import { IconText } from "../../../components/IconText";
@@ -22,7 +22,7 @@ import { RoomSettingsCard } from "./RoomSettingsCard";
 
 export function RoomDetailsScreen({ route }: StaticScreenProps<{ roomId: string }>) {
   const roomQuery = useGetRoomQuery(route.params.roomId);
-  const room = isNotFoundError(roomQuery.error) ? undefined : roomQuery.currentData;
+  const room = getReadableData(roomQuery);
 
   return (
     <Screen background="background" header={<ScreenHeader title="Room details" />}>

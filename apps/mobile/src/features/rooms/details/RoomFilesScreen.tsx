@@ -3,7 +3,6 @@ import { isSameDay } from "date-fns/isSameDay";
 import ImagesIcon from "lucide-react-native/icons/images";
 import { StyleSheet, View } from "react-native";
 
-import { isNotFoundError } from "../../../api/apiError";
 import { usePageItems } from "../../../api/pagination";
 import type { AttachmentResponse, MessageResponse } from "../../../api/schema";
 import { EmptyView } from "../../../components/EmptyView";
@@ -46,7 +45,7 @@ export function RoomFilesScreen({ route }: StaticScreenProps<{ roomId: string }>
       <OfflineBanner text="Offline – showing the saved list" />
       <QueryList
         query={filesQuery}
-        items={messages && !isNotFoundError(filesQuery.error) ? groupFiles(messages) : undefined}
+        items={messages && groupFiles(messages)}
         renderItem={({ item: { sender, sentAt, files } }) => (
           <View style={styles.group}>
             <SectionTitle title={sender.displayName} detail={capitalizeText(formatDay(sentAt))} />

@@ -1,29 +1,23 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildPage } from "../../../testing/builders";
 import { mockEndpoint } from "../../../testing/mockServer";
-import { fillField, pressButton, renderApp, renderScreen } from "../../../testing/renderScreen";
+import { fillField, pressButton, renderScreen, renderTab } from "../../../testing/renderScreen";
 import { buildMessage, buildRoom, mockRoom, PARTNER } from "../../../testing/rooms";
-
-async function renderTalkTab() {
-  const app = await renderApp();
-  await userEvent.press(await screen.findByText("Talk"));
-  return app;
-}
 
 const findRow = (name) => screen.findByRole("button", { name });
 
 it("does not list an empty room that the other person opened", async () => {
   mockRoom([], { name: null, createdBy: PARTNER.id });
 
-  await renderTalkTab();
+  await renderTab("Talk");
 
   expect(await screen.findByText("Start a room with your teammates")).toBeOnTheScreen();
 });
 
 it("previews a new message and counts a repeated event once", async () => {
   mockRoom();
-  const { emitServerEvent } = await renderTalkTab();
+  const { emitServerEvent } = await renderTab("Talk");
   await findRow(/^Weekend crew, No messages yet/);
 
   await emitServerEvent("message:new", buildMessage(1));
@@ -40,7 +34,7 @@ it("searches the rooms of every page, in any character width", async () => {
   mockEndpoint("get", "/rooms", ({ query }) =>
     query.cursor ? buildPage([laterRoom]) : buildPage([buildRoom()], "next"),
   );
-  await renderTalkTab();
+  await renderTab("Talk");
   await findRow(/^Weekend crew/);
 
   await fillField("Search rooms and people", "posレジ");
