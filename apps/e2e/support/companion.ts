@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { openAdmin } from "./admin";
 import { type Account, callApi } from "./api";
-import { getButton, openTab } from "./locators";
+import { getButton } from "./locators";
 
 export async function createKeyHeaders(hqAdmin: Account) {
   const { secret } = await callApi(hqAdmin, "POST", "/api-keys", { name: "Tool" });
@@ -9,7 +10,6 @@ export async function createKeyHeaders(hqAdmin: Account) {
 }
 
 export async function openCompanionTools(page: Page) {
-  await openTab(page, "Me");
-  await getButton(page, /^Admin/).click();
+  await openAdmin(page);
   await getButton(page, /^Companion tools/).click();
 }

@@ -20,7 +20,7 @@ export function connectSocket({ tokens }: Account) {
   return io(API_URL, { transports: ["websocket"], forceNew: true, auth });
 }
 
-export async function emitMessage(socket: Socket, roomId: string, text: string) {
+async function emitMessage(socket: Socket, roomId: string, text: string) {
   const request = { roomId, text, clientId: randomUUID() };
   const acknowledgement = await socket.emitWithAck("message:send", request);
   if (!acknowledgement.ok) throw new Error(`message:send answered ${acknowledgement.status}`);

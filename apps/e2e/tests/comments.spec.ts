@@ -22,6 +22,7 @@ test("a question under a post notifies the manager, whose notice opens at it", a
   await getField(employeePage, "Your comment").fill(QUESTION);
   await getButton(employeePage, "Send comment").click();
 
+  await expect(managerPage.getByRole("tab", { name: /^1.*Notifications$/ })).toBeVisible();
   await getButton(managerPage, /^Ren Sato commented/).click();
   await expect(getText(managerPage, QUESTION)).toBeInViewport();
 });

@@ -1,4 +1,5 @@
 import { createPost } from "../support/api";
+import { fillPost } from "../support/editor";
 import { expect, test } from "../support/fixtures";
 import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 
@@ -10,9 +11,7 @@ test("check 2: a post that requires confirmation is pinned, and its tags count i
   const employeePage = await openApp(employee);
   const managerPage = await openApp(manager);
 
-  await getButton(managerPage, "Write a post").click();
-  await getField(managerPage, "Title").fill("New allergen sheet");
-  await getField(managerPage, "Post text").fill("Read it before your next shift.");
+  await fillPost(managerPage, "New allergen sheet", "Read it before your next shift.");
   for (const tagName of ["Safety", "Menu"]) {
     await getButton(managerPage, "Add tag").click();
     await getField(managerPage, "Find or create a tag").fill(tagName);

@@ -4,6 +4,7 @@ import { openAdmin, openSwitcher, readHelpCode } from "../support/admin";
 import { type Account, callApi, createMember, createPost, createStore } from "../support/api";
 import { test as baseTest, expect } from "../support/fixtures";
 import { getButton, getField, getText, openTab } from "../support/locators";
+import { goOffline } from "../support/network";
 
 const SHORT_MEMBERSHIP_MS = 10_000;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -75,8 +76,7 @@ test("a help store and its posts expire while the phone is offline", async ({
   await approveRequest(manager, DAY_MS);
   await getButton(helperPage, "Open the store").click();
   await getText(helperPage, "Door code").waitFor();
-  await helperPage.context().setOffline(true);
-  await getText(helperPage, "Offline – showing saved posts").waitFor();
+  await goOffline(helperPage);
 
   await helperPage.clock.setSystemTime(Date.now() + 2 * DAY_MS);
 

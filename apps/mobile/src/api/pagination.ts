@@ -23,3 +23,9 @@ export function usePageItems<Item>(
   const pages = getReadableData(query)?.pages;
   return useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 }
+
+/** Mutates `pages` so that they start with `newItem`, unless they already contain it. */
+export function prependItem<Item extends { id: string }>(pages: Page<Item>[], newItem: Item): void {
+  const isListed = pages.some((page) => page.items.some(({ id }) => id === newItem.id));
+  if (!isListed) pages[0]?.items.unshift(newItem);
+}

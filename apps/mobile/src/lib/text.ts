@@ -12,8 +12,12 @@ export function isSameText(first: string, second: string): boolean {
   return foldText(first) === foldText(second);
 }
 
-export function containsText(text: string, searchText: string): boolean {
-  return foldText(text).includes(foldText(searchText).trim());
+/** Whether `text` contains each word of `searchText`, in any order. */
+export function containsWords(text: string, searchText: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(searchText)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
 }
 
 export function capitalizeText(text: string): string {
@@ -26,6 +30,10 @@ export function formatNumber(value: number): string {
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPersonCount(count: number): string {
+  return formatCount(count, "person", "people");
 }
 
 export function getFirstName(displayName: string): string {

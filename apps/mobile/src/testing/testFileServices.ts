@@ -1,6 +1,6 @@
 import type { FileServices, LocalFileStorage, PickedFile } from "../device/FileServices";
 
-export class InMemoryLocalFileStorage implements LocalFileStorage {
+class InMemoryLocalFileStorage implements LocalFileStorage {
   private readonly urisByLocalId = new Map<string, string>();
 
   async saveFile(localId: string, pickedUri: string) {

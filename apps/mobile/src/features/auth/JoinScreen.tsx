@@ -9,7 +9,7 @@ import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
 import { setServerError } from "../../components/setServerError";
 import { useAppDispatch } from "../../device/appServices";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { useVerifyCodeMutation } from "./authApi";
 import { AuthStep } from "./AuthStep";
 import { INVITE_CODE_FIELD } from "./inviteCodeField";
@@ -44,14 +44,10 @@ export function JoinScreen({ route }: JoinScreenProps) {
       <FormField
         control={form.control}
         name="displayName"
-        rules={{
-          validate: (name) =>
-            validateRequiredText(
-              name,
-              fieldLimits.VerifyCodeRequest.displayName,
-              "Enter your name.",
-            ),
-        }}
+        rules={buildRequiredTextRules(
+          fieldLimits.VerifyCodeRequest.displayName,
+          "Enter your name.",
+        )}
         label="Your name"
         placeholder="First and last name"
         icon={UserRoundIcon}

@@ -10,7 +10,7 @@ import { Touchable } from "../../components/Touchable";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { DueTime } from "../posts/DueTime";
-import { ProgressLine } from "../posts/PostRow";
+import { ProgressLine } from "../posts/ProgressLine";
 import type { QueueItem } from "../sendQueue/queueItem";
 import { QueueStatusText } from "../sendQueue/QueueStatusText";
 import { describeBroadcast, isBroadcastOpen } from "./broadcastRules";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { fieldLimits } from "../../api/fieldLimits";
 import { FieldError } from "../../components/FieldError";
 import { TileButton } from "../../components/TileButton";
-import { validateRequiredText } from "../../lib/validation";
+import { validateTextLength } from "../../lib/validation";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { ComposerField } from "../mentions/ComposerField";
@@ -21,7 +21,7 @@ interface CommentComposerProps {
 export function CommentComposer({ controller, onSend }: CommentComposerProps) {
   const { data: currentUser } = useGetCurrentUserQuery();
   const hasText = controller.value.text.trim() !== "";
-  const errorMessage = validateRequiredText(controller.value.text, TEXT_LIMITS, "");
+  const errorMessage = validateTextLength(controller.value.text, TEXT_LIMITS);
 
   return (
     <View style={styles.composer}>

@@ -6,7 +6,7 @@ import { useSelector } from "react-redux";
 import type { CommentResponse } from "../../api/schema";
 import { ActionSheet } from "../../components/ActionSheet";
 import { copyText } from "../../components/copyText";
-import { PromptSheet } from "../../components/PromptSheet";
+import { MutationPrompt } from "../../components/MutationPrompt";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { CommentLayout } from "./CommentLayout";
 import { useDeleteCommentMutation } from "./commentsApi";
@@ -19,7 +19,7 @@ interface CommentRowProps {
 export function CommentRow({ comment, canManage }: CommentRowProps) {
   const isAuthor = useSelector(selectCurrentUserId) === comment.author.id;
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
-  const [deleteComment, { isLoading: isDeleting }] = useDeleteCommentMutation();
+  const [deleteComment] = useDeleteCommentMutation();
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -40,14 +40,13 @@ export function CommentRow({ comment, canManage }: CommentRowProps) {
         />
       )}
       {openSheet === "delete" && (
-        <PromptSheet
+        <MutationPrompt
           icon={TrashIcon}
           tone="error"
           title="Delete this comment?"
           message="It will be gone for everyone. This can't be undone."
           acceptLabel="Delete for everyone"
-          isLoading={isDeleting}
-          onAccept={() => deleteComment(comment).then(closeSheet)}
+          sendMutation={() => deleteComment(comment)}
           onClose={closeSheet}
         />
       )}

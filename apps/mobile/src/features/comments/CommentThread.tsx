@@ -1,15 +1,13 @@
 import type { PropsWithChildren } from "react";
 import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
-import { useSelector } from "react-redux";
 
 import type { PostResponse } from "../../api/schema";
 import { ScrollContent } from "../../components/ScrollContent";
 import { useAppDispatch } from "../../device/appServices";
 import { spacing } from "../../theme/tokens";
-import { composerDraftChanged, selectComposerDraft } from "../mentions/composerDraftsSlice";
 import { MentionPicker } from "../mentions/MentionPicker";
-import { useMentionInput } from "../mentions/useMentionInput";
+import { useComposerDraft } from "../mentions/useComposerDraft";
 import { usePostMembers } from "../posts/usePostMembers";
 import { CommentComposer } from "./CommentComposer";
 import { CommentList } from "./CommentList";
@@ -31,10 +29,7 @@ export function CommentThread({
 }: PropsWithChildren<CommentThreadProps>) {
   const dispatch = useAppDispatch();
   const members = usePostMembers(post);
-  const draft = useSelector((state: RootState) => selectComposerDraft(state, post.id));
-  const controller = useMentionInput(draft, (value) =>
-    dispatch(composerDraftChanged({ ...value, targetId: post.id })),
-  );
+  const controller = useComposerDraft(post.id);
   const { scrollViewProps, contentRef, targetRowRef } = useThreadScrolling(controller.inputRef);
 
   return (

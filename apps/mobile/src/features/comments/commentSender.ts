@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
+import { prependItem } from "../../api/pagination";
 import type { Mention, PostResponse } from "../../api/schema";
 import type { AppThunk } from "../../device/appServices";
 import {
@@ -51,10 +52,9 @@ export const commentSender: Sender<"comment"> = {
 
       // Replaces the queued row at once, without waiting for the list's refetch.
       dispatch(
-        commentsApi.util.updateQueryData("listComments", { postId }, ({ pages }) => {
-          const isListed = pages.some((page) => page.items.some(({ id }) => id === comment.id));
-          if (!isListed) pages[0]?.items.unshift(comment);
-        }),
+        commentsApi.util.updateQueryData("listComments", { postId }, ({ pages }) =>
+          prependItem(pages, comment),
+        ),
       );
     },
 };

@@ -6,13 +6,13 @@ import type { ApiKeyResponse } from "../../api/schema";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { ListRow } from "../../components/ListRow";
-import { PromptSheet } from "../../components/PromptSheet";
+import { MutationPrompt } from "../../components/MutationPrompt";
 import { formatDay } from "../../lib/dates";
 import { useRevokeApiKeyMutation } from "./companionApi";
 
 export function ApiKeyRow({ apiKey }: { apiKey: ApiKeyResponse }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [revokeApiKey, { isLoading }] = useRevokeApiKeyMutation();
+  const [revokeApiKey] = useRevokeApiKeyMutation();
   const closeSheet = () => setIsSheetOpen(false);
   const usage = apiKey.lastUsedAt ? `used ${formatDay(apiKey.lastUsedAt)}` : "never used";
 
@@ -33,14 +33,13 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKeyResponse }) {
         }
       />
       {isSheetOpen && (
-        <PromptSheet
+        <MutationPrompt
           icon={KeyRoundIcon}
           tone="error"
           title={`Revoke “${apiKey.name}”?`}
           message="The tool that uses this key stops delivering at once. What it has already delivered stays. This can't be undone."
           acceptLabel="Revoke key"
-          isLoading={isLoading}
-          onAccept={() => revokeApiKey({ apiKeyId: apiKey.id }).then(closeSheet)}
+          sendMutation={() => revokeApiKey({ apiKeyId: apiKey.id })}
           onClose={closeSheet}
         />
       )}

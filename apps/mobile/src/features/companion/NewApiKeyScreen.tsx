@@ -14,7 +14,7 @@ import { ScrollContent } from "../../components/ScrollContent";
 import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { ApiKeySecretView } from "./ApiKeySecretView";
 import { useCreateApiKeyMutation } from "./companionApi";
 
@@ -47,14 +47,10 @@ function ApiKeyForm({ onCreate }: { onCreate: (apiKey: CreatedApiKey) => void })
         <FormField
           control={form.control}
           name="name"
-          rules={{
-            validate: (name) =>
-              validateRequiredText(
-                name,
-                fieldLimits.CreateApiKeyRequest.name,
-                "Enter the name of the tool.",
-              ),
-          }}
+          rules={buildRequiredTextRules(
+            fieldLimits.CreateApiKeyRequest.name,
+            "Enter the name of the tool.",
+          )}
           label="Name"
           placeholder="Staff survey"
           icon={KeyRoundIcon}

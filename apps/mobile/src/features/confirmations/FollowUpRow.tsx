@@ -5,13 +5,13 @@ import { Label } from "../../components/Label";
 import { SplitRow } from "../../components/SplitRow";
 import { Text } from "../../components/Text";
 import { formatTimestamp } from "../../lib/dates";
+import { formatPersonCount } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { countPendingMembers } from "../posts/confirmationRules";
 import { DueTime } from "../posts/DueTime";
 import { PostPreview } from "../posts/PostPreview";
-import { ProgressLine } from "../posts/PostRow";
-import { formatPersonCount } from "./reminderTexts";
+import { ProgressLine } from "../posts/ProgressLine";
 
 export const FollowUpRow = memo(function FollowUpRow({ post }: { post: PostResponse }) {
   const styles = useStyles();

@@ -8,8 +8,8 @@ import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { SwitchRow } from "../../components/SwitchRow";
 import { formatTime } from "../../lib/dates";
+import { formatPersonCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { formatPersonCount } from "./reminderTexts";
 
 interface RemindAllButtonProps {
   audience: ReminderAudience;

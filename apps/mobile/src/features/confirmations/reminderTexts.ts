@@ -1,13 +1,8 @@
 import { isToday } from "date-fns/isToday";
 
 import { formatDayAndTime, formatTime } from "../../lib/dates";
-import { formatCount } from "../../lib/text";
 
 /** "at 8:30" for today, otherwise "yesterday, 8:30". */
 export function formatReminderTime(time: string): string {
   return isToday(time) ? `at ${formatTime(time)}` : formatDayAndTime(time);
-}
-
-export function formatPersonCount(count: number): string {
-  return formatCount(count, "person", "people");
 }

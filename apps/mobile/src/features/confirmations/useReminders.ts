@@ -4,10 +4,10 @@ import { useSelector } from "react-redux";
 
 import type { PendingMember, SendRemindersRequest } from "../../api/schema";
 import { showToast } from "../../components/toast";
+import { formatPersonCount } from "../../lib/text";
 import { useCurrentTime } from "../../lib/useCurrentTime";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { useSendRemindersMutation } from "./followUpApi";
-import { formatPersonCount } from "./reminderTexts";
 
 export function useReminders(postId: string) {
   const currentUserId = useSelector(selectCurrentUserId);

@@ -7,7 +7,7 @@ import { FieldError } from "../../components/FieldError";
 import { GrowingTextInput } from "../../components/GrowingTextInput";
 import { Text } from "../../components/Text";
 import { countCharacters, formatNumber } from "../../lib/text";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { MentionInput } from "../mentions/MentionInput";
 import type { MentionController } from "../mentions/useMentionInput";
@@ -18,13 +18,11 @@ const LIMITS = fieldLimits.CreatePostRequest;
 export function PostTextFields({ bodyController }: { bodyController: MentionController }) {
   const title = useController<PostFormValues, "title">({
     name: "title",
-    rules: {
-      validate: (text) => validateRequiredText(text, LIMITS.title, "Give your post a title."),
-    },
+    rules: buildRequiredTextRules(LIMITS.title, "Give your post a title."),
   });
   const body = useController<PostFormValues, "body">({
     name: "body",
-    rules: { validate: (text) => validateRequiredText(text, LIMITS.body, "Write a few words.") },
+    rules: buildRequiredTextRules(LIMITS.body, "Write a few words."),
   });
   // Lets the form focus the body when it is invalid.
   useImperativeHandle(body.field.ref, () => bodyController.inputRef.current);

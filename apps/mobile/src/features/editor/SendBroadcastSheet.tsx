@@ -3,9 +3,8 @@ import StoreIcon from "lucide-react-native/icons/store";
 
 import { isApiError } from "../../api/apiError";
 import { PromptSheet } from "../../components/PromptSheet";
-import { formatCount } from "../../lib/text";
+import { formatCount, formatPersonCount } from "../../lib/text";
 import { useGetBroadcastAudienceQuery } from "../broadcasts/broadcastsApi";
-import { formatPersonCount } from "../confirmations/reminderTexts";
 import { type BroadcastTarget, describeTarget, getStoreSelection } from "../posts/broadcastTarget";
 
 interface SendBroadcastSheetProps {

@@ -6,8 +6,8 @@ import { fieldLimits } from "../../api/fieldLimits";
 import type { TagSummary } from "../../api/schema";
 import { Chip, ChipRow } from "../../components/Chip";
 import { FormField } from "../../components/FormField";
-import { containsText, isSameText } from "../../lib/text";
-import { validateRequiredText } from "../../lib/validation";
+import { containsWords, isSameText } from "../../lib/text";
+import { validateTextLength } from "../../lib/validation";
 import type { PostFormValues } from "./postForm";
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -22,7 +22,7 @@ export function TagPicker({ tags, onPick }: TagPickerProps) {
   const form = useFormContext<PostFormValues>();
   const typedName = useWatch({ control: form.control, name: "typedTagName" }).trim();
   const suggestions = tags
-    .filter((tag) => containsText(tag.name, typedName))
+    .filter((tag) => containsWords(tag.name, typedName))
     .slice(0, MAX_SUGGESTION_COUNT);
   const existingTag = tags.find((tag) => isSameText(tag.name, typedName));
 
@@ -36,9 +36,7 @@ export function TagPicker({ tags, onPick }: TagPickerProps) {
         control={form.control}
         name="typedTagName"
         rules={{
-          validate: (name) =>
-            name.trim() === "" ||
-            validateRequiredText(name, fieldLimits.CreatePostRequest.tagNames, ""),
+          validate: (name) => validateTextLength(name, fieldLimits.CreatePostRequest.tagNames),
         }}
         label="Find or create a tag"
         icon={TagIcon}

@@ -11,7 +11,7 @@ import type { MenuRowProps } from "../../components/MenuRow";
 import { Text } from "../../components/Text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { useGetCurrentUserQuery } from "../auth/authApi";
+import { useIsHqAdmin } from "../auth/useIsHqAdmin";
 import { GROUP_ICONS } from "../groups/GroupTile";
 import { describeTarget } from "../posts/broadcastTarget";
 import type { PostFormValues } from "./postForm";
@@ -23,7 +23,7 @@ interface TargetFieldProps {
 
 export function TargetField({ groups, onChooseStores }: TargetFieldProps) {
   const styles = useStyles();
-  const isHqAdmin = useGetCurrentUserQuery().data?.role === "hq_admin";
+  const isHqAdmin = useIsHqAdmin();
   const { control, setValue } = useFormContext<PostFormValues>();
   const [groupId, broadcastTarget] = useWatch({ control, name: ["groupId", "broadcastTarget"] });
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -13,8 +13,8 @@ import { ActionSheet } from "../../components/ActionSheet";
 import { copyText } from "../../components/copyText";
 import { HeaderIconButton } from "../../components/HeaderIconButton";
 import { useTheme } from "../../theme/useTheme";
-import { useGetCurrentUserQuery } from "../auth/authApi";
 import { selectCurrentUserId } from "../auth/authSlice";
+import { useIsHqAdmin } from "../auth/useIsHqAdmin";
 import { useConfirmationExport } from "../confirmations/useConfirmationExport";
 import { DeletePostSheet } from "../posts/DeletePostSheet";
 
@@ -22,7 +22,7 @@ export function PostMenuButton({ post }: { post: PostResponse }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isAuthor = useSelector(selectCurrentUserId) === post.authorId;
-  const isHqAdmin = useGetCurrentUserQuery().data?.role === "hq_admin";
+  const isHqAdmin = useIsHqAdmin();
   const canEdit = post.broadcastId ? isHqAdmin : isAuthor;
   const canDelete = post.broadcastId ? isHqAdmin : isAuthor || post.canManage;
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);

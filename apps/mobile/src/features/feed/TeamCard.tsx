@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import UsersRoundIcon from "lucide-react-native/icons/users-round";
 
-import { formatCount } from "../../lib/text";
+import { formatPersonCount } from "../../lib/text";
 import { useCurrentGroup } from "../groups/useCurrentGroup";
 import { ShortcutCard } from "./ShortcutCard";
 
@@ -14,7 +14,7 @@ export function TeamCard() {
     <ShortcutCard
       icon={UsersRoundIcon}
       title="Team"
-      detail={formatCount(group.memberCount, "person", "people")}
+      detail={formatPersonCount(group.memberCount)}
       onPress={() => navigation.navigate("Team", { groupId: group.id })}
     />
   );

@@ -13,7 +13,7 @@ import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
 import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { INVITE_CODE_FIELD } from "../auth/inviteCodeField";
 import {
   cacheOwnHelpMembership,
@@ -67,14 +67,10 @@ export function JoinHelpStoreScreen() {
         control={form.control}
         name="code"
         label="Help code"
-        rules={{
-          validate: (code) =>
-            validateRequiredText(
-              code,
-              fieldLimits.JoinHelpStoreRequest.code,
-              "Enter the help code.",
-            ),
-        }}
+        rules={buildRequiredTextRules(
+          fieldLimits.JoinHelpStoreRequest.code,
+          "Enter the help code.",
+        )}
       />
       <Card>
         <LastDayRow expiresAt={expiresAtField.value} onChange={expiresAtField.onChange} />

@@ -2,19 +2,16 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { NoticeFilter } from "../../api/schema";
-import { Chip, ChipRow } from "../../components/Chip";
+import { ChoiceChips } from "../../components/ChoiceChips";
 import { Screen } from "../../components/Screen";
 import { TabHeader } from "../../components/TabHeader";
+import { capitalizeText } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { MarkAllReadButton } from "./MarkAllReadButton";
 import { NoticeList } from "./NoticeList";
 
-const FILTERS: { filter: NoticeFilter; label: string }[] = [
-  { filter: "all", label: "All" },
-  { filter: "unread", label: "Unread" },
-  { filter: "mentions", label: "Mentions" },
-];
+const FILTERS: NoticeFilter[] = ["all", "unread", "mentions"];
 
 export function NotificationsScreen() {
   const [selectedFilter, setSelectedFilter] = useState<NoticeFilter>("all");
@@ -22,19 +19,14 @@ export function NotificationsScreen() {
   return (
     <Screen header={<TabHeader title="Notifications" action={<MarkAllReadButton />} />}>
       <OfflineBanner text="Offline – showing saved notifications" />
-      <View role="radiogroup" aria-label="Show" style={styles.filters}>
-        <ChipRow>
-          {FILTERS.map(({ filter, label }) => (
-            <Chip
-              key={filter}
-              role="radio"
-              aria-checked={filter === selectedFilter}
-              text={label}
-              tone={filter === selectedFilter ? "inverse" : "neutral"}
-              onPress={() => setSelectedFilter(filter)}
-            />
-          ))}
-        </ChipRow>
+      <View style={styles.filters}>
+        <ChoiceChips
+          label="Show"
+          options={FILTERS}
+          selectedOption={selectedFilter}
+          formatOption={capitalizeText}
+          onSelect={setSelectedFilter}
+        />
       </View>
       <NoticeList key={selectedFilter} filter={selectedFilter} />
     </Screen>

@@ -10,7 +10,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { itemEdited } from "../sendQueue/sendQueueSlice";
 import { useEditedItem } from "../sendQueue/useEditedItem";
 
@@ -27,7 +27,7 @@ export function EditQueuedTextScreen({ route }: StaticScreenProps<{ itemId: stri
   const { field, fieldState } = useController({
     control: form.control,
     name: "text",
-    rules: { validate: (text) => validateRequiredText(text, TEXT_LIMIT, "Write a few words.") },
+    rules: buildRequiredTextRules(TEXT_LIMIT, "Write a few words."),
   });
   const { isDirty, isSubmitting } = form.formState;
 

@@ -5,21 +5,20 @@ import TrashIcon from "lucide-react-native/icons/trash";
 import { memo } from "react";
 import { View } from "react-native";
 
-import type { ConfirmationProgress, PostResponse } from "../../api/schema";
+import type { PostResponse } from "../../api/schema";
 import { IconText } from "../../components/IconText";
-import { ProgressBar } from "../../components/ProgressBar";
 import { SplitRow } from "../../components/SplitRow";
-import { Text } from "../../components/Text";
 import { formatCount, formatNumber } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { DocumentCount } from "../attachments/DocumentCount";
 import { ImageGrid } from "../attachments/ImageGrid";
-import { describeProgress, getConfirmedPercent, needsConfirmation } from "./confirmationRules";
+import { needsConfirmation } from "./confirmationRules";
 import { useLocallyConfirmedPost } from "./localConfirmations";
 import { MatchingFileNames } from "./MatchingFileNames";
 import { PostByline } from "./PostByline";
 import { PostPreview } from "./PostPreview";
+import { ProgressLine } from "./ProgressLine";
 import { TagLabels } from "./TagLabels";
 
 interface PostRowProps {
@@ -71,23 +70,7 @@ export const PostRow = memo(function PostRow({ searchText, ...props }: PostRowPr
   );
 });
 
-export function ProgressLine({ progress }: { progress: ConfirmationProgress }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.progressLine}>
-      <View style={styles.progressBar}>
-        <ProgressBar percent={getConfirmedPercent(progress)} />
-      </View>
-      <Text variant="caption" color="onSurfaceVariant">
-        {describeProgress(progress)}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
   row: { padding: spacing.lg, borderBottomWidth: 1, borderColor: colors.outline },
   marks: { flexDirection: "row", gap: spacing.md, marginLeft: "auto" },
-  progressLine: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  progressBar: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { prependItem } from "../../api/pagination";
 import type { CreatePostRequest, Mention } from "../../api/schema";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import type { Sender } from "../sendQueue/queueItem";
@@ -39,10 +40,9 @@ export const postSender: Sender<"post"> = {
 
       // Replaces the queued row at once, without waiting for the feed's refetch.
       dispatch(
-        postsApi.util.updateQueryData("listPosts", { groupId }, ({ pages }) => {
-          const isListed = pages.some((page) => page.items.some(({ id }) => id === post.id));
-          if (!isListed) pages[0]?.items.unshift(post);
-        }),
+        postsApi.util.updateQueryData("listPosts", { groupId }, ({ pages }) =>
+          prependItem(pages, post),
+        ),
       );
     },
 };

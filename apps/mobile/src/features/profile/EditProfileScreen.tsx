@@ -11,16 +11,16 @@ import { IconText } from "../../components/IconText";
 import { QueryFallback } from "../../components/QueryFallback";
 import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
-import { validateRequiredText } from "../../lib/validation";
+import { buildRequiredTextRules } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useUpdateProfileMutation } from "./profileApi";
 import { ProfilePhotoField } from "./ProfilePhotoField";
 
-function validateName(name: string): string | undefined {
-  const limit = fieldLimits.UpdateProfileRequest.displayName;
-  return validateRequiredText(name, limit, "Enter the name your team knows you by.");
-}
+const NAME_RULES = buildRequiredTextRules(
+  fieldLimits.UpdateProfileRequest.displayName,
+  "Enter the name your team knows you by.",
+);
 
 export function EditProfileScreen() {
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ export function EditProfileScreen() {
           <FormField
             control={form.control}
             name="displayName"
-            rules={{ validate: validateName }}
+            rules={NAME_RULES}
             label="Your name"
             autoComplete="name"
             autoCapitalize="words"

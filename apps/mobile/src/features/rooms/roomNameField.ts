@@ -1,5 +1,5 @@
 import { fieldLimits } from "../../api/fieldLimits";
-import { validateRequiredText } from "../../lib/validation";
+import { validateTextLength } from "../../lib/validation";
 
 export const ROOM_NAME_FIELD = {
   name: "name",
@@ -7,7 +7,6 @@ export const ROOM_NAME_FIELD = {
   placeholder: "Such as Weekend crew",
   autoCapitalize: "sentences",
   rules: {
-    validate: (name: string) =>
-      name.trim() === "" || validateRequiredText(name, fieldLimits.CreateRoomRequest.name, ""),
+    validate: (name: string) => validateTextLength(name, fieldLimits.CreateRoomRequest.name),
   },
 } as const;

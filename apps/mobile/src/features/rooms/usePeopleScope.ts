@@ -1,7 +1,7 @@
-import { useGetCurrentUserQuery } from "../auth/authApi";
+import { useIsHqAdmin } from "../auth/useIsHqAdmin";
 import type { PeopleFilter } from "../people/peopleApi";
 
 /** Whom the current user may pick for a room. */
 export function usePeopleScope(): PeopleFilter["scope"] {
-  return useGetCurrentUserQuery().data?.role === "hq_admin" ? "organization" : "shared_groups";
+  return useIsHqAdmin() ? "organization" : "shared_groups";
 }

@@ -4,7 +4,7 @@ import { isItemOfKind, type QueueItem, type QueueItemKind } from "./queueItem";
 import { selectQueueItems } from "./sendQueueSlice";
 
 /** The unsent items of `kind`, failed ones included, oldest first. `targetId` narrows them. */
-export function selectItemsOfKind<Kind extends QueueItemKind>(
+function selectItemsOfKind<Kind extends QueueItemKind>(
   state: RootState,
   kind: Kind,
   targetId?: string,

@@ -2,30 +2,30 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 
 import { getReadableData } from "../../api/getReadableData";
-import type { GroupMember } from "../../api/schema";
 import { NoResultsView } from "../../components/NoResultsView";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
 import { ListSectionTitle } from "../../components/SectionTitle";
-import { containsText, formatCount } from "../../lib/text";
+import { containsWords, formatPersonCount } from "../../lib/text";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
-import { useListGroupsQuery, useListMembersQuery } from "../groups/groupsApi";
+import { useListMembersQuery } from "../groups/groupsApi";
+import { useJoinedGroup } from "../groups/useJoinedGroup";
 import { TeamMemberRow } from "./TeamMemberRow";
 
 export function TeamScreen({ route }: StaticScreenProps<{ groupId: string }>) {
   const { groupId } = route.params;
   const [searchText, setSearchText] = useState("");
-  const group = useListGroupsQuery().data?.find(({ id }) => id === groupId);
+  const group = useJoinedGroup(groupId);
   const membersQuery = useListMembersQuery(groupId);
   const allMembers = getReadableData(membersQuery);
-  const members = allMembers?.filter((member) => matchesSearch(member, searchText));
+  const members = allMembers?.filter((member) => containsWords(member.displayName, searchText));
 
   const header = (
     <ScreenHeader
       title="Team"
-      subtitle={group && `${group.name} · ${formatCount(group.memberCount, "person", "people")}`}
+      subtitle={group && `${group.name} · ${formatPersonCount(group.memberCount)}`}
       below={
         <SearchField label="Search the team" value={searchText} onChangeText={setSearchText} />
       }
@@ -51,8 +51,4 @@ export function TeamScreen({ route }: StaticScreenProps<{ groupId: string }>) {
       />
     </Screen>
   );
-}
-
-function matchesSearch(member: GroupMember, searchText: string): boolean {
-  return searchText.split(/\s+/).every((word) => containsText(member.displayName, word));
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Role } from "../../../api/schema";
 import { Card } from "../../../components/Card";
+import { ChoiceChips } from "../../../components/ChoiceChips";
 import { FieldError } from "../../../components/FieldError";
 import { FormScreen } from "../../../components/FormScreen";
 import { MenuRow } from "../../../components/MenuRow";
@@ -17,7 +18,6 @@ import { formatCount } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { useGetCurrentUserQuery } from "../../auth/authApi";
 import { ROLE_NAMES } from "../../users/userTexts";
-import { ChoiceChips } from "../ChoiceChips";
 import type { StoreReference } from "../groups/storeReference";
 import { ROLES, ROLE_DESCRIPTIONS } from "../roles";
 import { useCreateInviteMutation } from "./invitesApi";

@@ -18,7 +18,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { Text } from "../../../components/Text";
 import { formatDay } from "../../../lib/dates";
 import { spacing } from "../../../theme/tokens";
-import { useGetCurrentUserQuery } from "../../auth/authApi";
+import { useIsHqAdmin } from "../../auth/useIsHqAdmin";
 import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { UserAvatar } from "../../users/UserAvatar";
 import { ROLE_NAMES } from "../../users/userTexts";
@@ -40,7 +40,7 @@ export function MemberAccountScreen({ route }: StaticScreenProps<{ userId: strin
 
 function AccountDetails({ member }: { member: MemberAccount }) {
   const navigation = useNavigation();
-  const isHqAdmin = useGetCurrentUserQuery().data?.role === "hq_admin";
+  const isHqAdmin = useIsHqAdmin();
 
   return (
     <ScrollContent>

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePageItems } from "../../../api/pagination";
+import { ChoiceChips } from "../../../components/ChoiceChips";
 import { EmptyView } from "../../../components/EmptyView";
 import { FloatingButton } from "../../../components/FloatingButton";
 import { Icon } from "../../../components/Icon";
@@ -21,7 +22,6 @@ import { ReadOnlyBanner } from "../../connectivity/OfflineBanner";
 import { useNameSearch } from "../../people/useNameSearch";
 import { UserAvatar } from "../../users/UserAvatar";
 import { ROLE_NAMES } from "../../users/userTexts";
-import { ChoiceChips } from "../ChoiceChips";
 import type { StoreReference } from "../groups/storeReference";
 import { type MemberFilter, useSearchMembersInfiniteQuery } from "./membersApi";
 

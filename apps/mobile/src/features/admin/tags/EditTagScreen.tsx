@@ -13,7 +13,7 @@ import { ListRow } from "../../../components/ListRow";
 import { PromptRow } from "../../../components/PromptRow";
 import { setServerError } from "../../../components/setServerError";
 import { formatCount } from "../../../lib/text";
-import { validateRequiredText } from "../../../lib/validation";
+import { buildRequiredTextRules } from "../../../lib/validation";
 import { useDeleteTagMutation, useUpdateTagMutation } from "./tagAdminApi";
 import { TagColorPicker } from "./TagColorPicker";
 
@@ -53,10 +53,7 @@ export function EditTagScreen({ route }: StaticScreenProps<{ tag: AdministeredTa
         control={form.control}
         name="name"
         label="Tag name"
-        rules={{
-          validate: (text) =>
-            validateRequiredText(text, fieldLimits.UpdateTagRequest.name, "Enter a name."),
-        }}
+        rules={buildRequiredTextRules(fieldLimits.UpdateTagRequest.name, "Enter a name.")}
       />
       <TagColorPicker value={colorField.value} onChange={colorField.onChange} />
       <Card>

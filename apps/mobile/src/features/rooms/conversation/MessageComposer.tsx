@@ -3,7 +3,6 @@ import SendIcon from "lucide-react-native/icons/send-horizontal";
 import XIcon from "lucide-react-native/icons/x";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 
 import { fieldLimits } from "../../../api/fieldLimits";
 import type { MessageResponse, RoomResponse } from "../../../api/schema";
@@ -13,13 +12,12 @@ import { IconButton } from "../../../components/IconButton";
 import { TileButton } from "../../../components/TileButton";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../../device/appServices";
-import { validateRequiredText } from "../../../lib/validation";
+import { validateTextLength } from "../../../lib/validation";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/tokens";
 import { AttachmentStrip } from "../../attachments/AttachmentStrip";
-import { composerDraftChanged, selectComposerDraft } from "../../mentions/composerDraftsSlice";
 import { ComposerField } from "../../mentions/ComposerField";
 import { MentionPicker } from "../../mentions/MentionPicker";
-import { useMentionInput } from "../../mentions/useMentionInput";
+import { useComposerDraft } from "../../mentions/useComposerDraft";
 import { queueMessages } from "../messageSender";
 import { useListRoomMembersQuery } from "../roomsApi";
 import { AvailabilityLine } from "./AvailabilityLine";
@@ -36,15 +34,12 @@ interface MessageComposerProps {
 export function MessageComposer({ room, replyTo, onClearReply, onSend }: MessageComposerProps) {
   const dispatch = useAppDispatch();
   const { data: members = [] } = useListRoomMembersQuery(room.id);
-  const draft = useSelector((state: RootState) => selectComposerDraft(state, room.id));
-  const controller = useMentionInput(draft, (value) =>
-    dispatch(composerDraftChanged({ ...value, targetId: room.id })),
-  );
+  const controller = useComposerDraft(room.id);
+  const { value: draft, inputRef } = controller;
   const { files, picker, removeFile, releaseFiles } = useStagedFiles();
-  const errorMessage = validateRequiredText(draft.text, fieldLimits.SendMessageRequest.text, "");
+  const errorMessage = validateTextLength(draft.text, fieldLimits.SendMessageRequest.text);
   const canSend = !errorMessage && (draft.text.trim() !== "" || files.length > 0);
 
-  const { inputRef } = controller;
   useEffect(() => {
     if (replyTo) inputRef.current?.focus();
   }, [replyTo, inputRef]);

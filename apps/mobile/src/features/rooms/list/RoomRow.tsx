@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import BellOffIcon from "lucide-react-native/icons/bell-off";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { RoomResponse } from "../../../api/schema";
@@ -13,7 +14,7 @@ import { getRoomTitle } from "../roomTexts";
 import { RoomTile } from "../RoomTile";
 import { useRoomPreview } from "./useRoomPreview";
 
-export function RoomRow({ room }: { room: RoomResponse }) {
+export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
   const navigation = useNavigation();
   const { warning = "", text } = useRoomPreview(room);
   const { lastMessageAt, unreadCount, muted } = room;
@@ -60,7 +61,7 @@ export function RoomRow({ room }: { room: RoomResponse }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 
 import { usePageItems } from "../../../api/pagination";
 import type { RoomResponse } from "../../../api/schema";
-import { containsText } from "../../../lib/text";
+import { containsWords } from "../../../lib/text";
 import { selectCurrentUserId } from "../../auth/authSlice";
 import { useSearchPeopleInfiniteQuery } from "../../people/peopleApi";
 import { useListRoomsQuery } from "../roomsApi";
@@ -24,7 +24,7 @@ export function useRoomSearch(searchText: string) {
     const isUnused = getDirectPartner(room) && room.lastSequenceNumber === 0;
     if (isUnused && room.createdBy !== currentUserId) return false;
     return (
-      searchText.split(/\s+/).every((word) => containsText(getRoomTitle(room), word)) ||
+      containsWords(getRoomTitle(room), searchText) ||
       matchingPeople.some((person) => room.memberIds.includes(person.id))
     );
   }

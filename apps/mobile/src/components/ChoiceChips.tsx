@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Chip, ChipRow } from "../../components/Chip";
+import { Chip, ChipRow } from "./Chip";
 
 interface ChoiceChipsProps<Option> {
   label: string;
