@@ -6,6 +6,7 @@ import { SplitRow } from "../../components/SplitRow";
 import { Text } from "../../components/Text";
 import { formatTimestamp } from "../../lib/dates";
 import { formatPersonCount } from "../../lib/text";
+import { useRerenderOnDateChange } from "../../lib/useRerenderOnDateChange";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { countPendingMembers } from "../posts/confirmationRules";
@@ -14,6 +15,7 @@ import { PostPreview } from "../posts/PostPreview";
 import { ProgressLine } from "../posts/ProgressLine";
 
 export const FollowUpRow = memo(function FollowUpRow({ post }: { post: PostResponse }) {
+  useRerenderOnDateChange();
   const styles = useStyles();
   const pendingText = `Waiting on ${formatPersonCount(countPendingMembers(post))}`;
 

@@ -9,6 +9,7 @@ import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
 import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
+import { useRerenderOnDateChange } from "../../lib/useRerenderOnDateChange";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { QueuedFiles } from "../sendQueue/QueuedFiles";
@@ -22,6 +23,7 @@ const KIND_ICONS: Partial<Record<QueueItemKind, LucideIcon>> = {
 };
 
 export const OutboxRow = memo(function OutboxRow({ item }: { item: QueueItem }) {
+  useRerenderOnDateChange();
   const styles = useStyles();
 
   return (

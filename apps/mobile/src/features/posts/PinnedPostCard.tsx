@@ -5,6 +5,7 @@ import type { PostResponse } from "../../api/schema";
 import { SplitRow } from "../../components/SplitRow";
 import { Text } from "../../components/Text";
 import { formatTimestamp } from "../../lib/dates";
+import { useRerenderOnDateChange } from "../../lib/useRerenderOnDateChange";
 import { createStyles } from "../../theme/createStyles";
 import { radius, spacing } from "../../theme/tokens";
 import { UserAvatarButton } from "../users/UserAvatarButton";
@@ -22,6 +23,7 @@ export const PinnedPostCard = memo(function PinnedPostCard({
   post,
   detail = formatTimestamp(post.createdAt),
 }: PinnedPostCardProps) {
+  useRerenderOnDateChange();
   const styles = useStyles();
 
   return (

@@ -4,6 +4,7 @@ import type { PostResponse } from "../../api/schema";
 import { Text } from "../../components/Text";
 import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
+import { useRerenderOnDateChange } from "../../lib/useRerenderOnDateChange";
 import { spacing } from "../../theme/tokens";
 import { UserAvatarButton } from "../users/UserAvatarButton";
 import { UserName } from "../users/UserName";
@@ -15,6 +16,7 @@ interface PostBylineProps {
 }
 
 export function PostByline({ post }: PostBylineProps) {
+  useRerenderOnDateChange();
   const time = formatDayAndTime(post.createdAt);
   return (
     <View style={styles.row}>

@@ -7,6 +7,7 @@ import { LabeledDivider } from "../../../components/LabeledDivider";
 import { Text } from "../../../components/Text";
 import { formatDay } from "../../../lib/dates";
 import { capitalizeText } from "../../../lib/text";
+import { useRerenderOnDateChange } from "../../../lib/useRerenderOnDateChange";
 import { spacing } from "../../../theme/tokens";
 import { selectCurrentUserId } from "../../auth/authSlice";
 import { describeSystemLine } from "../roomTexts";
@@ -28,7 +29,7 @@ function arePropsEqual(previous: TimelineRowProps, next: TimelineRowProps): bool
 export const TimelineRow = memo(function TimelineRow({ item, onOpenMenu }: TimelineRowProps) {
   switch (item.type) {
     case "day":
-      return <LabeledDivider text={capitalizeText(formatDay(item.date))} />;
+      return <DayDivider date={item.date} />;
     case "unread":
       return <LabeledDivider text="New messages" color="primary" />;
     case "system":
@@ -47,6 +48,11 @@ export const TimelineRow = memo(function TimelineRow({ item, onOpenMenu }: Timel
       return <QueuedMessageRow item={item.queueItem} startsGroup={item.startsGroup} />;
   }
 }, arePropsEqual);
+
+function DayDivider({ date }: { date: string }) {
+  useRerenderOnDateChange();
+  return <LabeledDivider text={capitalizeText(formatDay(date))} />;
+}
 
 function SystemLine({ message }: { message: MessageResponse }) {
   const currentUserId = useSelector(selectCurrentUserId);

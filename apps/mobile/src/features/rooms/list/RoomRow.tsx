@@ -9,12 +9,14 @@ import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatShortTimestamp } from "../../../lib/dates";
+import { useRerenderOnDateChange } from "../../../lib/useRerenderOnDateChange";
 import { spacing } from "../../../theme/tokens";
 import { getRoomTitle } from "../roomTexts";
 import { RoomTile } from "../RoomTile";
 import { useRoomPreview } from "./useRoomPreview";
 
 export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
+  useRerenderOnDateChange();
   const navigation = useNavigation();
   const { warning = "", text } = useRoomPreview(room);
   const { lastMessageAt, unreadCount, muted } = room;
