@@ -1,6 +1,6 @@
 import "@testing-library/react-native/dont-cleanup-after-each";
 
-import { cleanup, configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 
 import { mockServer } from "./mockServer";
 import { runningStores, stopStore } from "./runningStores";
@@ -20,8 +20,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
 // The library's own cleanup yields first, which lets a late response render outside `act`.
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   runningStores.forEach(stopStore);
   mockServer.resetHandlers();
 });
