@@ -21,6 +21,8 @@ export async function renderApp(device = buildDeviceServices(), initialState?: I
       <RootNavigation initialState={initialState} />
     </AppProviders>,
   );
+  // Settles the promises that the mount effects started.
+  await act(async () => {});
 
   function emitServerEvent<Name extends keyof ServerEvents>(
     name: Name,

@@ -92,5 +92,8 @@ export function spyOnSends(socket: AppSocket) {
 export async function renderRoom(roomId = ROOM_ID, device = buildDeviceServices()) {
   const app = await renderScreen("Room", { roomId }, device);
   await screen.findByLabelText("Your message");
-  return { ...app, ...spyOnSends(app.services.apiClient.socket) };
+  const { socket } = app.services.apiClient;
+  // The acknowledgement timeout of a real `emit` would outlive the test.
+  jest.spyOn(socket, "emit").mockReturnValue(socket);
+  return { ...app, ...spyOnSends(socket) };
 }
