@@ -9,20 +9,22 @@ from kairan.groups.access import select_administered_group_ids
 from kairan.groups.models import Group, GroupType
 from kairan.groups.queries import GROUP_COLUMNS, select_member_ids
 from kairan.groups.schemas import GroupResponse
-from kairan.help_stores.queries import IS_PENDING, select_administered_membership_ids
+from kairan.help_stores.queries import IS_PENDING_REQUEST, select_administered_membership_ids
 from kairan.invites.models import IS_USABLE_INVITE, Invite
 from kairan.invites.queries import get_invite_page, select_active_invite_ids
 from kairan.member_admin.queries import select_administered_member_ids
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 
 
 def get_overview(user: User) -> AdminOverview:
-    active_member_ids = select_administered_member_ids(user).where(User.deactivated_at.is_(None))
+    active_member_ids = select_administered_member_ids(user).where(IS_ACTIVE_USER)
     newest_invites = get_invite_page(user, PageQuery(limit=1)).items
     return AdminOverview(
         member_count=count_rows(active_member_ids),
         invite_count=count_rows(select_active_invite_ids(user)),
-        help_request_count=count_rows(select_administered_membership_ids(user).where(IS_PENDING)),
+        help_request_count=count_rows(
+            select_administered_membership_ids(user).where(IS_PENDING_REQUEST)
+        ),
         store_count=count_rows(select_group_ids(user, GroupType.STORE)),
         free_group_count=count_rows(select_group_ids(user, GroupType.FREE)),
         newest_invite=newest_invites[0] if newest_invites else None,

@@ -16,6 +16,7 @@ from kairan.core.encryption import get_text_cipher
 from kairan.core.errors import ApiError, TooManyRequestsError
 from kairan.core.mail import MailDeliveryError
 from kairan.core.services import get_services
+from kairan.core.text import format_minutes
 
 CODE_LIFETIME = timedelta(minutes=10)
 LOCK_DURATION = timedelta(minutes=15)
@@ -80,8 +81,7 @@ def load_unlocked_challenge(email: str) -> SignInChallenge:
 
     if challenge.locked_until and challenge.locked_until > now:
         remaining_seconds = (challenge.locked_until - now).total_seconds()
-        minutes = math.ceil(remaining_seconds / 60)
-        duration = "a minute" if minutes == 1 else f"{minutes} minutes"
+        duration = format_minutes(math.ceil(remaining_seconds / 60))
         message = f"{MAX_FAILURE_COUNT} wrong codes have locked sign-in. Try again in {duration}."
         raise TooManyRequestsError("sign_in_locked", message, remaining_seconds)
     return challenge

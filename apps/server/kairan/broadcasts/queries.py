@@ -12,15 +12,15 @@ from kairan.broadcasts.schemas import (
     StoreProgress,
 )
 from kairan.confirmations.models import REMINDER_INTERVAL, Reminder
-from kairan.core.bundles import DictBundle
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import IdExpression, db
 from kairan.core.pagination import PageQuery, paginate_descending
+from kairan.core.rows import DictBundle, fetch_response, fetch_responses
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.responses import COMMENT_COUNT, get_post_response, list_post_responses
 from kairan.posts.schemas import ConfirmationProgress
-from kairan.reminders.queries import IS_PENDING, select_reminder_targets
+from kairan.reminders.queries import IS_PENDING_MEMBER, select_reminder_targets
 from kairan.reminders.schemas import SendRemindersRequest
 from kairan.users.access import require_hq_admin
 from kairan.users.models import IS_ON_PRIVATE_TIME, User
@@ -91,7 +91,7 @@ def count_open_broadcasts(admin: User) -> int:
     pending_copies = (
         select_active_copy_ids(Broadcast.id)
         .join(Membership, Membership.group_id == Group.id)
-        .where(IS_ACTIVE_MEMBERSHIP, IS_PENDING)
+        .where(IS_ACTIVE_MEMBERSHIP, IS_PENDING_MEMBER)
     )
     # LIMIT stops at the first pending member. EXISTS may be planned as a join of all members.
     is_open = pending_copies.limit(1).scalar_subquery().is_not(None)
@@ -104,10 +104,10 @@ def get_report(admin: User, post: Post) -> BroadcastReport:
     counts = progress_rows.selected_columns
     # Null for a store without members, which then sorts last.
     rate = counts.confirmed_count / func.nullif(counts.member_count, 0)
-    rows = db.session.execute(
-        progress_rows.add_columns(COMMENT_COUNT.label("comment_count")).order_by(rate, Group.name)
+    statement = progress_rows.add_columns(COMMENT_COUNT.label("comment_count")).order_by(
+        rate, Group.name
     )
-    stores = [StoreProgress.model_validate(row._asdict()) for row in rows]
+    stores = fetch_responses(StoreProgress, statement)
     return BroadcastReport(
         id=post.original_id,
         post=get_post_response(admin, post.id),
@@ -128,7 +128,7 @@ def get_reminder_audience(admin: User, broadcast_id: UUID) -> ReminderAudience:
     )
     person_count = func.count(User.id.distinct())
     is_eligible = Reminder.sent_at.is_(None)
-    row = db.session.execute(
+    statement = (
         select_reminder_targets(admin, select_active_copy_ids(broadcast_id), SendRemindersRequest())
         .outerjoin(Reminder, is_recent_reminder)
         .with_only_columns(
@@ -136,5 +136,5 @@ def get_reminder_audience(admin: User, broadcast_id: UUID) -> ReminderAudience:
             person_count.filter(is_eligible, IS_ON_PRIVATE_TIME).label("private_count"),
             func.min(next_reminder_at).label("next_reminder_at"),
         )
-    ).one()
-    return ReminderAudience.model_validate(row._asdict())
+    )
+    return fetch_response(ReminderAudience, statement)

@@ -1,12 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, or_, select
+from sqlalchemy import Select, or_, select
 
 from kairan.comments.schemas import CommentPage, CommentResponse
-from kairan.core.bundles import DictBundle
-from kairan.core.database import db
+from kairan.core.database import is_among
 from kairan.core.pagination import PageQuery, paginate_descending
+from kairan.core.rows import DictBundle, fetch_responses
 from kairan.mentions.queries import build_mentions_column
 from kairan.posts.access import select_reader_ids
 from kairan.posts.models import Comment, Post
@@ -24,7 +24,7 @@ COMMENT_ROWS = (
         Comment.created_at,
     )
     .join(User, User.id == Comment.author_id)
-    .where(Comment.id == any_(bindparam("comment_ids", type_=ARRAY(Uuid))))
+    .where(is_among(Comment.id, "comment_ids"))
     .order_by(Comment.created_at.desc(), Comment.id.desc())
 )
 
@@ -42,8 +42,7 @@ def get_comment_response(comment_id: UUID) -> CommentResponse:
 
 
 def list_comment_responses(comment_ids: Sequence[UUID]) -> list[CommentResponse]:
-    rows = db.session.execute(COMMENT_ROWS, {"comment_ids": comment_ids})
-    return [CommentResponse.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(CommentResponse, COMMENT_ROWS, {"comment_ids": comment_ids})
 
 
 def select_participant_ids(post: Post) -> Select[UUID]:

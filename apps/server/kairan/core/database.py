@@ -4,7 +4,21 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, SQLColumnExpression, Text, func, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kairan.core.clock import get_current_time
@@ -49,3 +63,8 @@ db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": Fa
 def parse_database_url(database_url: str) -> URL:
     """Parse `database_url` and select the psycopg driver, which plain addresses do not name."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def is_among(id_column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Match the ids in a list parameter. Unlike `IN`, the SQL is the same for every length."""
+    return id_column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))

@@ -9,6 +9,7 @@ from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from kairan.core.errors import ApiError, TooManyRequestsError
 from kairan.core.rate_limits import limiter
+from kairan.core.text import format_minutes
 
 HttpError = tuple[dict[str, object], HTTPStatus, dict[str, str]]
 
@@ -42,8 +43,7 @@ def convert_exception(error: Exception) -> ApiError:
 
 def describe_rate_limit(error: RateLimitExceeded) -> str:
     rate = error.limit.limit
-    minutes = rate.get_expiry() / 60
-    period = "a minute" if minutes == 1 else f"{minutes:g} minutes"
+    period = format_minutes(rate.get_expiry() / 60)
     return f"{error.description} The limit is {rate.amount} in {period}. Try again later."
 
 

@@ -1,4 +1,4 @@
-"""Normalization of typed text."""
+"""Normalization, generation and formatting of text."""
 
 import re
 import secrets
@@ -24,3 +24,7 @@ def normalize_code(code: str) -> str:
 def generate_code() -> str:
     """Return a random code for an invite or a help store."""
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+
+
+def format_minutes(minute_count: float) -> str:
+    return "a minute" if minute_count == 1 else f"{minute_count:g} minutes"

@@ -11,6 +11,6 @@ blueprint = create_blueprint("erasure")
 @blueprint.post("/me/deletion-request", responses={202: DeletionRequestResponse})
 def request_deletion() -> tuple[DeletionRequestResponse, HTTPStatus]:
     """Sign the caller out everywhere and start erasing their data. Not for the last HQ admin."""
-    request = service.request_deletion(get_current_user())
-    response = DeletionRequestResponse.model_validate(request, from_attributes=True)
+    deletion_request = service.request_deletion(get_current_user())
+    response = DeletionRequestResponse.model_validate(deletion_request, from_attributes=True)
     return response, HTTPStatus.ACCEPTED

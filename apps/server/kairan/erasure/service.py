@@ -13,9 +13,9 @@ def request_deletion(user: User) -> DeletionRequest:
     """Close the account of `user` and remove its address, then enqueue the rest of the erasure."""
     lock_organization(user.org_id)
     db.session.execute(delete(SignInChallenge).filter_by(email_hash=user.email_hash))
-    request = db.session.merge(DeletionRequest(user_id=user.id))
+    deletion_request = db.session.merge(DeletionRequest(user_id=user.id))
     user.email = None
     user.email_hash = None
     deactivate_account(user)
     enqueue_task(erase_user, user.id)
-    return request
+    return deletion_request

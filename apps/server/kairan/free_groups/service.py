@@ -18,7 +18,7 @@ from kairan.groups.models import (
     MembershipState,
 )
 from kairan.groups.service import publish_group_change
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 
 
 def create_free_group(user: User, name: str, member_ids: Collection[UUID]) -> Group:
@@ -57,7 +57,7 @@ def remove_member(user: User, group: Group, member_id: UUID) -> None:
 def add_memberships(group: Group, user_ids: set[UUID]) -> None:
     active_user_count = db.session.scalar(
         select(func.count()).where(
-            User.id.in_(user_ids), User.org_id == group.org_id, User.deactivated_at.is_(None)
+            User.id.in_(user_ids), User.org_id == group.org_id, IS_ACTIVE_USER
         )
     )
     if active_user_count != len(user_ids):

@@ -3,6 +3,7 @@ from sqlalchemy import case, select
 from kairan.core.database import db
 from kairan.core.name_search import contains_word
 from kairan.core.pagination import paginate_by_text
+from kairan.core.rows import fetch_responses
 from kairan.free_groups.access import find_owner_id
 from kairan.group_admin.access import get_permissions
 from kairan.group_admin.schemas import (
@@ -41,8 +42,7 @@ def get_group_page(user: User, query: AdministeredGroupQuery) -> AdministeredGro
         keys = keys.where(Group.archived == query.archived)
 
     page = paginate_by_text(keys, query)
-    rows = db.session.execute(ADMINISTERED_GROUPS.where(Group.id.in_(page.ids)))
-    groups = [AdministeredGroup.model_validate(row._asdict()) for row in rows]
+    groups = fetch_responses(AdministeredGroup, ADMINISTERED_GROUPS.where(Group.id.in_(page.ids)))
     return AdministeredGroupPage(items=groups, next_cursor=page.next_cursor)
 
 

@@ -49,11 +49,6 @@ def is_group_manager(user: User, group_id: UUID) -> bool:
     return db.session.scalar(managed_group) is not None
 
 
-def require_group_manager(user: User, group_id: UUID) -> None:
-    if not is_group_manager(user, group_id):
-        raise ForbiddenError(MANAGERS_ONLY_MESSAGE)
-
-
 def select_visible_group_ids(user: User) -> Select[UUID]:
     """Select the groups whose name and members `user` may see. This grants no access to posts."""
     if user.role is Role.HQ_ADMIN:

@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import aliased
 
-from kairan.core.database import IdExpression, db
+from kairan.core.database import IdExpression
+from kairan.core.rows import fetch_responses
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import (
     IS_ACTIVE_MEMBERSHIP,
@@ -58,7 +59,7 @@ def select_member_count(group_id: IdExpression) -> Select[int]:
 
 
 def list_joined_groups(user: User) -> list[JoinedGroup]:
-    rows = db.session.execute(
+    statement = (
         select(
             *GROUP_COLUMNS,
             select_member_count(Group.id).label("member_count"),
@@ -71,14 +72,14 @@ def list_joined_groups(user: User) -> list[JoinedGroup]:
         .where(User.id == user.id, Group.id.in_(select_readable_group_ids(user.id)))
         .order_by(Membership.kind != MembershipKind.HOME, Group.name)
     )
-    return [JoinedGroup.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(JoinedGroup, statement)
 
 
 def list_members(group: Group) -> list[GroupMember]:
-    rows = db.session.execute(
+    statement = (
         select(*GROUP_MEMBER_COLUMNS)
         .join_from(Membership, User, User.id == Membership.user_id)
         .where(Membership.group_id == group.id, IS_ACTIVE_MEMBERSHIP)
         .order_by(IS_GROUP_MANAGER.desc(), func.lower(User.display_name), User.id)
     )
-    return [GroupMember.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(GroupMember, statement)

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, case, select
 
-from kairan.core.bundles import DictBundle
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
 from kairan.core.pagination import PageQuery, paginate_ascending
+from kairan.core.rows import DictBundle, fetch_responses
 from kairan.groups.access import select_administered_group_ids
 from kairan.groups.models import (
     Group,
@@ -18,10 +18,10 @@ from kairan.help_stores.schemas import HelpMembership, HelpMembershipPage
 from kairan.users.models import User
 from kairan.users.queries import USER_SUMMARY_COLUMNS, select_hq_admin_ids
 
-IS_PENDING = Membership.state == MembershipState.PENDING
+IS_PENDING_REQUEST = Membership.state == MembershipState.PENDING
 
 # Requests sort by their past creation time, and so come before helpers, who sort by expiry time.
-URGENCY_ORDER = case((IS_PENDING, Membership.joined_at), else_=Membership.expires_at)
+URGENCY_ORDER = case((IS_PENDING_REQUEST, Membership.joined_at), else_=Membership.expires_at)
 
 # A request that nobody answers lapses at its proposed end.
 OPEN_MEMBERSHIP_IDS = (
@@ -44,21 +44,21 @@ def select_administered_membership_ids(user: User) -> Select[UUID]:
 def get_administered_page(user: User, query: PageQuery) -> HelpMembershipPage:
     keys = select_administered_membership_ids(user).with_only_columns(URGENCY_ORDER, Membership.id)
     page = paginate_ascending(keys, query)
-    memberships = build_responses(Membership.id.in_(page.ids))
+    memberships = list_membership_responses(Membership.id.in_(page.ids))
     return HelpMembershipPage(items=memberships, next_cursor=page.next_cursor)
 
 
 def list_own_memberships(user: User) -> list[HelpMembership]:
     own_ids = OPEN_MEMBERSHIP_IDS.where(Membership.user_id == user.id)
-    return build_responses(Membership.id.in_(own_ids))
+    return list_membership_responses(Membership.id.in_(own_ids))
 
 
 def get_membership_response(membership_id: UUID) -> HelpMembership:
-    return build_responses(Membership.id == membership_id)[0]
+    return list_membership_responses(Membership.id == membership_id)[0]
 
 
-def build_responses(condition: ColumnElement[bool]) -> list[HelpMembership]:
-    rows = db.session.execute(
+def list_membership_responses(condition: ColumnElement[bool]) -> list[HelpMembership]:
+    statement = (
         select(
             Membership.id,
             Membership.group_id,
@@ -73,7 +73,7 @@ def build_responses(condition: ColumnElement[bool]) -> list[HelpMembership]:
         .where(condition)
         .order_by(URGENCY_ORDER, Membership.id)
     )
-    return [HelpMembership.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(HelpMembership, statement)
 
 
 def list_approver_ids(store: Group) -> list[UUID]:

@@ -13,7 +13,7 @@ from kairan.groups.access import require_administrator, require_unarchived
 from kairan.groups.models import Group, GroupType, Membership, MembershipKind, MembershipState
 from kairan.groups.queries import select_member_ids
 from kairan.groups.service import publish_group_change
-from kairan.help_stores.queries import IS_PENDING, OPEN_MEMBERSHIP_IDS, list_approver_ids
+from kairan.help_stores.queries import IS_PENDING_REQUEST, OPEN_MEMBERSHIP_IDS, list_approver_ids
 from kairan.notices.models import Notice, NoticeType
 from kairan.notices.schemas import NoticesReadEvent
 from kairan.notices.service import add_notices, deliver_notices
@@ -34,7 +34,7 @@ def request_membership(user: User, code: str, expires_at: datetime) -> UUID:
     open_request_id = db.session.scalar(
         update(Membership)
         .filter_by(group_id=store.id, user_id=user.id)
-        .where(IS_PENDING, Membership.expires_at > get_current_time())
+        .where(IS_PENDING_REQUEST, Membership.expires_at > get_current_time())
         .values(expires_at=expires_at)
         .returning(Membership.id)
     )
@@ -138,5 +138,7 @@ def validate_expiry(expires_at: datetime) -> None:
 
 def require_decidable(user: User, membership: Membership) -> None:
     require_administrator(user, membership.group_id)
-    if not db.session.scalar(OPEN_MEMBERSHIP_IDS.where(Membership.id == membership.id, IS_PENDING)):
+    if not db.session.scalar(
+        OPEN_MEMBERSHIP_IDS.where(Membership.id == membership.id, IS_PENDING_REQUEST)
+    ):
         raise ApiError(HTTPStatus.CONFLICT, "request_closed", "This request is no longer open.")

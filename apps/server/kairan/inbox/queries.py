@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select, true
+from sqlalchemy import ColumnElement, func, select, true
 
-from kairan.core.bundles import DictBundle
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.core.pagination import paginate_descending
+from kairan.core.rows import DictBundle
 from kairan.inbox.schemas import NoticeFilter, NoticePage, NoticeQuery, NoticeResponse, NoticeSource
 from kairan.inbox.sources.comments import resolve_comments
 from kairan.inbox.sources.help_memberships import resolve_help_memberships
@@ -33,7 +33,7 @@ FILTER_CONDITIONS: dict[NoticeFilter, ColumnElement[bool]] = {
 NOTICE_ROWS = (
     select(*Notice.__table__.columns, DictBundle("actor", *USER_SUMMARY_COLUMNS))
     .outerjoin_from(Notice, User, User.id == Notice.actor_id)
-    .where(Notice.id == any_(bindparam("notice_ids", type_=ARRAY(Uuid))))
+    .where(is_among(Notice.id, "notice_ids"))
     .order_by(Notice.created_at.desc(), Notice.id.desc())
 )
 

@@ -22,9 +22,9 @@ ACTIVE_STORES = select(Group.id, Group.name).where(Group.type == GroupType.STORE
 def deliver_report(org_id: UUID, request: DeliverReportRequest) -> DeliverReportResponse:
     """Store a report and notify its store. A known `external_id` is updated without a notice."""
     if request.store_name:
-        store_id = find_store_by_name(org_id, request.store_name)
+        store_id = resolve_store_name(org_id, request.store_name)
     else:
-        store_id = find_store_by_id(org_id, request.store_id)
+        store_id = resolve_store_id(org_id, request.store_id)
 
     new_id = uuid4()
     content = {"title": request.title, "url": request.url}
@@ -53,14 +53,14 @@ def deliver_report(org_id: UUID, request: DeliverReportRequest) -> DeliverReport
     )
 
 
-def find_store_by_id(org_id: UUID, store_id: UUID | None) -> UUID:
+def resolve_store_id(org_id: UUID, store_id: UUID | None) -> UUID:
     found_id: UUID | None = db.session.scalar(ACTIVE_STORES.filter_by(org_id=org_id, id=store_id))
     if found_id is None:
         raise InvalidFieldError("storeId", "No store has this id, or the store is archived.")
     return found_id
 
 
-def find_store_by_name(org_id: UUID, store_name: str) -> UUID:
+def resolve_store_name(org_id: UUID, store_name: str) -> UUID:
     expected_words = fold_text(store_name).split()
     stores = db.session.execute(ACTIVE_STORES.filter_by(org_id=org_id))
     store_ids = [store_id for store_id, name in stores if fold_text(name).split() == expected_words]

@@ -14,7 +14,7 @@ from kairan.core.errors import ErrorResponse, InvalidFieldError
 from kairan.core.validation import convert_validation_error
 from kairan.events.service import publish_event
 from kairan.integrations.schemas import DeliverSurveyResultsResponse, SurveyRow, SurveyRowResult
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 
 UNKNOWN_EMAIL_ERROR = ErrorResponse(
     code="unknown_email", message="No active member has this e-mail address.", field="email"
@@ -78,7 +78,7 @@ def lock_active_users(org_id: UUID, emails: Iterable[str]) -> dict[str, UUID]:
     # The row locks serialize deliveries to a user, and their order prevents a deadlock.
     users = db.session.execute(
         select(User.email, User.id)
-        .where(User.org_id == org_id, User.deactivated_at.is_(None))
+        .where(User.org_id == org_id, IS_ACTIVE_USER)
         .where(User.email_hash.in_(email_hashes))
         .order_by(User.id)
         .with_for_update(key_share=True)

@@ -5,12 +5,13 @@ from sqlalchemy import Select, or_, select
 from kairan.core.database import db
 from kairan.core.encryption import get_text_cipher
 from kairan.core.pagination import paginate_by_text
+from kairan.core.rows import fetch_response, fetch_responses
 from kairan.core.text import fold_text
 from kairan.groups.access import select_managed_group_ids
 from kairan.groups.models import Group, Membership, MembershipKind
 from kairan.member_admin.schemas import MemberAccount, MemberAccountPage, MemberQuery
 from kairan.people.queries import HOME_MEMBER_IDS, build_search_condition
-from kairan.users.models import HAS_DELETION_REQUEST, Role, User
+from kairan.users.models import HAS_DELETION_REQUEST, IS_ACTIVE_USER, Role, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 
 ACCOUNTS = (
@@ -39,12 +40,11 @@ def select_administered_member_ids(user: User) -> Select[UUID]:
 
 def search_members(user: User, query: MemberQuery) -> MemberAccountPage:
     email_hash = get_text_cipher().compute_hash(fold_text(query.search_text))
-    is_active = User.deactivated_at.is_(None)
     keys = (
         select_administered_member_ids(user)
         .with_only_columns(User.search_name, User.id)
         .where(
-            is_active if query.state == "active" else ~is_active,
+            IS_ACTIVE_USER if query.state == "active" else ~IS_ACTIVE_USER,
             or_(
                 build_search_condition(user.org_id, query.search_text),
                 User.email_hash == email_hash,
@@ -58,14 +58,12 @@ def search_members(user: User, query: MemberQuery) -> MemberAccountPage:
         keys = keys.where(User.id.in_(staff_ids))
 
     page = paginate_by_text(keys, query)
-    rows = db.session.execute(ACCOUNTS.where(User.id.in_(page.ids)))
-    accounts = [MemberAccount.model_validate(row._asdict()) for row in rows]
+    accounts = fetch_responses(MemberAccount, ACCOUNTS.where(User.id.in_(page.ids)))
     return MemberAccountPage(items=accounts, next_cursor=page.next_cursor)
 
 
 def get_account(member: User) -> MemberAccount:
-    row = db.session.execute(ACCOUNTS.where(User.id == member.id)).one()
-    return MemberAccount.model_validate(row._asdict())
+    return fetch_response(MemberAccount, ACCOUNTS.where(User.id == member.id))
 
 
 def get_home_membership(member: User) -> Membership:

@@ -2,14 +2,15 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, case, or_, select, true
 
-from kairan.core.database import IdExpression, db
+from kairan.core.database import IdExpression
 from kairan.core.name_search import contains_word
 from kairan.core.pagination import paginate_by_text
+from kairan.core.rows import fetch_responses
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership, MembershipKind
 from kairan.groups.queries import HOME_STORE_NAME
 from kairan.people.schemas import PeopleQuery, Person, PersonPage
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 
 HOME_MEMBER_IDS = (
@@ -52,17 +53,17 @@ def search_people(user: User, query: PeopleQuery) -> PersonPage:
     keys = select(sort_key, User.id).where(
         User.org_id == user.org_id,
         User.id != user.id,
-        User.deactivated_at.is_(None),
+        IS_ACTIVE_USER,
         build_search_condition(user.org_id, query.search_text),
     )
     if query.scope == "shared_groups":
         keys = keys.where(User.id.in_(select_colleague_ids(user.id)))
 
     page = paginate_by_text(keys, query)
-    rows = db.session.execute(
+    statement = (
         select(*USER_SUMMARY_COLUMNS, HOME_STORE_NAME, shares_home_store.label("shares_home_store"))
         .where(User.id.in_(page.ids))
         .order_by(sort_key, User.id)
     )
-    people = [Person.model_validate(row._asdict()) for row in rows]
+    people = fetch_responses(Person, statement)
     return PersonPage(items=people, next_cursor=page.next_cursor)

@@ -5,12 +5,17 @@ from sqlalchemy import Select, SelectBase, and_, bindparam, or_, select
 
 from kairan.core.database import db
 from kairan.core.errors import ApiError, ForbiddenError, NotFoundError
-from kairan.groups.access import select_managed_group_ids, select_readable_group_ids
-from kairan.groups.models import Group, GroupType
+from kairan.groups.access import (
+    MANAGERS_ONLY_MESSAGE,
+    select_managed_group_ids,
+    select_readable_group_ids,
+)
+from kairan.groups.models import Group
 from kairan.groups.queries import select_member_ids
 from kairan.posts.models import Post
 from kairan.users.access import VIEWER_ID, require_hq_admin
 from kairan.users.models import Role, User
+from kairan.users.queries import select_hq_admin_ids
 
 # Every group that is not archived for an HQ admin, and none for anyone else.
 VIEWER_HQ_GROUP_IDS = (
@@ -48,12 +53,8 @@ def include_hq_admins(post: Post, user_ids: Select[UUID]) -> SelectBase:
     """Select `user_ids` and, if `post` is a copy of a broadcast, the organization's HQ admins."""
     if post.broadcast_id is None:
         return user_ids
-    hq_group_id = (
-        select(Group.id)
-        .join(User, User.org_id == Group.org_id)
-        .where(User.id == post.author_id, Group.type == GroupType.HQ)
-    )
-    return user_ids.union_all(select_member_ids(hq_group_id.scalar_subquery()))
+    org_id = select(Group.org_id).where(Group.id == post.group_id).scalar_subquery()
+    return user_ids.union_all(select_hq_admin_ids(org_id))
 
 
 def can_manage_post(user: User, post: Post) -> bool:
@@ -63,7 +64,7 @@ def can_manage_post(user: User, post: Post) -> bool:
 
 def require_post_manager(user: User, post: Post) -> None:
     if not can_manage_post(user, post):
-        raise ForbiddenError("Only this group's managers can do this.")
+        raise ForbiddenError(MANAGERS_ONLY_MESSAGE)
 
 
 def require_edit_permission(user: User, post: Post) -> None:

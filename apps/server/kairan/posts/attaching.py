@@ -4,13 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, cast, delete, exists, func, insert, select
+from sqlalchemy import ARRAY, Uuid, cast, delete, exists, func, insert, select
 
 from kairan.attachments.models import Attachment
 from kairan.attachments.queries import ATTACHMENT_COLUMNS
 from kairan.attachments.schemas import AttachmentResponse
 from kairan.attachments.service import lock_own_attachments
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.posts.access import VIEWER_CAN_READ_POST
 from kairan.posts.copies import is_copy_of, select_copy_ids
 from kairan.posts.models import Post, PostAttachment
@@ -25,7 +25,7 @@ IS_ON_READABLE_POST = exists().where(
 ATTACHMENT_ROWS = (
     select(PostAttachment.post_id, *ATTACHMENT_COLUMNS)
     .join_from(PostAttachment, Attachment)
-    .where(PostAttachment.post_id == any_(bindparam("post_ids", type_=ARRAY(Uuid))))
+    .where(is_among(PostAttachment.post_id, "post_ids"))
     .order_by(PostAttachment.position)
 )
 

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, case, exists, func, or_, select
+from sqlalchemy import and_, case, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from kairan.core.bundles import DictBundle, fetch_dictionaries
+from kairan.core.database import is_among
 from kairan.core.pagination import IdPage
+from kairan.core.rows import DictBundle, fetch_dictionaries
 from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
 from kairan.mentions.queries import build_mentions_column
@@ -77,7 +78,7 @@ POST_ROWS = (
     )
     .join(User, User.id == Post.author_id)
     .join(Group, Group.id == Post.group_id)
-    .where(Post.id == any_(bindparam("post_ids", type_=ARRAY(Uuid))))
+    .where(is_among(Post.id, "post_ids"))
 )
 
 

@@ -4,17 +4,18 @@ from sqlalchemy import SelectBase, select
 
 from kairan.core.database import db
 from kairan.core.errors import NotFoundError
+from kairan.core.rows import fetch_response
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership, MembershipKind
 from kairan.groups.queries import HOME_STORE_NAME
 from kairan.profile.schemas import ColleagueProfile, CurrentUser
 from kairan.rooms.queries import select_room_peer_ids
-from kairan.users.models import Organization, Role, User
+from kairan.users.models import IS_ACTIVE_USER, Organization, Role, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 from kairan.users.schemas import UserSummary
 
 
 def get_profile(user: User) -> CurrentUser:
-    row = db.session.execute(
+    statement = (
         select(
             *USER_SUMMARY_COLUMNS,
             User.email,
@@ -27,8 +28,8 @@ def get_profile(user: User) -> CurrentUser:
         .join(Membership, Membership.user_id == User.id)
         .join(Group, Group.id == Membership.group_id)
         .where(User.id == user.id, Membership.kind == MembershipKind.HOME)
-    ).one()
-    return CurrentUser.model_validate(row._asdict())
+    )
+    return fetch_response(CurrentUser, statement)
 
 
 def get_colleague_profile(viewer: User, user_id: UUID) -> ColleagueProfile:
@@ -37,7 +38,7 @@ def get_colleague_profile(viewer: User, user_id: UUID) -> ColleagueProfile:
             *USER_SUMMARY_COLUMNS,
             HOME_STORE_NAME,
             User.created_at,
-            User.deactivated_at.is_(None).label("is_active"),
+            IS_ACTIVE_USER.label("is_active"),
         ).where(User.id == user_id, User.org_id == viewer.org_id)
     ).one_or_none()
     if row is None:
@@ -46,8 +47,7 @@ def get_colleague_profile(viewer: User, user_id: UUID) -> ColleagueProfile:
 
 
 def get_user_summary(user: User) -> UserSummary:
-    row = db.session.execute(select(*USER_SUMMARY_COLUMNS).where(User.id == user.id)).one()
-    return UserSummary.model_validate(row._asdict())
+    return fetch_response(UserSummary, select(*USER_SUMMARY_COLUMNS).where(User.id == user.id))
 
 
 def select_viewer_ids(user: User) -> SelectBase:

@@ -6,10 +6,10 @@ from typing import TypeVar
 from uuid import UUID
 
 import httpx
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 
 from kairan.core.clock import CURRENT_TIME
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.core.push import (
     DisabledPushSender,
     Push,
@@ -32,7 +32,7 @@ DEVICE_ROWS = (
     select(AuthSession.user_id, PushDevice.platform, PushDevice.token)
     .join_from(PushDevice, AuthSession)
     .where(
-        AuthSession.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+        is_among(AuthSession.user_id, "user_ids"),
         AuthSession.expires_at > CURRENT_TIME,
     )
 )

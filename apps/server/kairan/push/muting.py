@@ -1,17 +1,15 @@
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.core.push import Push, PushSender, collect_user_ids
 from kairan.users.models import IS_ON_PRIVATE_TIME, User
 
 # Only group managers can send a reminder.
 UNMUTED_TYPE = "reminder"
 
-PRIVATE_USER_IDS = select(User.id).where(
-    User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), IS_ON_PRIVATE_TIME
-)
+PRIVATE_USER_IDS = select(User.id).where(is_among(User.id, "user_ids"), IS_ON_PRIVATE_TIME)
 
 
 class MutingPushSender(PushSender):

@@ -16,7 +16,7 @@ from kairan.reminders.schemas import SendRemindersRequest
 from kairan.users.models import IS_ON_PRIVATE_TIME, User
 
 # Applies to a `Post` and a `Membership` of its group.
-IS_PENDING = ~exists().where(
+IS_PENDING_MEMBER = ~exists().where(
     Confirmation.post_id == Post.original_id, Confirmation.user_id == Membership.user_id
 )
 
@@ -31,7 +31,7 @@ def select_reminder_targets(
         .join(Membership, Membership.group_id == Group.id)
         .join(User, User.id == Membership.user_id)
         .where(Post.id.in_(post_ids), Post.requires_confirm, ~Group.archived)
-        .where(IS_ACTIVE_MEMBERSHIP, IS_PENDING, User.id != sender.id)
+        .where(IS_ACTIVE_MEMBERSHIP, IS_PENDING_MEMBER, User.id != sender.id)
     )
     if request.user_id:
         targets = targets.where(User.id == request.user_id)

@@ -9,7 +9,7 @@ from kairan.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from kairan.people.queries import select_colleague_ids
 from kairan.rooms.models import Message, MessageKind, Room, RoomMember
 from kairan.users.access import VIEWER_ID
-from kairan.users.models import Role, User
+from kairan.users.models import IS_ACTIVE_USER, Role, User
 
 ROOM_NOT_FOUND_MESSAGE = "This room is no longer available to you."
 
@@ -70,7 +70,7 @@ def require_creator(user: User, room: Room) -> None:
 def require_addable_users(user: User, user_ids: Collection[UUID]) -> None:
     """Refuse unless each of the distinct `user_ids` is someone whom `user` may pick."""
     addable_count = select(func.count()).where(
-        User.id.in_(user_ids), User.org_id == user.org_id, User.deactivated_at.is_(None)
+        User.id.in_(user_ids), User.org_id == user.org_id, IS_ACTIVE_USER
     )
     if user.role is not Role.HQ_ADMIN:
         addable_count = addable_count.where(User.id.in_(select_colleague_ids(user.id)))

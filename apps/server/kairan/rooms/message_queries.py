@@ -3,14 +3,14 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Executable, FromClause, Integer, Select, Uuid, any_, bindparam, select
+from sqlalchemy import Executable, FromClause, Integer, Select, bindparam, select
 
 from kairan.attachments.models import Attachment
 from kairan.attachments.queries import ATTACHMENT_COLUMNS
 from kairan.attachments.schemas import AttachmentResponse
-from kairan.core.bundles import DictBundle, fetch_dictionaries
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.core.pagination import PageQuery, decode_cursor, encode_cursor
+from kairan.core.rows import DictBundle, fetch_dictionaries
 from kairan.mentions.queries import build_mentions_column
 from kairan.rooms.access import ROOM_ID, VIEWER_CAN_READ_MESSAGE
 from kairan.rooms.models import Message, MessageKind, Room, RoomMember
@@ -41,11 +41,9 @@ def select_message_rows(messages: FromClause) -> Select[*tuple[Any, ...]]:
 
 MESSAGE_ROWS = select_message_rows(Message.__table__)
 SUMMARY_ROWS = MESSAGE_ROWS.join(RoomMember, VIEWER_CAN_READ_MESSAGE).where(
-    Message.id == any_(bindparam("message_ids", type_=ARRAY(Uuid))), ~Message.deleted
+    is_among(Message.id, "message_ids"), ~Message.deleted
 )
-ATTACHMENT_ROWS = select(*ATTACHMENT_COLUMNS).where(
-    Attachment.id == any_(bindparam("attachment_ids", type_=ARRAY(Uuid)))
-)
+ATTACHMENT_ROWS = select(*ATTACHMENT_COLUMNS).where(is_among(Attachment.id, "attachment_ids"))
 
 # `VIEWER_CAN_READ_MESSAGE` for one room. Unlike a join, a subquery bounds the index scan.
 JOINED_SEQUENCE_NUMBER = (

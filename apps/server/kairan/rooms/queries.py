@@ -1,18 +1,19 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
-from kairan.core.database import IdExpression, db
+from kairan.core.database import IdExpression, db, is_among
 from kairan.core.pagination import PageQuery, paginate_descending
+from kairan.core.rows import fetch_responses
 from kairan.groups.queries import HOME_STORE_NAME
 from kairan.rooms.message_queries import get_summaries_by_id
 from kairan.rooms.models import Message, MessageKind, Room, RoomMember
 from kairan.rooms.schemas import RoomMemberResponse, RoomPage, RoomResponse
 from kairan.users.access import VIEWER_ID
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 from kairan.users.queries import USER_SUMMARY_COLUMNS
 from kairan.users.schemas import UserSummary
 
@@ -46,13 +47,9 @@ ROOM_ROWS = (
         LAST_MESSAGE_ID.label("last_message_id"),
     )
     .join_from(Room, RoomMember)
-    .where(
-        RoomMember.user_id == VIEWER_ID, Room.id == any_(bindparam("room_ids", type_=ARRAY(Uuid)))
-    )
+    .where(RoomMember.user_id == VIEWER_ID, is_among(Room.id, "room_ids"))
 )
-USER_ROWS = select(*USER_SUMMARY_COLUMNS).where(
-    User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
-)
+USER_ROWS = select(*USER_SUMMARY_COLUMNS).where(is_among(User.id, "user_ids"))
 
 
 def select_room_member_ids(room_id: IdExpression) -> Select[UUID]:
@@ -101,7 +98,7 @@ def list_room_responses(viewer: User, room_ids: Sequence[UUID]) -> list[RoomResp
         viewer, [row.last_message_id for row in rows if row.last_message_id]
     )
     preview_ids = {
-        row.id: [] if row.name else pick_preview_ids(viewer, row.member_ids) for row in rows
+        row.id: [] if row.name else get_preview_member_ids(viewer, row.member_ids) for row in rows
     }
     users = get_users_by_id({user_id for user_ids in preview_ids.values() for user_id in user_ids})
     rooms = [
@@ -117,21 +114,19 @@ def list_room_responses(viewer: User, room_ids: Sequence[UUID]) -> list[RoomResp
     return sorted(rooms, key=lambda room: (room.last_message_at, room.id), reverse=True)
 
 
-def pick_preview_ids(viewer: User, member_ids: Sequence[UUID]) -> list[UUID]:
+def get_preview_member_ids(viewer: User, member_ids: Sequence[UUID]) -> list[UUID]:
     return [user_id for user_id in member_ids if user_id != viewer.id][:PREVIEW_MEMBER_COUNT]
 
 
 def get_users_by_id(user_ids: Collection[UUID]) -> dict[UUID, UserSummary]:
-    rows = db.session.execute(USER_ROWS, {"user_ids": list(user_ids)})
-    return {row.id: UserSummary.model_validate(row._asdict()) for row in rows}
+    users = fetch_responses(UserSummary, USER_ROWS, {"user_ids": list(user_ids)})
+    return {user.id: user for user in users}
 
 
 def list_room_members(room: Room) -> list[RoomMemberResponse]:
-    rows = db.session.execute(
-        select(
-            *USER_SUMMARY_COLUMNS, HOME_STORE_NAME, User.deactivated_at.is_(None).label("is_active")
-        )
+    statement = (
+        select(*USER_SUMMARY_COLUMNS, HOME_STORE_NAME, IS_ACTIVE_USER.label("is_active"))
         .where(User.id.in_(select_room_member_ids(room.id)))
         .order_by(User.id != room.created_by, User.search_name, User.id)
     )
-    return [RoomMemberResponse.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(RoomMemberResponse, statement)

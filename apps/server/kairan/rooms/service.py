@@ -13,7 +13,7 @@ from kairan.rooms.log import NewEntry, commit_with_entry
 from kairan.rooms.models import MessageKind, Room, RoomMember
 from kairan.rooms.queries import find_direct_room_id, select_room_member_ids
 from kairan.rooms.schemas import MAX_MEMBER_COUNT, CreateRoomRequest, RoomUpdatedEvent
-from kairan.users.models import User
+from kairan.users.models import IS_ACTIVE_USER, User
 
 
 def open_room(creator: User, request: CreateRoomRequest) -> UUID:
@@ -69,15 +69,15 @@ def admit_members(user: User, room: Room, user_ids: Sequence[UUID]) -> None:
 def remove_member(user: User, room: Room, member_id: UUID) -> None:
     """Leave `room`, or as its creator remove someone else."""
     if member_id == user.id:
-        line = NewEntry(room.id, user.id, MessageKind.MEMBER_LEFT)
+        entry = NewEntry(room.id, user.id, MessageKind.MEMBER_LEFT)
     else:
         require_creator(user, room)
-        line = NewEntry(
+        entry = NewEntry(
             room.id, user.id, MessageKind.MEMBER_REMOVED, mentioned_user_ids=[member_id]
         )
     if not delete_member(room, member_id):
         return
-    commit_with_entry(line)
+    commit_with_entry(entry)
 
     publish_room_update(room.id)
     publish_event(RoomUpdatedEvent(room_id=room.id), [member_id])
@@ -124,7 +124,7 @@ def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> No
         select_room_member_ids(Room.id)
         .join(User)
         .where(User.id != creator_id)
-        .order_by(User.deactivated_at.is_not(None), RoomMember.joined_at, RoomMember.user_id)
+        .order_by(~IS_ACTIVE_USER, RoomMember.joined_at, RoomMember.user_id)
         .limit(1)
         .scalar_subquery()
     )

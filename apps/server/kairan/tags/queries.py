@@ -1,6 +1,6 @@
 from sqlalchemy import func, select
 
-from kairan.core.database import db
+from kairan.core.rows import fetch_responses
 from kairan.groups.models import Group
 from kairan.posts.models import Post, PostTag, Tag
 from kairan.tags.schemas import TagResponse
@@ -18,9 +18,9 @@ LATEST_POST_TITLE = (
 
 
 def list_tags(group: Group) -> list[TagResponse]:
-    rows = db.session.execute(
+    statement = (
         select(Tag.id, Tag.group_id, Tag.name, Tag.color, POST_COUNT, LATEST_POST_TITLE)
         .where(Tag.group_id == group.id)
         .order_by(POST_COUNT.desc(), Tag.folded_name)
     )
-    return [TagResponse.model_validate(row._asdict()) for row in rows]
+    return fetch_responses(TagResponse, statement)

@@ -1,6 +1,6 @@
 from sqlalchemy import Select, func, select
 
-from kairan.core.database import db
+from kairan.core.rows import fetch_responses
 from kairan.groups.access import select_readable_group_ids
 from kairan.groups.models import Membership
 from kairan.posts.copies import is_duplicate_for
@@ -16,15 +16,15 @@ READ_UNTIL = func.greatest(Membership.read_until, Membership.joined_at)
 
 
 def list_group_counts(user: User) -> list[GroupCounts]:
-    rows = db.session.execute(
+    return fetch_responses(
+        GroupCounts,
         select_readable_group_ids(user.id).add_columns(
             select_unconfirmed_count(user).label("unconfirmed_count"),
             select_unconfirmed_count(user).where(is_duplicate_for(user)).label("duplicate_count"),
             select_unread_count().label("unread_count"),
             READ_UNTIL.label("read_until"),
-        )
+        ),
     )
-    return [GroupCounts.model_validate(row._asdict()) for row in rows]
 
 
 def select_unconfirmed_count(user: User) -> Select[int]:

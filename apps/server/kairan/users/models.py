@@ -84,6 +84,7 @@ class DeletionRequest(Model):
     state: Mapped[DeletionState] = mapped_column(default=DeletionState.OPEN)
 
 
+IS_ACTIVE_USER = User.deactivated_at.is_(None)
 HAS_DELETION_REQUEST = exists().where(DeletionRequest.user_id == User.id)
 
 IS_ON_PRIVATE_TIME = and_(

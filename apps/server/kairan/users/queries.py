@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import Select, case, select
 
 from kairan.core.database import IdExpression
-from kairan.users.models import IS_ON_PRIVATE_TIME, Role, User, UserStatus
+from kairan.users.models import IS_ACTIVE_USER, IS_ON_PRIVATE_TIME, Role, User, UserStatus
 
 # The fields of `UserSummary`. Private time that has ended reads as working.
 USER_SUMMARY_COLUMNS = (
@@ -17,6 +17,4 @@ USER_SUMMARY_COLUMNS = (
 
 
 def select_hq_admin_ids(org_id: IdExpression) -> Select[UUID]:
-    return select(User.id).where(
-        User.org_id == org_id, User.role == Role.HQ_ADMIN, User.deactivated_at.is_(None)
-    )
+    return select(User.id).where(User.org_id == org_id, User.role == Role.HQ_ADMIN, IS_ACTIVE_USER)

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from kairan.core.database import is_among
 from kairan.inbox.schemas import EXCERPT_LENGTH, CommentNoticeSource, NoticeSource
-from kairan.inbox.sources.rows import ANY_REF_ID, fetch_source_rows
+from kairan.inbox.sources.rows import fetch_source_rows
 from kairan.posts.access import VIEWER_CAN_READ_POST
 from kairan.posts.models import Comment, Post
 from kairan.users.models import User
@@ -12,7 +13,7 @@ from kairan.users.models import User
 COMMENT_ROWS = (
     select(Comment.id, Comment.post_id, Post.title, Comment.text, Comment.deleted)
     .join_from(Comment, Post)
-    .where(Comment.id == ANY_REF_ID, VIEWER_CAN_READ_POST)
+    .where(is_among(Comment.id, "ref_ids"), VIEWER_CAN_READ_POST)
 )
 
 

@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import case, or_, select
 
 from kairan.core.clock import CURRENT_TIME
+from kairan.core.database import is_among
 from kairan.groups.access import is_own_or_administered_membership
 from kairan.groups.models import Group, Membership, MembershipState
 from kairan.inbox.schemas import HelpNoticeSource, NoticeSource
-from kairan.inbox.sources.rows import ANY_REF_ID, fetch_source_rows
+from kairan.inbox.sources.rows import fetch_source_rows
 from kairan.users.models import User
 
 STATUS = case(
@@ -27,7 +28,7 @@ HELP_ROWS = (
         STATUS.label("status"),
     )
     .join_from(Membership, Group)
-    .where(Membership.id == ANY_REF_ID)
+    .where(is_among(Membership.id, "ref_ids"))
 )
 
 

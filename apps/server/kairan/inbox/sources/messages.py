@@ -3,8 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from kairan.core.database import is_among
 from kairan.inbox.schemas import EXCERPT_LENGTH, MessageNoticeSource, NoticeSource
-from kairan.inbox.sources.rows import ANY_REF_ID, fetch_source_rows
+from kairan.inbox.sources.rows import fetch_source_rows
 from kairan.rooms.access import VIEWER_CAN_READ_MESSAGE
 from kairan.rooms.models import Message, Room
 from kairan.users.models import User
@@ -12,7 +13,7 @@ from kairan.users.models import User
 MESSAGE_ROWS = (
     select(Message.id, Message.room_id, Room.name, Message.text, Message.deleted)
     .join_from(Message, Room)
-    .where(Message.id == ANY_REF_ID, VIEWER_CAN_READ_MESSAGE)
+    .where(is_among(Message.id, "ref_ids"), VIEWER_CAN_READ_MESSAGE)
 )
 
 

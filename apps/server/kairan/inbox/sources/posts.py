@@ -3,14 +3,15 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from kairan.core.database import is_among
 from kairan.inbox.schemas import NoticeSource, PostNoticeSource
-from kairan.inbox.sources.rows import ANY_REF_ID, fetch_source_rows
+from kairan.inbox.sources.rows import fetch_source_rows
 from kairan.posts.access import VIEWER_CAN_READ_POST
 from kairan.posts.models import Post
 from kairan.users.models import User
 
 POST_ROWS = select(Post.id, Post.title, Post.to_all_stores, Post.deleted).where(
-    Post.id == ANY_REF_ID, VIEWER_CAN_READ_POST
+    is_among(Post.id, "ref_ids"), VIEWER_CAN_READ_POST
 )
 
 
