@@ -46,7 +46,6 @@ from kairan.profile import routes as profile_routes
 from kairan.push import routes as push_routes
 from kairan.reminders import routes as reminder_routes
 from kairan.rooms import routes as room_routes
-from kairan.tag_admin import routes as tag_admin_routes
 from kairan.tags import routes as tag_routes
 from kairan.unread import routes as unread_routes
 
@@ -79,7 +78,6 @@ BLUEPRINTS = (
     push_routes.blueprint,
     reminder_routes.blueprint,
     room_routes.blueprint,
-    tag_admin_routes.blueprint,
     tag_routes.blueprint,
     unread_routes.blueprint,
 )

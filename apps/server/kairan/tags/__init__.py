@@ -1,1 +1,1 @@
-"""A group's tag list. `kairan.posts` owns the tables and creates tags."""
+"""Listing, editing and deletion of tags. `kairan.posts` owns the tables and creates tags."""

@@ -1,7 +1,11 @@
 from uuid import UUID
 
+from pydantic import BaseModel
+
 from kairan.core.pagination import Page
-from kairan.posts.schemas import TagSummary
+from kairan.core.schemas import Schema
+from kairan.posts.models import TagColor
+from kairan.posts.schemas import TagName, TagSummary
 
 
 class TagResponse(TagSummary):
@@ -11,4 +15,23 @@ class TagResponse(TagSummary):
 
 
 class TagPage(Page[TagResponse]):
+    pass
+
+
+class TagPath(BaseModel):
+    tag_id: UUID
+
+
+class UpdateTagRequest(Schema):
+    name: TagName | None = None
+    color: TagColor | None = None
+
+
+class AdministeredTag(TagSummary):
+    """Holds no post text, because an HQ admin administers groups whose feed they cannot read."""
+
+    post_count: int
+
+
+class AdministeredTagPage(Page[AdministeredTag]):
     pass

@@ -5,7 +5,7 @@ from kairan.core.errors import InvalidFieldError
 from kairan.core.text import fold_text
 from kairan.groups.service import publish_group_change
 from kairan.posts.models import Tag
-from kairan.tag_admin.schemas import UpdateTagRequest
+from kairan.tags.schemas import UpdateTagRequest
 
 
 def update_tag(tag: Tag, request: UpdateTagRequest) -> None:

@@ -1,1 +1,0 @@
-"""Renaming, recoloring and deletion of tags."""
