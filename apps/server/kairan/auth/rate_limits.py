@@ -6,11 +6,12 @@ from kairan.auth.schemas import SendCodeRequest
 from kairan.core.encryption import get_text_cipher
 from kairan.core.rate_limits import limiter
 from kairan.core.settings import get_settings
+from kairan.core.validation import parse_request
 
 
 def get_address_rate_key() -> str:
     """Hash the request's e-mail address, so that the limiter's storage holds no address."""
-    email = SendCodeRequest.model_validate(request.json).email
+    email = parse_request(SendCodeRequest, request.json).email
     return get_text_cipher().compute_hash(email).hex()
 
 

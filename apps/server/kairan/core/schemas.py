@@ -40,7 +40,12 @@ class OptionalBodySchema(Schema):
 
 
 class QuerySchema(Schema):
-    """The parameters of a query string."""
+    """The parameters of a query string. An empty value, as in `?tagId=`, counts as omitted."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_empty_values(cls, parameters: dict[str, object]) -> dict[str, object]:
+        return {name: value for name, value in parameters.items() if value != ""}
 
     @classmethod
     @cache

@@ -1,8 +1,8 @@
 """Translation of pydantic errors into messages for users."""
 
-from typing import NoReturn
+from typing import NoReturn, TypeVar
 
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_snake
 
 from kairan.core.errors import InvalidFieldError
@@ -24,6 +24,8 @@ MESSAGE_TEMPLATES = {
 }
 DEFAULT_TEMPLATE = "{label} isn't valid."
 
+RequestT = TypeVar("RequestT", bound=BaseModel)
+
 
 def convert_validation_error(error: ValidationError) -> InvalidFieldError:
     """Describe the first failure in `error`."""
@@ -40,3 +42,11 @@ def convert_validation_error(error: ValidationError) -> InvalidFieldError:
 
 def raise_invalid_field(error: ValidationError) -> NoReturn:
     raise convert_validation_error(error)
+
+
+def parse_request(schema: type[RequestT], payload: object) -> RequestT:
+    """Validate a `payload` that no route decorator has validated."""
+    try:
+        return schema.model_validate(payload)
+    except ValidationError as error:
+        raise_invalid_field(error)

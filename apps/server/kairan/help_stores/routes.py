@@ -14,7 +14,7 @@ from kairan.help_stores.schemas import (
     HelpMembershipPath,
     JoinHelpStoreRequest,
 )
-from kairan.users.access import get_current_admin_user, get_current_user
+from kairan.users.access import get_current_admin_user, get_current_user, lock_current_user
 
 blueprint = create_blueprint("help_stores")
 
@@ -23,7 +23,7 @@ blueprint = create_blueprint("help_stores")
 @limit_wrong_help_codes
 def request_help_membership(body: JoinHelpStoreRequest) -> tuple[HelpMembership, HTTPStatus]:
     """Ask to help at the store that has the help code. Safe to repeat."""
-    membership_id = service.request_membership(get_current_user(), body.code, body.expires_at)
+    membership_id = service.request_membership(lock_current_user(), body.code, body.expires_at)
     return queries.get_membership_response(membership_id), HTTPStatus.CREATED
 
 

@@ -23,11 +23,12 @@ MAX_HELP_DURATION = timedelta(days=30)
 
 
 def request_membership(user: User, code: str, expires_at: datetime) -> UUID:
-    """Ask to help at the store with `code`. Repeating an open request only changes its end."""
+    """Ask to help at the store with `code`. Repeating an open request only changes its end.
+
+    The caller locks `user`, so that a concurrent duplicate finds the first request.
+    """
     store = get_store_by_code(user, code)
     validate_expiry(expires_at)
-    # The row lock makes a double tap find the first request instead of inserting a second.
-    db.session.refresh(user, with_for_update={"key_share": True})
     if db.session.scalar(select_member_ids(store.id).where(Membership.user_id == user.id)):
         raise InvalidFieldError("code", f"You're already in {store.name}.")
 

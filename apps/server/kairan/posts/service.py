@@ -36,12 +36,13 @@ from kairan.users.models import User
 
 def create_post(author: User, group: Group, request: CreatePostRequest) -> UUID:
     """Publish a post and return its id. A repeated `client_id` returns the first post's id."""
-    if request.requires_confirm and not is_group_manager(author, group.id):
-        raise ForbiddenError("Only this group's managers can ask for confirmation.")
 
     post = insert_post(author, group.id, request)
     if post is None:
         return get_resent_post_id(author, request.client_id)
+    # After the insert, which a refusal rolls back, so that a resend succeeds after a demotion.
+    if request.requires_confirm and not is_group_manager(author, group.id):
+        raise ForbiddenError("Only this group's managers can ask for confirmation.")
 
     complete_post(author, post, request)
     return post.id

@@ -28,6 +28,8 @@ def add_post_tags(post: Post, tag_names: Sequence[str]) -> None:
         select(Post.id, Tag.id, position)
         .join(Tag, Tag.group_id == Post.group_id)
         .where(is_copy_of(post), Tag.folded_name.in_(folded_names))
+        # Skips a tag that is being deleted, which would otherwise violate the foreign key.
+        .with_for_update(read=True, key_share=True, of=Tag)
     )
     db.session.execute(insert(PostTag).from_select(["post_id", "tag_id", "position"], rows))
 

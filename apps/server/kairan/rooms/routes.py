@@ -1,13 +1,12 @@
 from http import HTTPStatus
 
 import flask
-from pydantic import ValidationError
 
 from kairan.auth.authentication import authenticate_session
 from kairan.core.error_handlers import convert_exception
 from kairan.core.pagination import PageQuery
 from kairan.core.routing import create_blueprint
-from kairan.core.validation import raise_invalid_field
+from kairan.core.validation import parse_request
 from kairan.events.server import socketio
 from kairan.rooms import deleting, message_queries, queries, reading, sending, service
 from kairan.rooms.access import get_readable_message, get_readable_room, lock_readable_room
@@ -137,16 +136,10 @@ def handle_message_send(payload: object = None, *_extra_arguments: object) -> di
     try:
         authenticate_session(flask.session["session_id"])
         with limit_write_rate:
-            message = sending.send_message(get_current_user(), parse_send_request(payload))
+            request = parse_request(SendMessageRequest, payload)
+            message = sending.send_message(get_current_user(), request)
     except Exception as error:
         api_error = convert_exception(error)
         refusal = MessageRefused(status=api_error.status, error=api_error.response)
         return refusal.model_dump(mode="json")
     return MessageAccepted(message=message).model_dump(mode="json")
-
-
-def parse_send_request(payload: object) -> SendMessageRequest:
-    try:
-        return SendMessageRequest.model_validate(payload)
-    except ValidationError as error:
-        raise_invalid_field(error)
