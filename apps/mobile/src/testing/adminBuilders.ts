@@ -73,12 +73,15 @@ export function buildInvite(fields?: Partial<InviteResponse>): InviteResponse {
 }
 
 export function buildHelpMembership(fields?: Partial<HelpMembership>): HelpMembership {
+  const user = fields?.user ?? buildUser();
   return {
     id: "membership-1",
     groupId: "group-old-town",
     groupName: "Old Town",
-    user: buildUser(),
+    userId: user.id,
+    user,
     homeStoreName: "Harbor Street",
+    kind: "help",
     state: "pending",
     expiresAt: addDays(new Date(), 7).toISOString(),
     ...fields,

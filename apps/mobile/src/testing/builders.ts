@@ -81,6 +81,7 @@ export function buildAttachment(fields?: Partial<AttachmentResponse>): Attachmen
     kind: "document",
     mime: "application/pdf",
     sizeBytes: 286 * 1024,
+    storageKey: "storage-key",
     fileName: "Allergen sheet.pdf",
     width: null,
     height: null,
@@ -135,6 +136,7 @@ export function buildTag(fields?: Partial<TagResponse>): TagResponse {
 
 export function buildExternalLinks(fields?: Partial<ExternalLinksResponse>): ExternalLinksResponse {
   return {
+    userId: CURRENT_USER_ID,
     mysteryShopperUrl: null,
     surveyResultsUrl: null,
     supervisorUrl: null,

@@ -54,6 +54,7 @@ export function buildMessage(
     deleted: false,
     deletedMessageId: null,
     sentAt: new Date().toISOString(),
+    state: "sent",
     ...fields,
   };
 }

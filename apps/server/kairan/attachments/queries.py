@@ -11,6 +11,7 @@ ATTACHMENT_COLUMNS = (
     Attachment.kind,
     Attachment.mime,
     Attachment.size_bytes,
+    Attachment.storage_key,
     Attachment.file_name,
     Attachment.width,
     Attachment.height,

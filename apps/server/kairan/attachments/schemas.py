@@ -47,6 +47,7 @@ class AttachmentResponse(Schema):
     kind: AttachmentKind
     mime: str
     size_bytes: int
+    storage_key: str = Field(description="Names the encrypted file. Downloads use `id`.")
     file_name: str
     width: int | None = Field(description="In pixels. Null for a document.")
     height: int | None

@@ -14,6 +14,7 @@ def get_external_links(user: User) -> ExternalLinksResponse:
     personal_link = db.session.get(ExternalLink, user.id) or ExternalLink()
     summary_json = personal_link.summary_json
     return ExternalLinksResponse(
+        user_id=user.id,
         mystery_shopper_url=settings.mystery_shopper_url,
         survey_results_url=personal_link.survey_results_url or settings.survey_results_url,
         supervisor_url=None if user.role is Role.EMPLOYEE else settings.supervisor_url,

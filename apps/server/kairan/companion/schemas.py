@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import Field, field_validator
 
 from kairan.companion.urls import OptionalHttpsUrl
@@ -46,6 +48,7 @@ class SurveySummary(Schema):
 class ExternalLinksResponse(LinkSettingsResponse):
     """The links that the caller may open, and the caller's own survey summary."""
 
+    user_id: UUID
     survey_answer_url: str | None
     summary: SurveySummary | None
 

@@ -63,8 +63,10 @@ def list_membership_responses(condition: ColumnElement[bool]) -> list[HelpMember
             Membership.id,
             Membership.group_id,
             Group.name.label("group_name"),
+            Membership.user_id,
             DictBundle("user", *USER_SUMMARY_COLUMNS),
             HOME_STORE_NAME,
+            Membership.kind,
             Membership.state,
             Membership.expires_at,
         )

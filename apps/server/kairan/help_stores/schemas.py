@@ -5,7 +5,7 @@ from pydantic import BaseModel, Field
 
 from kairan.core.pagination import Page
 from kairan.core.schemas import OptionalBodySchema, Schema, Timestamp, TypedCode
-from kairan.groups.models import MembershipState
+from kairan.groups.models import MembershipKind, MembershipState
 from kairan.users.schemas import UserSummary
 
 
@@ -26,8 +26,10 @@ class HelpMembership(Schema):
     id: UUID
     group_id: UUID
     group_name: str
+    user_id: UUID
     user: UserSummary
     home_store_name: str
+    kind: MembershipKind
     state: MembershipState
     expires_at: datetime
 

@@ -92,6 +92,9 @@ class MessageSummary(Schema):
     deleted: bool
     deleted_message_id: UUID | None = Field(description="The message that a tombstone deletes.")
     sent_at: datetime
+    state: Literal["sent"] = Field(
+        default="sent", description="`sending` and `failed` exist only in a client's queue."
+    )
 
 
 class MessageResponse(MessageSummary):
