@@ -1,7 +1,8 @@
 import pytest
 
+from tests.support.clients import call_api
 from tests.support.factories import create_employee, create_invite, create_store
-from tests.support.groups import call_api, create_free_group, request_help
+from tests.support.groups import create_free_group, request_help
 
 COUNT_FIELDS = ("memberCount", "inviteCount", "helpRequestCount", "storeCount", "freeGroupCount")
 

@@ -2,27 +2,19 @@ import pytest
 
 from kairan.attachments.storage import get_file_path
 from tests.support.clients import build_auth_headers, count_statements, get_ids
-from tests.support.factories import build_post_request, create_post
+from tests.support.factories import create_post
 from tests.support.files import create_attachment, download_file
+from tests.support.posts import delete_post, edit_post, submit_post
 
 
 def create_attachment_ids(owner, count):
     return [str(create_attachment(owner).id) for _ in range(count)]
 
 
-def publish_post(client, store, author, attachment_ids):
-    request = build_post_request(store, attachmentIds=attachment_ids)
-    return client.post("/posts", json=request, headers=build_auth_headers(author))
-
-
-def edit_post(client, post, author, **fields):
-    return client.patch(f"/posts/{post.id}", json=fields, headers=build_auth_headers(author)).json
-
-
 def test_post_lists_its_files_in_the_order_sent(client, store, employee):
     attachment_ids = create_attachment_ids(employee, 3)[::-1]
 
-    post = publish_post(client, store, employee, attachment_ids).json
+    post = submit_post(client, employee, store, attachmentIds=attachment_ids).json
 
     assert post["attachmentIds"] == get_ids(post["attachments"]) == attachment_ids
 
@@ -30,20 +22,22 @@ def test_post_lists_its_files_in_the_order_sent(client, store, employee):
 def test_repeated_id_is_attached_once(client, store, employee):
     attachment_ids = create_attachment_ids(employee, 1)
 
-    post = publish_post(client, store, employee, attachment_ids * 2).json
+    post = submit_post(client, employee, store, attachmentIds=attachment_ids * 2).json
 
     assert post["attachmentIds"] == attachment_ids
 
 
 @pytest.mark.parametrize(("count", "expected_status"), [(10, 201), (11, 422)])
 def test_post_carries_at_most_10_files(client, store, employee, count, expected_status):
-    response = publish_post(client, store, employee, create_attachment_ids(employee, count))
+    response = submit_post(
+        client, employee, store, attachmentIds=create_attachment_ids(employee, count)
+    )
 
     assert response.status_code == expected_status
 
 
 def test_file_of_another_user_cannot_be_attached(client, store, employee, manager):
-    response = publish_post(client, store, employee, create_attachment_ids(manager, 1))
+    response = submit_post(client, employee, store, attachmentIds=create_attachment_ids(manager, 1))
 
     assert (response.status_code, response.json["field"]) == (422, "attachmentIds")
 
@@ -52,7 +46,7 @@ def test_replacing_a_file_marks_the_post_as_edited(client, store, employee):
     old_id, new_id = create_attachment_ids(employee, 2)
     post = create_post(store, employee, attachmentIds=[old_id])
 
-    edited_post = edit_post(client, post, employee, attachmentIds=[new_id])
+    edited_post = edit_post(client, employee, post, attachmentIds=[new_id]).json
 
     assert (edited_post["attachmentIds"], edited_post["version"]) == ([new_id], 2)
 
@@ -61,14 +55,16 @@ def test_edit_of_the_text_keeps_the_files(client, store, employee):
     attachment_ids = create_attachment_ids(employee, 2)
     post = create_post(store, employee, attachmentIds=attachment_ids)
 
-    assert edit_post(client, post, employee, title="New title")["attachmentIds"] == attachment_ids
+    assert (
+        edit_post(client, employee, post, title="New title").json["attachmentIds"] == attachment_ids
+    )
 
 
 def test_file_removed_by_an_edit_is_deleted(client, store, employee):
     attachment = create_attachment(employee)
     post = create_post(store, employee, attachmentIds=[attachment.id])
 
-    edit_post(client, post, employee, attachmentIds=[])
+    edit_post(client, employee, post, attachmentIds=[])
 
     assert not get_file_path(attachment.storage_key).exists()
 
@@ -88,7 +84,7 @@ def test_shared_file_outlives_one_of_its_posts(client, store, employee, manager)
     attachment = create_attachment(employee)
     post, _ = (create_post(store, employee, attachmentIds=[attachment.id]) for _ in range(2))
 
-    client.delete(f"/posts/{post.id}", headers=build_auth_headers(employee))
+    delete_post(client, employee, post)
 
     assert download_file(client, manager, attachment.id).status_code == 200
 

@@ -7,17 +7,12 @@ import pytest
 from kairan.core.clock import get_current_time
 from tests.support.clients import build_auth_headers, create_tokens
 from tests.support.factories import create_employee, create_invite
-from tests.support.sign_in import EMAIL, request_code, verify_code
+from tests.support.sign_in import EMAIL, request_code, sign_up, verify_code
 
 
 @pytest.fixture(autouse=True)
 def stopped_clock(time_machine):
     time_machine.move_to(get_current_time(), tick=False)
-
-
-def sign_up(client, mailer, invite, display_name="Hana Mori"):
-    code = request_code(client, mailer)
-    return verify_code(client, code, inviteCode=invite.code, displayName=display_name)
 
 
 def test_code_is_valid_for_ten_minutes(client, mailer, store, time_machine):
@@ -46,11 +41,11 @@ def test_invite_is_valid_for_seven_days(client, mailer, store, time_machine):
     invite = create_invite(store)
     time_machine.shift(timedelta(days=7, seconds=-1))
 
-    assert sign_up(client, mailer, invite).status_code == 200
+    assert sign_up(client, mailer, invite.code).status_code == 200
 
 
 @pytest.mark.parametrize(("length", "expected_status"), [(0, 422), (1, 200), (40, 200), (41, 422)])
 def test_display_name_length_limit(client, mailer, store, length, expected_status):
-    response = sign_up(client, mailer, create_invite(store), "🍙" * length)
+    response = sign_up(client, mailer, create_invite(store).code, "🍙" * length)
 
     assert response.status_code == expected_status

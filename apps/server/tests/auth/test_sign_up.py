@@ -18,12 +18,12 @@ def code(client, mailer):
     return request_code(client, mailer)
 
 
-def sign_up(client, code, invite_code, email=EMAIL):
+def submit_invite(client, code, invite_code, email=EMAIL):
     return verify_code(client, code, email, inviteCode=invite_code, displayName="Hana Mori")
 
 
 def test_invite_places_the_user_in_its_store(client, code, invite, store):
-    tokens = sign_up(client, code, invite.code).json
+    tokens = submit_invite(client, code, invite.code).json
 
     profile = client.get("/me", headers=build_bearer_headers(tokens["accessToken"])).json
 
@@ -40,20 +40,20 @@ def test_new_user_needs_a_display_name(client, code, invite):
 
 @pytest.mark.parametrize("wrong_invite_code", [None, "WRONG234"])
 def test_missing_or_mistyped_invite_keeps_the_code_usable(client, code, invite, wrong_invite_code):
-    sign_up(client, code, wrong_invite_code)
+    submit_invite(client, code, wrong_invite_code)
 
-    assert sign_up(client, code, invite.code).status_code == 200
+    assert submit_invite(client, code, invite.code).status_code == 200
 
 
 @pytest.mark.parametrize("typed_code", ["k7qm-4xpd", " K7QM 4XPD\n", "Ｋ７ＱＭ４ＸＰＤ"])
 def test_typed_invite_code_is_normalized(client, code, invite, typed_code):
-    assert sign_up(client, code, typed_code).status_code == 200
+    assert submit_invite(client, code, typed_code).status_code == 200
 
 
 def test_invite_expires_after_seven_days(client, mailer, invite, time_machine):
     time_machine.move_to(timedelta(days=7))
 
-    response = sign_up(client, request_code(client, mailer), invite.code)
+    response = submit_invite(client, request_code(client, mailer), invite.code)
 
     assert response.json["code"] == "invite_expired"
 
@@ -61,7 +61,7 @@ def test_invite_expires_after_seven_days(client, mailer, invite, time_machine):
 def test_invite_to_an_archived_store_is_refused(client, code, invite, store):
     update_record(store, archived=True)
 
-    assert sign_up(client, code, invite.code).json["code"] == "invite_not_found"
+    assert submit_invite(client, code, invite.code).json["code"] == "invite_not_found"
 
 
 def test_one_of_two_concurrent_users_gets_the_last_use(client, mailer, invite):
@@ -70,21 +70,21 @@ def test_one_of_two_concurrent_users_gets_the_last_use(client, mailer, invite):
 
     with ThreadPoolExecutor() as executor:
         responses = executor.map(
-            lambda email: sign_up(client, codes[email], invite.code, email), emails
+            lambda email: submit_invite(client, codes[email], invite.code, email), emails
         )
 
     assert sorted(response.status_code for response in responses) == [200, 410]
 
 
 def test_eleventh_wrong_invite_code_is_rate_limited(client, code):
-    status_codes = [sign_up(client, code, "WRONG234").status_code for _ in range(11)]
+    status_codes = [submit_invite(client, code, "WRONG234").status_code for _ in range(11)]
 
     assert status_codes == [404] * 10 + [429]
 
 
-def test_members_are_told_of_a_new_member(client, code, invite, store, manager):
+def test_members_receive_an_event_for_a_new_member(client, code, invite, store, manager):
     socket = connect_socket(manager)
 
-    sign_up(client, code, invite.code)
+    submit_invite(client, code, invite.code)
 
     assert socket.get_payloads("group:changed") == [{"groupId": str(store.id)}]

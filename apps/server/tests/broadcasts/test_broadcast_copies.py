@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.broadcasts import (
-    confirm_copy,
-    create_broadcast,
-    get_copy,
-    list_feed,
-    list_notices,
-)
-from tests.support.clients import build_auth_headers, connect_socket, get_ids
+from tests.support.broadcasts import confirm_copy, create_broadcast, get_copy
+from tests.support.clients import build_auth_headers, call_api, connect_socket, get_ids
 from tests.support.factories import (
     create_help_membership,
     create_hq_admin,
@@ -17,6 +11,8 @@ from tests.support.factories import (
     update_record,
 )
 from tests.support.files import create_attachment, download_file
+from tests.support.notices import list_notices
+from tests.support.posts import get_post, list_feed
 
 COMMENT = {"clientId": "comment-1", "text": "Are the cups here?"}
 TRACKING_CALLS = [
@@ -92,7 +88,7 @@ def test_hq_and_the_manager_track_a_copy(request, client, copy_url, user_fixture
 
 
 def test_hq_is_not_a_recipient_of_a_stores_copy(client, copy_url, hq_admin):
-    assert client.get(copy_url, headers=build_auth_headers(hq_admin)).json["isRecipient"] is False
+    assert call_api(client, hq_admin, "GET", copy_url).json["isRecipient"] is False
 
 
 def test_manager_of_another_store_cannot_read_a_copy(client, copy_url, other_store):
@@ -110,7 +106,7 @@ def test_hq_of_another_organization_cannot_read_a_copy(client, copy_url):
 def test_hq_cannot_read_a_stores_own_post(client, hq_admin, store, employee):
     post = create_post(store, employee)
 
-    assert client.get(f"/posts/{post.id}", headers=build_auth_headers(hq_admin)).status_code == 404
+    assert get_post(client, hq_admin, post).status_code == 404
 
 
 def test_hq_cannot_comment_in_an_archived_store(client, copy_url, hq_admin, store):
@@ -120,9 +116,9 @@ def test_hq_cannot_comment_in_an_archived_store(client, copy_url, hq_admin, stor
     assert client.post(f"{copy_url}/comments", json=COMMENT, headers=headers).status_code == 404
 
 
-def test_hq_and_a_member_hear_of_each_others_comments(client, copy_url, hq_admin, employee):
+def test_comment_notices_pass_between_hq_and_a_member(client, copy_url, hq_admin, employee):
     for user in (employee, hq_admin):
-        client.post(f"{copy_url}/comments", json=COMMENT, headers=build_auth_headers(user))
+        call_api(client, user, "POST", f"{copy_url}/comments", **COMMENT)
 
     for user in (employee, hq_admin):
         assert list_notices(client, user)[0]["source"]["excerpt"] == COMMENT["text"]
@@ -130,7 +126,7 @@ def test_hq_and_a_member_hear_of_each_others_comments(client, copy_url, hq_admin
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 def test_manager_cannot_change_a_copy(client, copy_url, manager, method):
-    response = client.open(copy_url, method=method, json={}, headers=build_auth_headers(manager))
+    response = call_api(client, manager, method, copy_url)
 
     assert response.status_code == 403
 
@@ -138,7 +134,7 @@ def test_manager_cannot_change_a_copy(client, copy_url, manager, method):
 def test_edit_applies_to_every_copy(client, copy_url, hq_admin, other_store, other_employee):
     changes = {"title": "Spring", "tagNames": ["Campaign"], "confirmDueAt": "2030-01-01T00:00:00Z"}
 
-    client.patch(copy_url, json=changes, headers=build_auth_headers(hq_admin))
+    call_api(client, hq_admin, "PATCH", copy_url, **changes)
 
     [copy] = list_feed(client, other_employee, other_store, searchText="spring")
     assert (copy["title"], copy["version"]) == ("Spring", 2)
@@ -162,9 +158,9 @@ def test_edit_does_not_spread_a_stores_renamed_tag(
     client, copy_url, hq_admin, store, manager, other_store, other_employee
 ):
     [tag_id] = get_copy(client, manager, store)["tagIds"]
-    client.patch(f"/tags/{tag_id}", json={"name": "Food"}, headers=build_auth_headers(manager))
+    call_api(client, manager, "PATCH", f"/tags/{tag_id}", name="Food")
 
-    client.patch(copy_url, json={"tagNames": ["Food"]}, headers=build_auth_headers(hq_admin))
+    call_api(client, hq_admin, "PATCH", copy_url, tagNames=["Food"])
 
     assert get_copy(client, other_employee, other_store)["tags"][0]["name"] == "Menu"
 
@@ -173,9 +169,9 @@ def test_deletion_applies_to_every_copy(
     client, copy_url, hq_admin, attachment, other_store, other_employee
 ):
     comments_url = f"/posts/{get_copy(client, other_employee, other_store)['id']}/comments"
-    client.post(comments_url, json=COMMENT, headers=build_auth_headers(other_employee))
+    call_api(client, other_employee, "POST", comments_url, **COMMENT)
 
-    client.delete(copy_url, headers=build_auth_headers(hq_admin))
+    call_api(client, hq_admin, "DELETE", copy_url)
 
     copy = get_copy(client, other_employee, other_store)
     assert (copy["deleted"], copy["title"], copy["tags"], copy["commentCount"]) == (True, "", [], 0)

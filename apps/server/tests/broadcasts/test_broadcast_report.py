@@ -5,8 +5,8 @@ import pytest
 import time_machine
 
 from kairan.core.clock import get_current_time
-from tests.support.broadcasts import confirm_copy, create_broadcast, list_notices
-from tests.support.clients import build_auth_headers, count_statements, get_ids
+from tests.support.broadcasts import confirm_copy, create_broadcast
+from tests.support.clients import build_auth_headers, call_api, count_statements, get_ids
 from tests.support.factories import (
     create_help_membership,
     create_hq_admin,
@@ -14,6 +14,7 @@ from tests.support.factories import (
     create_store,
     update_record,
 )
+from tests.support.notices import list_notices
 
 
 @pytest.fixture
@@ -23,13 +24,13 @@ def broadcast_id(hq_admin, manager, employee, other_employee):
 
 @pytest.fixture
 def get_json(client, hq_admin):
-    return lambda url: client.get(url, headers=build_auth_headers(hq_admin)).json
+    return lambda url: call_api(client, hq_admin, "GET", url).json
 
 
 @pytest.fixture
 def send_reminders(client, hq_admin, broadcast_id):
     url = f"/broadcasts/{broadcast_id}/reminders"
-    return lambda **fields: client.post(url, json=fields, headers=build_auth_headers(hq_admin)).json
+    return lambda **fields: call_api(client, hq_admin, "POST", url, **fields).json
 
 
 def test_report_lists_the_store_furthest_behind_first(
@@ -96,7 +97,7 @@ def test_export_covers_every_store(client, hq_admin, broadcast_id, store, employ
     confirm_copy(client, employee, store)
     url = f"/broadcasts/{broadcast_id}/confirmations/export"
 
-    text = client.get(url, headers=build_auth_headers(hq_admin)).data.decode("utf-8-sig")
+    text = call_api(client, hq_admin, "GET", url).data.decode("utf-8-sig")
 
     assert [(row["Name"], row["Status"]) for row in csv.DictReader(text.splitlines())] == [
         ("Maya Okafor", "Pending"),
@@ -113,7 +114,7 @@ def test_only_the_organizations_hq_tracks_a_broadcast(
 ):
     for user in (manager, create_hq_admin(create_hq_group())):
         url = f"/broadcasts/{broadcast_id}{suffix}"
-        assert client.open(url, method=method, headers=build_auth_headers(user)).status_code == 404
+        assert call_api(client, user, method, url).status_code == 404
 
 
 def test_list_has_one_row_for_each_broadcast_newest_first(
@@ -131,7 +132,7 @@ def test_list_has_one_row_for_each_broadcast_newest_first(
 
 
 def test_list_omits_a_deleted_broadcast(client, get_json, hq_admin, broadcast_id):
-    client.delete(f"/posts/{broadcast_id}", headers=build_auth_headers(hq_admin))
+    call_api(client, hq_admin, "DELETE", f"/posts/{broadcast_id}")
 
     assert get_json("/broadcasts")["items"] == []
 
@@ -144,7 +145,7 @@ def test_list_omits_other_organizations(client, broadcast_id):
 
 @pytest.mark.parametrize("url", ["/broadcasts", "/broadcasts/open-count"])
 def test_manager_cannot_list_broadcasts(client, manager, url):
-    assert client.get(url, headers=build_auth_headers(manager)).status_code == 403
+    assert call_api(client, manager, "GET", url).status_code == 403
 
 
 def test_list_takes_a_fixed_number_of_statements(client, hq_admin, broadcast_id):

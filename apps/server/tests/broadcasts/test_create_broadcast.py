@@ -9,8 +9,8 @@ from kairan.core.database import db
 from kairan.notices.models import Notice
 from kairan.posts import publishing
 from kairan.posts.models import Post, Tag
-from tests.support.broadcasts import build_broadcast_request, get_copy, list_feed, list_notices
-from tests.support.clients import build_auth_headers, connect_socket, record_statements
+from tests.support.broadcasts import build_broadcast_request, get_copy
+from tests.support.clients import build_auth_headers, call_api, connect_socket, record_statements
 from tests.support.factories import (
     create_help_membership,
     create_hq_group,
@@ -19,6 +19,9 @@ from tests.support.factories import (
     update_record,
 )
 from tests.support.files import PDF, create_attachment, download_file
+from tests.support.notices import list_notices
+from tests.support.posts import list_feed
+from tests.support.storage import count_rows
 
 
 @pytest.fixture
@@ -27,10 +30,6 @@ def send_broadcast(client, hq_admin):
     return lambda **fields: client.post(
         "/broadcasts", json=build_broadcast_request(**fields), headers=headers
     )
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 def test_each_store_gets_a_copy(
@@ -83,7 +82,7 @@ def test_between_1_and_1000_stores_can_be_chosen(send_broadcast, store, id_count
 
 @pytest.mark.parametrize("url", ["/broadcasts", "/broadcasts/audience"])
 def test_manager_is_refused(client, manager, url):
-    response = client.post(url, json=build_broadcast_request(), headers=build_auth_headers(manager))
+    response = call_api(client, manager, "POST", url, **build_broadcast_request())
 
     assert response.status_code == 403
 
@@ -204,6 +203,6 @@ def test_statement_count_does_not_depend_on_the_store_count(send_broadcast, hq_g
 def test_audience_counts_a_helper_once(client, hq_admin, other_store, employee, other_employee):
     create_help_membership(other_store, employee)
 
-    response = client.post("/broadcasts/audience", json={}, headers=build_auth_headers(hq_admin))
+    response = call_api(client, hq_admin, "POST", "/broadcasts/audience")
 
     assert response.json == {"storeCount": 2, "personCount": 2}

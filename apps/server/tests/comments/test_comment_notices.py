@@ -1,8 +1,9 @@
 from kairan.core.clock import get_current_time
 from kairan.notices.models import NoticeType
 from tests.support.clients import connect_socket
-from tests.support.comments import create_comment, list_notified_ids
+from tests.support.comments import create_comment
 from tests.support.factories import create_employee, create_help_membership, update_record
+from tests.support.notices import list_notified_ids
 
 
 def test_comment_notifies_the_post_author_and_earlier_commenters(store, post, manager, employee):

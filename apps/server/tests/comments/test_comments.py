@@ -3,24 +3,29 @@ from sqlalchemy import select, text
 
 from kairan.core.database import db
 from kairan.posts.models import Comment
-from kairan.posts.service import delete_post
-from tests.support.clients import build_auth_headers, connect_socket, count_statements, get_ids
+from tests.support.clients import (
+    call_api,
+    connect_socket,
+    count_statements,
+    get_ids,
+)
 from tests.support.comments import build_comment_request, create_comment
 from tests.support.factories import create_employee, create_manager, create_post
+from tests.support.posts import delete_post
 
 
 def send_comment(client, post, user, **fields):
     request = build_comment_request(**fields)
-    return client.post(f"/posts/{post.id}/comments", json=request, headers=build_auth_headers(user))
+    return call_api(client, user, "POST", f"/posts/{post.id}/comments", **request)
 
 
 def list_comments(client, post, user, **query):
     url = f"/posts/{post.id}/comments"
-    return client.get(url, query_string=query, headers=build_auth_headers(user))
+    return call_api(client, user, "GET", url, **query)
 
 
 def delete_comment(client, comment, user):
-    return client.delete(f"/comments/{comment.id}", headers=build_auth_headers(user))
+    return call_api(client, user, "DELETE", f"/comments/{comment.id}")
 
 
 def test_comment_is_listed_with_its_author(client, post, manager, employee):
@@ -73,7 +78,7 @@ def test_feed_counts_the_comments_that_are_not_deleted(client, store, post, empl
     create_comment(post, employee)
     delete_comment(client, create_comment(post, employee), employee)
 
-    response = client.get(f"/groups/{store.id}/posts", headers=build_auth_headers(employee))
+    response = call_api(client, employee, "GET", f"/groups/{store.id}/posts")
 
     assert response.json["items"][0]["commentCount"] == 1
 
@@ -114,14 +119,14 @@ def test_resend_does_not_restore_a_deleted_comment(client, post, manager, employ
 def test_deleting_a_post_erases_its_comments(client, post, manager, employee):
     create_comment(post, employee)
 
-    delete_post(manager, post)
+    delete_post(client, manager, post)
 
     assert list_comments(client, post, employee).json["items"] == []
     assert db.session.scalars(select(Comment.text)).all() == [""]
 
 
 def test_deleted_post_refuses_a_comment(client, post, manager, employee):
-    delete_post(manager, post)
+    delete_post(client, manager, post)
 
     response = send_comment(client, post, employee)
 

@@ -1,12 +1,12 @@
 import pytest
 
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import call_api, connect_socket
 from tests.support.factories import create_hq_admin, create_hq_group
 from tests.support.integrations import LINK_SETTINGS, get_external_links, update_link_settings
 
 
 def request_link_settings(client, user):
-    return client.get("/link-settings", headers=build_auth_headers(user))
+    return call_api(client, user, "GET", "/link-settings")
 
 
 def test_new_organization_has_no_links_and_no_summary(client, manager):

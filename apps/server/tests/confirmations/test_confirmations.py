@@ -6,8 +6,14 @@ from sqlalchemy import select
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.notices.models import Notice
-from tests.support.clients import build_auth_headers, connect_socket, count_statements, get_ids
+from tests.support.clients import (
+    call_api,
+    connect_socket,
+    count_statements,
+    get_ids,
+)
 from tests.support.factories import create_employee, create_help_membership, create_post
+from tests.support.posts import edit_post, get_post
 
 
 @pytest.fixture
@@ -15,12 +21,12 @@ def post(store, manager, employee):
     return create_post(store, manager, requires_confirm=True)
 
 
-def confirm_post(client, user, post, body=None):
-    return client.post(f"/posts/{post.id}/confirm", json=body, headers=build_auth_headers(user))
+def confirm_post(client, user, post, **body):
+    return call_api(client, user, "POST", f"/posts/{post.id}/confirm", **body)
 
 
 def get_confirmations(client, user, post):
-    return client.get(f"/posts/{post.id}/confirmations", headers=build_auth_headers(user))
+    return call_api(client, user, "GET", f"/posts/{post.id}/confirmations")
 
 
 def get_latest_confirmation(client, manager, post):
@@ -65,7 +71,7 @@ def test_expired_helper_counts_on_neither_side(
     confirm_post(client, helper, post)
     time_machine.move_to(timedelta(days=1))
 
-    response = client.get(f"/posts/{post.id}", headers=build_auth_headers(manager))
+    response = get_post(client, manager, post)
 
     assert response.json["progress"] == {"confirmedCount": 1, "memberCount": 2}
 
@@ -86,15 +92,15 @@ def test_confirmation_after_the_due_time_is_late(
 def test_confirmation_of_an_older_version_is_before_the_edit(
     client, manager, employee, post, seen_version, expected_mark
 ):
-    client.patch(f"/posts/{post.id}", json={"body": "Changed"}, headers=build_auth_headers(manager))
+    edit_post(client, manager, post, body="Changed")
 
-    confirm_post(client, employee, post, {"postVersion": seen_version})
+    confirm_post(client, employee, post, postVersion=seen_version)
 
     assert get_latest_confirmation(client, manager, post)["isBeforeEdit"] is expected_mark
 
 
 def test_version_that_does_not_exist_is_refused(client, employee, post):
-    assert confirm_post(client, employee, post, {"postVersion": 2}).json["field"] == "postVersion"
+    assert confirm_post(client, employee, post, postVersion=2).json["field"] == "postVersion"
 
 
 def test_ordinary_post_cannot_be_confirmed(client, manager, employee, store):

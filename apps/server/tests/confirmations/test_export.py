@@ -8,7 +8,7 @@ import time_machine
 
 from kairan.confirmations.export import build_export_response
 from kairan.confirmations.service import create_confirmation
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_employee, create_manager, create_post, update_record
 
 
@@ -19,7 +19,7 @@ def post(store, manager):
 
 def request_export(client, post, user, **query):
     url = f"/posts/{post.id}/confirmations/export"
-    return client.get(url, query_string=query, headers=build_auth_headers(user))
+    return call_api(client, user, "GET", url, **query)
 
 
 def parse_rows_by_name(response):
@@ -37,7 +37,7 @@ def test_export_has_the_status_of_each_member(client, post, manager, employee):
 def test_row_has_marks_and_times_in_the_requested_zone(client, post, manager, employee):
     update_record(post, version=2)
     with time_machine.travel(datetime(2030, 1, 7, 23, 30, tzinfo=UTC), tick=False) as clock:
-        client.post(f"/posts/{post.id}/reminders", headers=build_auth_headers(manager))
+        call_api(client, manager, "POST", f"/posts/{post.id}/reminders")
         clock.shift(60)
         create_confirmation(employee, post, 1)
 

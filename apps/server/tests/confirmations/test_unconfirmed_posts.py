@@ -1,11 +1,10 @@
-from tests.support.clients import build_auth_headers, get_ids
+from tests.support.clients import build_auth_headers, call_api, get_ids
 from tests.support.factories import create_help_membership, create_manager, create_post
+from tests.support.posts import delete_post
 
 
 def list_unconfirmed_ids(client, user):
-    return get_ids(
-        client.get("/me/unconfirmed-posts", headers=build_auth_headers(user)).json["items"]
-    )
+    return get_ids(call_api(client, user, "GET", "/me/unconfirmed-posts").json["items"])
 
 
 def test_post_stays_pinned_after_200_newer_posts(client, manager, employee, store):
@@ -14,7 +13,7 @@ def test_post_stays_pinned_after_200_newer_posts(client, manager, employee, stor
         create_post(store, manager)
 
     url = f"/groups/{store.id}/posts?needsConfirmation=true"
-    pinned_posts = client.get(url, headers=build_auth_headers(employee)).json["items"]
+    pinned_posts = call_api(client, employee, "GET", url).json["items"]
 
     assert get_ids(pinned_posts) == [str(post.id)]
 
@@ -59,6 +58,6 @@ def test_post_is_not_listed_for_its_author(client, manager, store):
 
 def test_deleted_post_is_not_listed(client, manager, employee, store):
     post = create_post(store, manager, requires_confirm=True)
-    client.delete(f"/posts/{post.id}", headers=build_auth_headers(manager))
+    delete_post(client, manager, post)
 
     assert list_unconfirmed_ids(client, employee) == []

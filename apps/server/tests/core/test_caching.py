@@ -1,5 +1,5 @@
+from tests.support.clients import call_api
 from tests.support.factories import build_post_request
-from tests.support.groups import call_api
 
 
 def test_json_responses_forbid_http_caching(client, store, employee):

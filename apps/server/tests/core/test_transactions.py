@@ -2,7 +2,7 @@ import psycopg
 import pytest
 from psycopg.pq import TransactionStatus
 
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 
 
 @pytest.fixture
@@ -21,23 +21,21 @@ def rollbacks(monkeypatch):
 
 
 def test_read_sends_no_rollback(client, employee, rollbacks):
-    response = client.get("/me", headers=build_auth_headers(employee))
+    response = call_api(client, employee, "GET", "/me")
 
     assert response.status_code == 200
     assert rollbacks == []
 
 
 def test_write_sends_no_rollback(client, employee, rollbacks):
-    response = client.patch(
-        "/me", json={"displayName": "Ren"}, headers=build_auth_headers(employee)
-    )
+    response = call_api(client, employee, "PATCH", "/me", displayName="Ren")
 
     assert response.status_code == 200
     assert rollbacks == []
 
 
 def test_refused_write_is_rolled_back(client, employee, rollbacks):
-    response = client.post("/api-keys", json={"name": "Key"}, headers=build_auth_headers(employee))
+    response = call_api(client, employee, "POST", "/api-keys", name="Key")
 
     assert response.status_code == 403
     assert len(rollbacks) == 1

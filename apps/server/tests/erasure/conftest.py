@@ -1,11 +1,11 @@
 import pytest
 
 from kairan.erasure import service
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import build_auth_headers, call_api, connect_socket
 from tests.support.comments import build_comment_request
 from tests.support.factories import build_post_request, create_employee, create_invite
 from tests.support.files import PDF, build_image, upload_file
-from tests.support.groups import call_api, create_free_group, request_help
+from tests.support.groups import create_free_group, request_help
 from tests.support.integrations import IntegrationClient, build_summary, build_survey_row
 from tests.support.push import register_device
 from tests.support.rooms import build_message_request, create_room, remove_member

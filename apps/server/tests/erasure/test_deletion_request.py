@@ -3,12 +3,17 @@
 import pytest
 
 from kairan.erasure.tasks import resume_open_erasures
-from tests.support.clients import build_bearer_headers, connect_socket, create_tokens
+from tests.support.clients import (
+    build_bearer_headers,
+    call_api,
+    connect_socket,
+    create_tokens,
+    list_values,
+)
 from tests.support.erasure import get_deletion_state, request_deletion
 from tests.support.factories import create_hq_admin, create_invite
-from tests.support.groups import call_api, list_values
 from tests.support.rooms import create_message, create_room
-from tests.support.sign_in import request_code, verify_code
+from tests.support.sign_in import sign_up
 
 pytestmark = pytest.mark.usefixtures("broker_outage")
 
@@ -41,12 +46,13 @@ def test_connected_device_is_signed_out_and_receives_no_message(client, employee
     assert not socket.is_connected()
 
 
-def test_address_signs_up_as_a_new_user_whom_the_erasure_spares(client, mailer, store, employee):
+def test_erasure_does_not_affect_a_new_account_with_the_same_address(
+    client, mailer, store, employee
+):
     email = employee.email
     request_deletion(client, employee)
 
-    fields = {"inviteCode": create_invite(store).code, "displayName": "Ren Sato"}
-    tokens = verify_code(client, request_code(client, mailer, email), email, **fields).json
+    tokens = sign_up(client, mailer, create_invite(store).code, employee.display_name, email).json
     resume_open_erasures()
 
     profile = client.get("/me", headers=build_bearer_headers(tokens["accessToken"])).json

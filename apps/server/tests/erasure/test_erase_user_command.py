@@ -1,8 +1,8 @@
 from contextvars import Context
 from uuid import uuid4
 
+from tests.support.clients import call_api
 from tests.support.erasure import get_deletion_state, request_deletion
-from tests.support.groups import call_api
 
 
 def run_command(app, user_id):

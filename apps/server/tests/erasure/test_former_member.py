@@ -2,13 +2,15 @@
 
 import pytest
 
-from tests.support.broadcasts import create_broadcast, get_copy, list_feed, list_notices
-from tests.support.clients import connect_socket
+from tests.support.broadcasts import create_broadcast, get_copy
+from tests.support.clients import call_api, connect_socket, list_values
 from tests.support.comments import create_comment
 from tests.support.erasure import request_deletion
 from tests.support.factories import create_employee, create_hq_admin, create_post
 from tests.support.files import create_attachment
-from tests.support.groups import call_api, create_free_group, list_values
+from tests.support.groups import create_free_group
+from tests.support.notices import list_notices
+from tests.support.posts import list_feed
 from tests.support.rooms import create_message, create_room, get_room
 
 
@@ -92,14 +94,20 @@ def test_unread_messages_are_no_longer_counted(client, manager, employee):
     assert get_room(client, manager, room_id)["unreadCount"] == 0
 
 
-def test_room_and_free_group_pass_to_a_remaining_member(client, manager, employee):
+def test_room_passes_to_a_remaining_member(client, manager, employee):
     room_id = create_room(employee, manager, name="Weekend crew")
-    group = create_free_group(employee, manager)
 
     request_deletion(client, employee)
 
     room = get_room(client, manager, room_id)
     assert (room["name"], room["createdBy"]) == ("Weekend crew", str(manager.id))
+
+
+def test_free_group_passes_to_a_remaining_member(client, manager, employee):
+    group = create_free_group(employee, manager)
+
+    request_deletion(client, employee)
+
     details = call_api(client, manager, "GET", f"/groups/{group.id}").json
     assert details["ownerId"] == str(manager.id)
 
@@ -115,10 +123,10 @@ def test_room_passes_to_a_deactivated_last_member(client, hq_admin, manager, emp
 
 
 def test_only_colleagues_receive_the_event(client, other_store, manager, employee):
-    colleague, outsider = connect_socket(manager), connect_socket(create_employee(other_store))
+    colleague, non_member = connect_socket(manager), connect_socket(create_employee(other_store))
 
     request_deletion(client, employee)
 
     [event] = colleague.get_payloads("user:erased")
     assert event["user"]["displayName"] == "Former member"
-    assert outsider.get_payloads("user:erased") == []
+    assert non_member.get_payloads("user:erased") == []

@@ -2,10 +2,10 @@ import logging
 
 from kairan.core.database import db
 from kairan.erasure.tasks import erase_user
+from tests.support.clients import call_api
 from tests.support.erasure import request_deletion
 from tests.support.factories import build_post_request, create_post
 from tests.support.files import create_attachment
-from tests.support.groups import call_api
 from tests.support.storage import find_decrypted_columns, find_raw_columns, list_media_files
 
 

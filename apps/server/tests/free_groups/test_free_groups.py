@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import connect_socket
+from tests.support.clients import call_api, connect_socket
 from tests.support.factories import create_employee, create_hq_group, create_store, update_record
-from tests.support.groups import call_api, create_free_group, list_group_names
+from tests.support.groups import create_free_group, list_group_names
 
 
 @pytest.fixture
@@ -72,12 +72,17 @@ def test_member_cannot_remove_another(client, employee, member, group):
     assert remove_member(client, member, group, employee).status_code == 403
 
 
-def test_removed_member_loses_the_group_and_is_told(client, employee, member, group):
+def test_removed_member_receives_an_event(client, employee, member, group):
     socket = connect_socket(member)
 
     remove_member(client, employee, group, member)
 
     assert socket.get_payloads("group:changed") == [{"groupId": str(group.id)}]
+
+
+def test_removed_member_loses_the_group(client, employee, member, group):
+    remove_member(client, employee, group, member)
+
     assert list_group_names(client, member) == ["Old Town"]
 
 

@@ -2,13 +2,14 @@
 
 import pytest
 
-from tests.support.broadcasts import create_broadcast, list_notices
-from tests.support.clients import build_auth_headers, create_tokens
+from tests.support.broadcasts import create_broadcast
+from tests.support.clients import build_auth_headers, create_tokens, list_values
 from tests.support.comments import create_comment
 from tests.support.factories import create_help_membership, create_invite, create_post
 from tests.support.files import build_image, create_attachment
-from tests.support.groups import create_free_group, format_time_from_now, list_values, request_help
+from tests.support.groups import create_free_group, format_time_from_now, request_help
 from tests.support.integrations import IntegrationClient
+from tests.support.notices import list_notices
 from tests.support.rooms import create_message, create_room
 
 

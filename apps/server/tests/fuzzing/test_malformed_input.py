@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 
 from kairan.events.server import socketio
 from kairan.rooms.schemas import SendMessageRequest
-from tests.support.clients import build_auth_headers, connect_socket, create_tokens
+from tests.support.clients import call_api, connect_socket, create_tokens
 from tests.support.integrations import IntegrationClient, build_summary, build_survey_row
 from tests.support.rooms import build_message_request, create_room
 
@@ -84,7 +84,7 @@ def test_unparsable_body_is_refused(client, body):
 def test_malformed_sort_key_in_a_cursor_is_refused(client, employee, path, sort_key):
     query = {"cursor": encode_base64(f'[{sort_key}, "{employee.id}"]')}
 
-    response = client.get(path, query_string=query, headers=build_auth_headers(employee))
+    response = call_api(client, employee, "GET", path, **query)
 
     assert (response.status_code, response.json["field"]) == (422, "cursor")
 

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.clients import connect_socket
+from tests.support.clients import call_api, connect_socket, list_values
 from tests.support.factories import create_hq_group, create_post, create_store, update_record
-from tests.support.groups import call_api, create_free_group, list_group_names, list_values
+from tests.support.groups import create_free_group, list_group_names
 
 
 def update_group(client, user, group, **body):

@@ -2,18 +2,16 @@ from datetime import timedelta
 
 from kairan.core.clock import get_current_time
 from kairan.groups.models import MembershipState
-from tests.support.clients import build_auth_headers, get_ids
+from tests.support.clients import call_api, get_ids
 from tests.support.factories import create_help_membership, update_record
 
 
 def list_groups(client, user):
-    return client.get("/groups", headers=build_auth_headers(user)).json["items"]
+    return call_api(client, user, "GET", "/groups").json["items"]
 
 
 def request_new_store(client, user):
-    return client.post(
-        "/groups", json={"type": "store", "name": "Airport"}, headers=build_auth_headers(user)
-    )
+    return call_api(client, user, "POST", "/groups", type="store", name="Airport")
 
 
 def test_group_has_its_member_count(client, manager, employee):

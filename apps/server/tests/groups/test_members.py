@@ -1,12 +1,12 @@
 from datetime import timedelta
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import build_auth_headers, count_statements, get_ids
+from tests.support.clients import call_api, count_statements, get_ids
 from tests.support.factories import create_employee, create_help_membership, create_manager
 
 
 def request_members(client, group, user):
-    return client.get(f"/groups/{group.id}/members", headers=build_auth_headers(user))
+    return call_api(client, user, "GET", f"/groups/{group.id}/members")
 
 
 def test_members_are_sorted_managers_first_then_by_name(client, store, manager, employee):

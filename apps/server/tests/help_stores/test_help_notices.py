@@ -6,9 +6,9 @@ import time_machine
 from kairan.core.clock import get_current_time
 from kairan.notices.schemas import NoticesReadEvent
 from kairan.users.models import Role
-from tests.support.clients import connect_socket
+from tests.support.clients import call_api, connect_socket, list_values
 from tests.support.factories import create_manager, update_record
-from tests.support.groups import call_api, list_values, request_help
+from tests.support.groups import request_help
 
 
 @pytest.fixture

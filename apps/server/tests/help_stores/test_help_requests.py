@@ -1,28 +1,20 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import select
 
 from kairan.core.clock import get_current_time
-from kairan.core.database import db
-from kairan.notices.models import Notice
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api, get_ids, list_values
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import create_hq_group, create_manager, create_store, update_record
 from tests.support.groups import (
-    call_api,
     create_free_group,
     format_time_from_now,
     list_group_names,
-    list_values,
     request_help,
 )
-from tests.support.sign_in import request_code, verify_code
-
-
-def list_notified_ids():
-    return db.session.scalars(select(Notice.user_id).filter_by(type="help_request")).all()
+from tests.support.notices import list_notified_ids
+from tests.support.sign_in import sign_up
 
 
 def test_request_waits_without_access(client, employee, other_store):
@@ -45,26 +37,23 @@ def test_request_notifies_the_host_managers(client, employee, manager, hq_admin,
 
     request_help(client, employee, other_store)
 
-    assert list_notified_ids() == [host_manager.id]
+    assert list_notified_ids("help_request") == [host_manager.id]
 
 
 def test_store_without_a_manager_notifies_headquarters(client, employee, hq_admin, other_store):
     request_help(client, employee, other_store)
 
-    assert list_notified_ids() == [hq_admin.id]
+    assert list_notified_ids("help_request") == [hq_admin.id]
 
 
-def test_concurrent_requests_make_one_membership_and_notice(app, employee, hq_admin, other_store):
+def test_concurrent_requests_make_one_membership_and_notice(
+    client, employee, hq_admin, other_store
+):
     body = {"code": other_store.help_code, "expiresAt": format_time_from_now(days=1)}
-    headers = build_auth_headers(employee)
 
-    def send_request(_):
-        return app.test_client().post("/help-memberships", json=body, headers=headers).json["id"]
+    memberships = send_concurrently(client, employee, "/help-memberships", **body)
 
-    with ThreadPoolExecutor() as executor:
-        membership_ids = set(executor.map(send_request, range(4)))
-
-    assert (len(membership_ids), list_notified_ids()) == (1, [hq_admin.id])
+    assert (len(set(get_ids(memberships))), list_notified_ids("help_request")) == (1, [hq_admin.id])
 
 
 def test_unanswered_request_lapses_at_its_proposed_end(client, employee, other_store):
@@ -114,9 +103,7 @@ def test_wrong_code_limit(client, employee, other_store, wrong_code_count, expec
 
 
 def test_help_code_cannot_create_an_account(client, mailer, store):
-    code = request_code(client, mailer)
-
-    response = verify_code(client, code, inviteCode=store.help_code, displayName="Ren")
+    response = sign_up(client, mailer, store.help_code)
 
     assert response.json["code"] == "invite_not_found"
 

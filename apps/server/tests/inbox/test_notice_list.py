@@ -5,8 +5,12 @@ import pytest
 
 from kairan.core.clock import get_current_time
 from kairan.notices.models import Notice, NoticeType
-from kairan.posts.service import delete_post
-from tests.support.clients import build_auth_headers, connect_socket, count_statements, get_ids
+from tests.support.clients import (
+    call_api,
+    connect_socket,
+    count_statements,
+    get_ids,
+)
 from tests.support.comments import create_comment
 from tests.support.factories import (
     create_employee,
@@ -15,6 +19,8 @@ from tests.support.factories import (
     save_record,
     update_record,
 )
+from tests.support.notices import get_notice_page, list_notices
+from tests.support.posts import delete_post
 
 
 @pytest.fixture
@@ -27,16 +33,8 @@ def create_notice(user, **fields):
     return save_record(Notice(**defaults | fields))
 
 
-def get_notice_page(client, user, **query):
-    return client.get("/notices", query_string=query, headers=build_auth_headers(user)).json
-
-
-def list_notices(client, user, **query):
-    return get_notice_page(client, user, **query)["items"]
-
-
 def get_unread_count(client, user):
-    return client.get("/notices/unread-count", headers=build_auth_headers(user)).json["unreadCount"]
+    return call_api(client, user, "GET", "/notices/unread-count").json["unreadCount"]
 
 
 def test_notice_names_its_actor_and_post(client, post, employee):
@@ -71,7 +69,7 @@ def test_comment_notice_points_to_the_post_with_an_excerpt(client, post, manager
 
 
 def test_removed_post_leaves_no_title(client, post, manager, employee):
-    delete_post(manager, post)
+    delete_post(client, manager, post)
 
     source = list_notices(client, employee)[0]["source"]
 
@@ -80,7 +78,7 @@ def test_removed_post_leaves_no_title(client, post, manager, employee):
 
 def test_removed_comment_leaves_no_text(client, post, manager, employee):
     comment = create_comment(post, employee)
-    client.delete(f"/comments/{comment.id}", headers=build_auth_headers(employee))
+    call_api(client, employee, "DELETE", f"/comments/{comment.id}")
 
     source = list_notices(client, manager)[0]["source"]
 
@@ -89,7 +87,7 @@ def test_removed_comment_leaves_no_text(client, post, manager, employee):
 
 def test_removed_post_leaves_no_text_of_its_comments(client, post, manager, employee):
     create_comment(post, employee, text="Secret recipe")
-    delete_post(manager, post)
+    delete_post(client, manager, post)
 
     [notice] = list_notices(client, manager)
 
@@ -147,7 +145,7 @@ def test_reading_a_notice_reads_the_others_of_its_source(client, employee):
     create_notice(employee, ref_id=notice.ref_id)
     create_notice(employee)
 
-    client.post(f"/notices/{notice.id}/read", headers=build_auth_headers(employee))
+    call_api(client, employee, "POST", f"/notices/{notice.id}/read")
 
     assert get_unread_count(client, employee) == 1
 
@@ -155,7 +153,7 @@ def test_reading_a_notice_reads_the_others_of_its_source(client, employee):
 def test_notice_of_another_user_cannot_be_marked_read(client, employee, manager):
     notice = create_notice(employee)
 
-    response = client.post(f"/notices/{notice.id}/read", headers=build_auth_headers(manager))
+    response = call_api(client, manager, "POST", f"/notices/{notice.id}/read")
 
     assert response.status_code == 404
 
@@ -164,7 +162,7 @@ def test_mark_all_read_affects_only_the_caller(client, employee, manager):
     for user in (employee, employee, manager):
         create_notice(user)
 
-    client.post("/notices/read-all", headers=build_auth_headers(employee))
+    call_api(client, employee, "POST", "/notices/read-all")
 
     assert (get_unread_count(client, employee), get_unread_count(client, manager)) == (0, 1)
 
@@ -172,7 +170,7 @@ def test_mark_all_read_affects_only_the_caller(client, employee, manager):
 def test_reading_reaches_the_other_devices_of_the_user(client, employee):
     socket = connect_socket(employee)
 
-    client.post("/notices/read-all", headers=build_auth_headers(employee))
+    call_api(client, employee, "POST", "/notices/read-all")
 
     assert socket.get_payloads("notice:read") == [{}]
 

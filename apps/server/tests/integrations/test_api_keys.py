@@ -2,22 +2,22 @@ import pytest
 from sqlalchemy import text
 
 from kairan.core.database import db
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_hq_admin, create_hq_group
 
 DELIVERY_ENDPOINTS = [("POST", "/integrations/reports"), ("PUT", "/integrations/survey-results")]
 
 
 def create_key(client, user, name="Survey tool"):
-    return client.post("/api-keys", json={"name": name}, headers=build_auth_headers(user))
+    return call_api(client, user, "POST", "/api-keys", name=name)
 
 
 def list_keys(client, user):
-    return client.get("/api-keys", headers=build_auth_headers(user))
+    return call_api(client, user, "GET", "/api-keys")
 
 
 def revoke_key(client, user, api_key):
-    return client.delete(f"/api-keys/{api_key.id}", headers=build_auth_headers(user))
+    return call_api(client, user, "DELETE", f"/api-keys/{api_key.id}")
 
 
 def test_list_shows_only_the_suffix_of_a_secret(client, hq_admin):
@@ -61,7 +61,7 @@ def test_delivery_requires_a_key_before_validation(client, method, url, authoriz
 
 @pytest.mark.parametrize(("method", "url"), DELIVERY_ENDPOINTS)
 def test_access_token_cannot_deliver(client, hq_admin, method, url):
-    assert client.open(url, method=method, headers=build_auth_headers(hq_admin)).status_code == 401
+    assert call_api(client, hq_admin, method, url).status_code == 401
 
 
 @pytest.mark.parametrize("url", ["/me/external-links", "/link-settings", "/api-keys", "/groups"])

@@ -1,11 +1,11 @@
 from kairan.core.clock import get_current_time
-from tests.support.clients import build_auth_headers
 from tests.support.factories import create_help_membership, update_record
 from tests.support.integrations import REPORT
+from tests.support.notices import list_notices
 
 
 def get_only_notice(client, user):
-    (notice,) = client.get("/notices", headers=build_auth_headers(user)).json["items"]
+    (notice,) = list_notices(client, user)
     return notice
 
 

@@ -7,7 +7,6 @@ from sqlalchemy import select, text
 from kairan.companion.models import Report
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
-from kairan.notices.models import Notice
 from tests.support.clients import connect_socket
 from tests.support.factories import (
     create_employee,
@@ -18,10 +17,7 @@ from tests.support.factories import (
     update_record,
 )
 from tests.support.integrations import IntegrationClient
-
-
-def get_notified_ids():
-    return sorted(db.session.scalars(select(Notice.user_id)))
+from tests.support.notices import list_notified_ids
 
 
 def test_report_notifies_the_active_members_of_its_store(integration, store, other_store, employee):
@@ -32,7 +28,7 @@ def test_report_notifies_the_active_members_of_its_store(integration, store, oth
     response = integration.deliver_report(store)
 
     assert response.json["notifiedCount"] == 2
-    assert get_notified_ids() == sorted([employee.id, helper.id])
+    assert list_notified_ids("report_delivered") == sorted([employee.id, helper.id])
 
 
 def test_notice_is_published(integration, store, employee):
@@ -49,7 +45,7 @@ def test_same_external_id_never_notifies_twice(integration, store, employee):
     second_response = integration.deliver_report(store, externalId=" 1042 ")
 
     assert second_response.json == first_response.json | {"notifiedCount": 0}
-    assert get_notified_ids() == [employee.id]
+    assert list_notified_ids("report_delivered") == [employee.id]
 
 
 def test_concurrent_deliveries_notify_once(integration, store, employee):
@@ -57,7 +53,7 @@ def test_concurrent_deliveries_notify_once(integration, store, employee):
         responses = executor.map(integration.deliver_report, [store] * 4)
 
     assert sorted(response.json["notifiedCount"] for response in responses) == [0, 0, 0, 1]
-    assert get_notified_ids() == [employee.id]
+    assert list_notified_ids("report_delivered") == [employee.id]
 
 
 def test_resend_corrects_the_title_and_url(integration, store):
@@ -84,7 +80,7 @@ def test_organizations_have_separate_external_ids(client, integration, store, em
 
     integration.deliver_report(store)
 
-    assert get_notified_ids() == [employee.id]
+    assert list_notified_ids("report_delivered") == [employee.id]
 
 
 @pytest.mark.parametrize("name", ["Harbor Street", " harbor  STREET ", "Ｈａｒｂｏｒ\u3000Street"])

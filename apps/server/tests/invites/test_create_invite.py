@@ -3,13 +3,13 @@ from datetime import datetime, timedelta
 import pytest
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_hq_group, create_store, update_record
 
 
 def request_invite(client, user, group, role="employee", **fields):
     body = {"groupId": str(group.id), "role": role, **fields}
-    return client.post("/invites", json=body, headers=build_auth_headers(user))
+    return call_api(client, user, "POST", "/invites", **body)
 
 
 def test_invite_defaults_to_one_use_and_seven_days(client, manager, store):

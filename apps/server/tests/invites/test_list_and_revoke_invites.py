@@ -1,8 +1,8 @@
 from kairan.core.clock import get_current_time
 from kairan.users.models import Role
+from tests.support.clients import call_api, list_values
 from tests.support.factories import create_invite, update_record
-from tests.support.groups import call_api, list_values
-from tests.support.sign_in import request_code, verify_code
+from tests.support.sign_in import sign_up
 
 
 def test_list_has_active_invites_newest_first(client, hq_admin, store, other_store):
@@ -41,8 +41,7 @@ def test_revoked_invite_cannot_be_redeemed(client, mailer, manager, store):
 
     call_api(client, manager, "DELETE", f"/invites/{invite.id}")
 
-    code = request_code(client, mailer)
-    assert verify_code(client, code, inviteCode=invite.code, displayName="Ren").status_code == 410
+    assert sign_up(client, mailer, invite.code).status_code == 410
 
 
 def test_manager_cannot_revoke_a_manager_invite(client, manager, store):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import build_auth_headers, call_api, connect_socket, list_values
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -9,8 +9,9 @@ from tests.support.factories import (
     create_manager,
     create_post,
 )
-from tests.support.groups import call_api, create_free_group, list_group_names, list_values
-from tests.support.sign_in import EMAIL, request_code, verify_code
+from tests.support.groups import create_free_group, list_group_names
+from tests.support.posts import get_post
+from tests.support.sign_in import EMAIL, request_code, sign_up, verify_code
 
 
 def send_action(client, user, member, action):
@@ -37,7 +38,7 @@ def test_deactivated_member_keeps_their_name_on_posts(client, manager, employee,
 
     send_action(client, manager, employee, "deactivate")
 
-    author = call_api(client, manager, "GET", f"/posts/{post.id}").json["author"]
+    author = get_post(client, manager, post).json["author"]
     assert author["displayName"] == "Ren Sato"
 
 
@@ -46,8 +47,7 @@ def test_deactivation_revokes_the_invites_of_the_member(client, mailer, hq_admin
 
     send_action(client, hq_admin, manager, "deactivate")
 
-    code = request_code(client, mailer)
-    assert verify_code(client, code, inviteCode=invite.code, displayName="Ren").status_code == 410
+    assert sign_up(client, mailer, invite.code).status_code == 410
 
 
 def test_deactivated_owner_passes_on_their_free_group(client, manager, employee):

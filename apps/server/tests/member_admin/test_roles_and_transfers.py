@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from kairan.users.models import Role
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import build_auth_headers, call_api, connect_socket, list_values
 from tests.support.factories import (
     create_hq_admin,
     create_hq_group,
@@ -9,7 +9,7 @@ from tests.support.factories import (
     create_store,
     update_record,
 )
-from tests.support.groups import call_api, list_group_names, list_values, request_help
+from tests.support.groups import list_group_names, request_help
 
 
 def update_member(client, user, member, **body):
@@ -81,7 +81,9 @@ def test_transfer_replaces_the_home_store(client, hq_admin, employee, other_stor
     assert list_group_names(client, employee) == ["Old Town"]
 
 
-def test_transfer_tells_the_member_of_both_stores(client, hq_admin, employee, store, other_store):
+def test_transferred_member_receives_an_event_for_both_stores(
+    client, hq_admin, employee, store, other_store
+):
     socket = connect_socket(employee)
 
     update_member(client, hq_admin, employee, homeStoreId=other_store.id)

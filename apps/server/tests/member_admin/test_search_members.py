@@ -1,7 +1,7 @@
 import pytest
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import count_statements
+from tests.support.clients import call_api, count_statements, list_values
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -9,7 +9,6 @@ from tests.support.factories import (
     create_store,
     update_record,
 )
-from tests.support.groups import call_api, list_values
 
 
 def find_names(client, user, query=""):

@@ -3,18 +3,15 @@ from uuid import uuid4
 import pytest
 
 from kairan.notices.models import NoticeType
-from kairan.posts.service import delete_post
-from tests.support.clients import build_auth_headers, get_ids
-from tests.support.comments import create_comment, list_notified_ids
+from tests.support.clients import call_api, get_ids
+from tests.support.comments import create_comment
 from tests.support.factories import build_post_request, create_employee, create_post
+from tests.support.notices import list_notified_ids
+from tests.support.posts import delete_post, edit_post, get_post
 
 
 def get_mentions(client, post, user):
-    return client.get(f"/posts/{post.id}", headers=build_auth_headers(user)).json["mentions"]
-
-
-def edit_post(client, post, user, **fields):
-    return client.patch(f"/posts/{post.id}", json=fields, headers=build_auth_headers(user))
+    return get_post(client, user, post).json["mentions"]
 
 
 def test_only_the_second_of_two_members_with_one_name_is_notified(store, manager):
@@ -38,7 +35,7 @@ def test_comment_lists_its_mentions(client, store, manager, employee):
     post = create_post(store, manager)
     create_comment(post, manager, mentionedUserIds=[employee.id])
 
-    response = client.get(f"/posts/{post.id}/comments", headers=build_auth_headers(manager))
+    response = call_api(client, manager, "GET", f"/posts/{post.id}/comments")
 
     expected_mentions = [{"id": str(employee.id), "displayName": "Ren Sato"}]
     assert response.json["items"][0]["mentions"] == expected_mentions
@@ -59,7 +56,7 @@ def test_edit_notifies_only_the_newly_mentioned(client, store, manager, employee
     post = create_post(store, manager, mentionedUserIds=[employee.id])
     user_ids = [employee.id, create_employee(store).id]
 
-    edit_post(client, post, manager, mentionedUserIds=user_ids)
+    edit_post(client, manager, post, mentionedUserIds=user_ids)
 
     assert list_notified_ids(NoticeType.MENTION, post) == sorted(user_ids)
 
@@ -70,7 +67,7 @@ def test_edit_replaces_mentions_only_if_it_carries_the_field(
 ):
     post = create_post(store, manager, mentionedUserIds=[employee.id])
 
-    response = edit_post(client, post, manager, title="Edited", **fields)
+    response = edit_post(client, manager, post, title="Edited", **fields)
 
     assert len(response.json["mentions"]) == expected_count
 
@@ -78,7 +75,7 @@ def test_edit_replaces_mentions_only_if_it_carries_the_field(
 def test_deleted_post_has_no_mentions(client, store, manager, employee):
     post = create_post(store, manager, mentionedUserIds=[employee.id])
 
-    delete_post(manager, post)
+    delete_post(client, manager, post)
 
     assert get_mentions(client, post, employee) == []
 
@@ -87,6 +84,6 @@ def test_deleted_post_has_no_mentions(client, store, manager, employee):
 def test_mention_limit(client, store, manager, mention_count, expected_status):
     request = build_post_request(store, mentionedUserIds=[uuid4() for _ in range(mention_count)])
 
-    response = client.post("/posts", json=request, headers=build_auth_headers(manager))
+    response = call_api(client, manager, "POST", "/posts", **request)
 
     assert response.status_code == expected_status

@@ -3,7 +3,7 @@ import pytest
 from kairan.core.clock import get_current_time
 from kairan.core.pagination import encode_cursor
 from kairan.groups.models import MembershipState
-from tests.support.clients import build_auth_headers, get_ids
+from tests.support.clients import call_api, get_ids
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -14,7 +14,7 @@ from tests.support.factories import (
 
 
 def search_people(client, user, **parameters):
-    return client.get("/people", query_string=parameters, headers=build_auth_headers(user))
+    return call_api(client, user, "GET", "/people", **parameters)
 
 
 def find_names(client, user, **parameters):

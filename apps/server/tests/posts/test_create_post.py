@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import pytest
@@ -7,19 +6,15 @@ from sqlalchemy import select
 from kairan.core.database import db
 from kairan.events.server import socketio
 from kairan.notices.models import Notice
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import call_api, connect_socket, get_ids
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import (
     build_post_request,
     create_employee,
     create_help_membership,
     create_post,
 )
-
-
-def submit_post(client, user, group, **fields):
-    return client.post(
-        "/posts", json=build_post_request(group, **fields), headers=build_auth_headers(user)
-    )
+from tests.support.posts import submit_post
 
 
 def test_response_has_the_trimmed_text_and_the_author(client, employee, store):
@@ -29,14 +24,9 @@ def test_response_has_the_trimmed_text_and_the_author(client, employee, store):
 
 
 def test_concurrent_requests_with_one_client_id_create_one_post(client, employee, store):
-    body, headers = build_post_request(store), build_auth_headers(employee)
+    posts = send_concurrently(client, employee, "/posts", **build_post_request(store))
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(
-            lambda _: client.post("/posts", json=body, headers=headers), range(4)
-        )
-
-    assert len({response.json["id"] for response in responses}) == 1
+    assert len(set(get_ids(posts))) == 1
 
 
 def test_client_id_is_scoped_to_its_author(client, employee, manager, store):
@@ -111,9 +101,7 @@ def test_tag_names_that_differ_in_width_or_case_are_one_tag(client, employee, st
     create_post(store, employee, tag_names=["POS", "pos"])
     create_post(store, employee, tag_names=["ＰＯＳ"])
 
-    tags = client.get(f"/groups/{store.id}/tags", headers=build_auth_headers(employee)).json[
-        "items"
-    ]
+    tags = call_api(client, employee, "GET", f"/groups/{store.id}/tags").json["items"]
 
     assert [(tag["name"], tag["postCount"]) for tag in tags] == [("POS", 2)]
 

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.clients import build_auth_headers
 from tests.support.factories import create_employee, create_post
+from tests.support.posts import delete_post, edit_post, get_post
 
 DUE_AT = "2030-01-01T17:00:00Z"
 
@@ -9,14 +9,6 @@ DUE_AT = "2030-01-01T17:00:00Z"
 @pytest.fixture
 def post(store, employee):
     return create_post(store, employee, tag_names=["Menu"])
-
-
-def edit_post(client, user, post, **fields):
-    return client.patch(f"/posts/{post.id}", json=fields, headers=build_auth_headers(user))
-
-
-def delete_post(client, user, post):
-    return client.delete(f"/posts/{post.id}", headers=build_auth_headers(user))
 
 
 def test_new_body_marks_the_post_as_edited(client, employee, post):
@@ -57,7 +49,7 @@ def test_deleted_post_cannot_be_edited(client, employee, post):
 def test_deleted_post_keeps_a_row_without_content(client, employee, post):
     delete_post(client, employee, post)
 
-    row = client.get(f"/posts/{post.id}", headers=build_auth_headers(employee)).json
+    row = get_post(client, employee, post).json
 
     assert (row["deleted"], row["title"], row["body"], row["tags"]) == (True, "", "", [])
 

@@ -1,13 +1,8 @@
 import pytest
 
-from tests.support.clients import build_auth_headers, count_statements, get_ids
+from tests.support.clients import count_statements, get_ids
 from tests.support.factories import create_manager, create_post
-
-
-def get_feed(client, user, group, **parameters):
-    return client.get(
-        f"/groups/{group.id}/posts", query_string=parameters, headers=build_auth_headers(user)
-    )
+from tests.support.posts import get_feed
 
 
 def test_pages_list_each_post_once_newest_first(client, employee, store):

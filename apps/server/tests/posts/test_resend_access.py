@@ -3,6 +3,7 @@
 import pytest
 
 from kairan.groups.models import MembershipState
+from tests.support.clients import call_api
 from tests.support.comments import build_comment_request, create_comment
 from tests.support.factories import (
     build_post_request,
@@ -10,7 +11,6 @@ from tests.support.factories import (
     create_post,
     update_record,
 )
-from tests.support.groups import call_api
 
 
 @pytest.fixture(autouse=True)

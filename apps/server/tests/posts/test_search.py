@@ -2,21 +2,15 @@ import pytest
 
 from kairan.core.database import db
 from kairan.posts import search
-from tests.support.clients import build_auth_headers, count_statements, get_ids
+from tests.support.clients import build_auth_headers, call_api, count_statements, get_ids
 from tests.support.factories import create_employee, create_post
 from tests.support.files import create_attachment
+from tests.support.posts import delete_post, edit_post, get_feed
 
 
 @pytest.fixture
 def search_posts(client, store, employee):
-    def send_request(search_text, **filters):
-        return client.get(
-            f"/groups/{store.id}/posts",
-            query_string={"searchText": search_text, **filters},
-            headers=build_auth_headers(employee),
-        )
-
-    return send_request
+    return lambda text, **filters: get_feed(client, employee, store, searchText=text, **filters)
 
 
 @pytest.mark.parametrize(
@@ -93,7 +87,7 @@ def test_search_combines_with_the_tag_filter(client, search_posts, store, employ
     post = create_post(store, employee, title="Grinder", tag_names=["Handover"])
     create_post(store, employee, title="Grinder")
     create_post(store, employee, title="Dishwasher", tag_names=["Handover"])
-    tags = client.get(f"/groups/{store.id}/tags", headers=build_auth_headers(employee)).json
+    tags = call_api(client, employee, "GET", f"/groups/{store.id}/tags").json
 
     response = search_posts("grinder", tagId=tags["items"][0]["id"])
 
@@ -112,7 +106,7 @@ def test_search_combines_with_the_confirmation_filter(search_posts, store, manag
 def test_edit_replaces_the_searched_text(client, search_posts, store, employee):
     post = create_post(store, employee, body="Oat milk")
 
-    client.patch(f"/posts/{post.id}", json={"body": "Soy"}, headers=build_auth_headers(employee))
+    edit_post(client, employee, post, body="Soy")
 
     assert search_posts("oat").json["items"] == []
     assert get_ids(search_posts("soy").json["items"]) == [str(post.id)]
@@ -121,7 +115,7 @@ def test_edit_replaces_the_searched_text(client, search_posts, store, employee):
 def test_deletion_erases_the_searched_text(client, store, employee):
     post = create_post(store, employee)
 
-    client.delete(f"/posts/{post.id}", headers=build_auth_headers(employee))
+    delete_post(client, employee, post)
 
     db.session.refresh(post, ["search_text"])
     assert post.search_text == ""

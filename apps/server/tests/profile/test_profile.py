@@ -1,7 +1,7 @@
 import pytest
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import call_api, connect_socket
 from tests.support.factories import create_employee, create_hq_admin, create_hq_group, update_record
 from tests.support.files import build_image, create_attachment, download_file
 
@@ -12,11 +12,11 @@ def photo_id(employee):
 
 
 def update_profile(client, user, **fields):
-    return client.patch("/me", json=fields, headers=build_auth_headers(user))
+    return call_api(client, user, "PATCH", "/me", **fields)
 
 
 def request_profile(client, viewer, user):
-    return client.get(f"/users/{user.id}", headers=build_auth_headers(viewer))
+    return call_api(client, viewer, "GET", f"/users/{user.id}")
 
 
 def test_new_name_reaches_a_colleague_trimmed(client, employee, manager):
@@ -83,6 +83,6 @@ def test_deactivated_colleague_is_not_active(client, employee, manager):
 
 
 def test_profile_is_hidden_from_another_organization(client, employee):
-    outsider = create_hq_admin(create_hq_group())
+    non_member = create_hq_admin(create_hq_group())
 
-    assert request_profile(client, outsider, employee).status_code == 404
+    assert request_profile(client, non_member, employee).status_code == 404

@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from kairan.groups.models import MembershipState
-from tests.support.clients import build_auth_headers, connect_socket
+from tests.support.clients import call_api, connect_socket
 from tests.support.factories import create_employee, create_help_membership
 
 END_TIME = "2027-03-01T18:00:00Z"
@@ -18,7 +18,7 @@ def clock_at_noon():
 
 def set_status(client, user, status="private", **fields):
     body = {"status": status, **fields}
-    return client.put("/me/status", json=body, headers=build_auth_headers(user))
+    return call_api(client, user, "PUT", "/me/status", **body)
 
 
 def get_changed_statuses(socket):

@@ -13,9 +13,8 @@ from kairan.notices.models import NoticeType
 from kairan.notices.service import add_notices, deliver_notices
 from kairan.push.service import add_pushes
 from kairan.push.tasks import BATCH_SIZE, send_pending_pushes
-from kairan.schedule import build_beat_schedule
 from kairan.users.models import UserStatus
-from tests.support.clients import build_auth_headers, record_statements
+from tests.support.clients import call_api, record_statements
 from tests.support.factories import create_employee, create_post, update_record
 from tests.support.push import MENTION_PUSH, get_pushed_types
 
@@ -70,7 +69,7 @@ def test_private_time_ends_without_a_background_job(
 
     with time_machine.travel(END_TIME + timedelta(minutes=minutes_after_end)):
         notify_user(employee)
-        status = client.get("/me", headers=build_auth_headers(employee)).json["status"]
+        status = call_api(client, employee, "GET", "/me").json["status"]
 
     assert (status, get_pushed_types(push_sender, employee)) == (expected_status, expected_types)
 
@@ -111,10 +110,6 @@ def test_notice_saved_during_a_broker_outage_is_pushed_by_the_next_run(push_send
     send_pending_pushes.delay()
 
     assert get_pushed_types(push_sender, employee) == ["mention"]
-
-
-def test_delivery_task_is_scheduled():
-    assert send_pending_pushes.name in build_beat_schedule()
 
 
 @pytest.mark.parametrize(("age_in_minutes", "expected_types"), [(1439, ["mention"]), (1441, [])])

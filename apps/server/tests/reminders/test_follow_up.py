@@ -2,18 +2,18 @@ from datetime import timedelta
 
 from kairan.confirmations.service import create_confirmation
 from kairan.core.clock import get_current_time
-from kairan.posts.service import delete_post
-from tests.support.clients import build_auth_headers, count_statements, get_ids
+from tests.support.clients import call_api, count_statements, get_ids
 from tests.support.factories import (
     create_employee,
     create_help_membership,
     create_manager,
     create_post,
 )
+from tests.support.posts import delete_post
 
 
 def list_follow_up_ids(client, user):
-    response = client.get("/me/follow-up-posts", headers=build_auth_headers(user))
+    response = call_api(client, user, "GET", "/me/follow-up-posts")
     return get_ids(response.json["items"])
 
 
@@ -61,9 +61,9 @@ def test_list_covers_managed_groups_only(client, store, other_store, manager, em
 def test_count_omits_ordinary_and_deleted_posts(client, store, manager, employee):
     create_post(store, manager, requiresConfirm=True)
     create_post(store, manager)
-    delete_post(manager, create_post(store, manager, requiresConfirm=True))
+    delete_post(client, manager, create_post(store, manager, requiresConfirm=True))
 
-    response = client.get("/me/follow-up-count", headers=build_auth_headers(manager))
+    response = call_api(client, manager, "GET", "/me/follow-up-count")
 
     assert response.json == {"postCount": 1}
 

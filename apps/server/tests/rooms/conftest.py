@@ -10,7 +10,7 @@ def colleague(store):
 
 
 @pytest.fixture
-def outsider(store):
+def non_member(store):
     return create_employee(store, "Tom Becker")
 
 

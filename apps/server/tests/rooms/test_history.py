@@ -1,9 +1,8 @@
 import pytest
 
 from kairan.rooms.deleting import erase_user_from_rooms
-from tests.support.clients import connect_socket
+from tests.support.clients import call_api, connect_socket, list_values
 from tests.support.files import create_attachment, download_file
-from tests.support.groups import call_api, list_values
 from tests.support.rooms import (
     create_message,
     delete_message,

@@ -1,5 +1,4 @@
-from tests.support.clients import connect_socket
-from tests.support.groups import call_api, list_values
+from tests.support.clients import call_api, connect_socket, list_values
 from tests.support.rooms import add_members, create_message, delete_message, get_room, mark_read
 
 
@@ -8,11 +7,11 @@ def get_read_count(client, user, message):
 
 
 def test_unread_count_omits_own_messages_and_system_lines(
-    client, room_id, employee, colleague, outsider
+    client, room_id, employee, colleague, non_member
 ):
     create_message(room_id, employee)
     create_message(room_id, colleague)
-    add_members(client, employee, room_id, outsider)
+    add_members(client, employee, room_id, non_member)
 
     assert get_room(client, colleague, room_id)["unreadCount"] == 1
 
@@ -42,7 +41,9 @@ def test_marker_cannot_pass_the_last_message(client, room_id, employee, colleagu
     assert get_room(client, colleague, room_id)["unreadCount"] == 1
 
 
-def test_reading_tells_the_sender_and_the_readers_devices(client, room_id, employee, colleague):
+def test_read_event_reaches_the_sender_and_the_readers_devices(
+    client, room_id, employee, colleague
+):
     create_message(room_id, employee)
     sender_socket, reader_socket = connect_socket(employee), connect_socket(colleague)
 
@@ -61,12 +62,12 @@ def test_reading_marks_the_mention_read(client, room_id, employee, colleague):
 
 
 def test_read_count_omits_the_sender_and_later_members(
-    client, room_id, employee, colleague, outsider
+    client, room_id, employee, colleague, non_member
 ):
     message = create_message(room_id, employee)
-    add_members(client, employee, room_id, outsider)
+    add_members(client, employee, room_id, non_member)
 
-    for user in (employee, colleague, outsider):
+    for user in (employee, colleague, non_member):
         mark_read(client, user, room_id, 2)
 
     assert get_read_count(client, employee, message).json == {"readCount": 1}

@@ -1,9 +1,14 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 
 from kairan.core.clock import get_current_time
-from tests.support.clients import build_auth_headers, connect_socket, count_statements
+from tests.support.clients import (
+    call_api,
+    connect_socket,
+    count_statements,
+    get_ids,
+    list_values,
+)
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -11,7 +16,6 @@ from tests.support.factories import (
     create_store,
     update_record,
 )
-from tests.support.groups import call_api, list_values
 from tests.support.rooms import (
     add_members,
     create_message,
@@ -40,13 +44,10 @@ def test_one_person_without_a_name_opens_the_existing_room(client, room_id, empl
     assert [member["displayName"] for member in room["previewMembers"]] == ["Ren Sato"]
 
 
-def test_simultaneous_requests_open_one_room(app, employee, colleague):
-    options = {"json": {"memberIds": [str(colleague.id)]}, "headers": build_auth_headers(employee)}
+def test_concurrent_requests_open_one_room(client, employee, colleague):
+    rooms = send_concurrently(client, employee, "/rooms", memberIds=[colleague.id])
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(lambda _: app.test_client().post("/rooms", **options), range(4))
-
-    assert len({response.json["id"] for response in responses}) == 1
+    assert len(set(get_ids(rooms))) == 1
 
 
 def test_room_needs_another_person(client, employee):
@@ -54,16 +55,16 @@ def test_room_needs_another_person(client, employee):
 
 
 def test_only_hq_picks_outside_their_groups(client, employee, hq_admin, other_store):
-    stranger = create_employee(other_store)
+    unrelated_user = create_employee(other_store)
 
-    assert post_room(client, employee, stranger).status_code == 422
-    assert post_room(client, hq_admin, stranger).status_code == 201
+    assert post_room(client, employee, unrelated_user).status_code == 422
+    assert post_room(client, hq_admin, unrelated_user).status_code == 201
 
 
 def test_nobody_picks_from_another_organization(client, hq_admin):
-    stranger = create_employee(create_store(create_hq_group()))
+    unrelated_user = create_employee(create_store(create_hq_group()))
 
-    assert post_room(client, hq_admin, stranger).status_code == 422
+    assert post_room(client, hq_admin, unrelated_user).status_code == 422
 
 
 def test_room_outlives_a_help_membership(client, store, other_store, employee):
@@ -91,8 +92,8 @@ def test_room_holds_200_members(client, store, employee):
     assert "200" in add_members(client, employee, full_room["id"], members[199]).json["message"]
 
 
-def test_list_is_ordered_by_last_message(client, room_id, employee, outsider):
-    newer_room_id = create_room(employee, outsider)
+def test_list_is_ordered_by_last_message(client, room_id, employee, non_member):
+    newer_room_id = create_room(employee, non_member)
 
     create_message(room_id, employee)
 
@@ -109,12 +110,14 @@ def test_list_statement_count_does_not_grow(client, store, employee, colleague):
     assert count_statements(client, "/rooms", employee) == expected_count
 
 
-def test_changes_add_system_lines_and_reach_members(client, room_id, employee, colleague, outsider):
+def test_changes_add_system_lines_and_reach_members(
+    client, room_id, employee, colleague, non_member
+):
     listener = connect_socket(colleague)
 
     rename_room(client, employee, room_id, "Market crew")
-    add_members(client, employee, room_id, outsider)
-    remove_member(client, employee, room_id, outsider)
+    add_members(client, employee, room_id, non_member)
+    remove_member(client, employee, room_id, non_member)
     remove_member(client, employee, room_id, employee)
 
     kinds = [message["kind"] for message in listener.get_payloads("message:new")]
@@ -123,26 +126,26 @@ def test_changes_add_system_lines_and_reach_members(client, room_id, employee, c
     assert get_room(client, colleague, room_id)["name"] == "Market crew"
 
 
-def test_change_without_effect_adds_no_line(client, room_id, employee, colleague, outsider):
+def test_change_without_effect_adds_no_line(client, room_id, employee, colleague, non_member):
     rename_room(client, employee, room_id, "Weekend crew")
     add_members(client, employee, room_id, colleague)
-    remove_member(client, employee, room_id, outsider)
+    remove_member(client, employee, room_id, non_member)
 
     assert list_messages(client, employee, room_id) == []
 
 
-def test_only_the_creator_manages_the_room(client, room_id, employee, colleague, outsider):
+def test_only_the_creator_manages_the_room(client, room_id, employee, colleague, non_member):
     assert rename_room(client, colleague, room_id, "Mine").status_code == 403
-    assert add_members(client, colleague, room_id, outsider).status_code == 403
+    assert add_members(client, colleague, room_id, non_member).status_code == 403
     assert remove_member(client, colleague, room_id, employee).status_code == 403
 
 
-def test_longest_standing_member_takes_over(client, outsider, room_id, employee, colleague):
-    add_members(client, employee, room_id, outsider)
+def test_longest_standing_member_takes_over(client, non_member, room_id, employee, colleague):
+    add_members(client, employee, room_id, non_member)
 
     remove_member(client, employee, room_id, employee)
 
-    assert get_room(client, outsider, room_id)["createdBy"] == str(colleague.id)
+    assert get_room(client, non_member, room_id)["createdBy"] == str(colleague.id)
 
 
 def test_deactivated_creator_is_replaced(client, room_id, employee, colleague, manager):

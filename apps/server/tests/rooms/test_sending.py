@@ -1,3 +1,4 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -5,10 +6,9 @@ from sqlalchemy import text
 
 from kairan.core.database import db
 from kairan.events.server import socketio
-from tests.support.clients import connect_socket, record_statements
+from tests.support.clients import call_api, connect_socket, list_values, record_statements
 from tests.support.factories import create_employee
 from tests.support.files import create_attachment
-from tests.support.groups import call_api, list_values
 from tests.support.push import get_pushed_types
 from tests.support.rooms import (
     build_message_request,
@@ -42,11 +42,11 @@ def test_resend_after_lost_acknowledgement_delivers_one_message(room_id, employe
     assert len(listener.get_payloads("message:new")) == 1
 
 
-def test_resend_and_refusal_leave_no_gap(room_id, employee, outsider):
+def test_resend_and_refusal_leave_no_gap(room_id, employee, non_member):
     socket = connect_socket(employee)
     emit_message(socket, room_id, clientId="a")
     emit_message(socket, room_id, clientId="a")
-    emit_message(connect_socket(outsider), room_id)
+    emit_message(connect_socket(non_member), room_id)
 
     assert emit_message(socket, room_id)["message"]["sequenceNumber"] == 2
 
@@ -76,8 +76,8 @@ def test_unknown_room_is_refused(employee):
     assert emit_message(connect_socket(employee), str(uuid4()))["status"] == 404
 
 
-def test_reply_cannot_quote_another_room(room_id, employee, outsider):
-    quoted = create_message(create_room(employee, outsider), outsider)
+def test_reply_cannot_quote_another_room(room_id, employee, non_member):
+    quoted = create_message(create_room(employee, non_member), non_member)
 
     acknowledgement = emit_message(connect_socket(employee), room_id, replyToId=str(quoted.id))
 
@@ -102,13 +102,20 @@ def test_301st_message_in_a_minute_is_refused(room_id, employee):
     assert statuses == [422] * 300 + [429]
 
 
-def test_removed_member_receives_nothing_and_cannot_send(client, room_id, employee, colleague):
+def test_removed_member_receives_nothing(client, room_id, employee, colleague):
     socket = connect_socket(colleague)
 
     remove_member(client, employee, room_id, colleague)
     create_message(room_id, employee)
 
     assert socket.get_payloads("message:new") == []
+
+
+def test_removed_member_cannot_send(client, room_id, employee, colleague):
+    socket = connect_socket(colleague)
+
+    remove_member(client, employee, room_id, colleague)
+
     assert emit_message(socket, room_id)["status"] == 404
 
 
@@ -124,11 +131,7 @@ def test_deactivated_member_is_disconnected(client, room_id, employee, colleague
 
 def test_failed_publish_still_acknowledges(room_id, employee, monkeypatch):
     socket = connect_socket(employee)
-
-    def raise_error(*_args, **_options):
-        raise ConnectionError
-
-    monkeypatch.setattr(socketio, "emit", raise_error)
+    monkeypatch.setattr(socketio, "emit", Mock(side_effect=ConnectionError))
 
     assert emit_message(socket, room_id)["ok"]
 
@@ -157,11 +160,11 @@ def test_mention_adds_a_notice_and_one_push(client, room_id, employee, colleague
     assert get_pushed_types(push_sender, colleague) == ["mention"]
 
 
-def test_mention_of_a_non_member_is_ignored(client, room_id, employee, outsider):
-    create_message(room_id, employee, mentionedUserIds=[outsider.id])
+def test_mention_of_a_non_member_is_ignored(client, room_id, employee, non_member):
+    create_message(room_id, employee, mentionedUserIds=[non_member.id])
 
     assert list_messages(client, employee, room_id)[0]["mentions"] == []
-    assert list_values(client, outsider, "/notices", "type") == []
+    assert list_values(client, non_member, "/notices", "type") == []
 
 
 def test_text_and_room_name_are_stored_encrypted(room_id, employee):

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 from kairan.broadcasts import service as broadcast_service
 from kairan.broadcasts.schemas import CreateBroadcastRequest
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
+from tests.support.posts import list_feed
 
 
 def build_broadcast_request(**fields):
@@ -15,11 +16,6 @@ def create_broadcast(author, **fields):
     return broadcast_service.create_broadcast(author, request)
 
 
-def list_feed(client, member, store, **filters):
-    url = f"/groups/{store.id}/posts"
-    return client.get(url, query_string=filters, headers=build_auth_headers(member)).json["items"]
-
-
 def get_copy(client, member, store):
     """Return the only post of `store`, as `member` sees it."""
     [copy] = list_feed(client, member, store)
@@ -28,8 +24,4 @@ def get_copy(client, member, store):
 
 def confirm_copy(client, member, store):
     url = f"/posts/{get_copy(client, member, store)['id']}/confirm"
-    assert client.post(url, headers=build_auth_headers(member)).status_code == 200
-
-
-def list_notices(client, user):
-    return client.get("/notices", headers=build_auth_headers(user)).json["items"]
+    assert call_api(client, member, "POST", url).status_code == 200

@@ -49,6 +49,17 @@ def build_auth_headers(user):
     return build_bearer_headers(create_tokens(user).access_token)
 
 
+def call_api(client, user, method, path, /, **fields):
+    """Send a request as `user`. `fields` form the query string of a GET, and else the JSON body."""
+    options = {"query_string": fields or None} if method == "GET" else {"json": fields}
+    return client.open(path, method=method, headers=build_auth_headers(user), **options)
+
+
+def list_values(client, user, path, field):
+    """Return `field` of each item that a GET of `path` lists."""
+    return [item[field] for item in call_api(client, user, "GET", path).json["items"]]
+
+
 def connect_socket(user):
     return RecordingSocket(create_tokens(user).access_token)
 

@@ -1,11 +1,8 @@
 from uuid import uuid4
 
-from sqlalchemy import select
-
 from kairan.comments import service as comment_service
 from kairan.comments.schemas import CreateCommentRequest
 from kairan.core.database import db
-from kairan.notices.models import Notice
 from kairan.posts.models import Comment
 
 
@@ -16,9 +13,3 @@ def build_comment_request(**fields):
 def create_comment(post, author, **fields):
     request = CreateCommentRequest.model_validate(build_comment_request(**fields))
     return db.session.get_one(Comment, comment_service.create_comment(author, post, request))
-
-
-def list_notified_ids(notice_type, source):
-    """Return the recipient of each notice of `notice_type` that refers to `source`, sorted."""
-    recipients = select(Notice.user_id).filter_by(type=notice_type, ref_id=source.id)
-    return sorted(db.session.scalars(recipients))

@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from kairan.core.database import db
 from kairan.users.models import DeletionRequest
-from tests.support.groups import call_api
+from tests.support.clients import call_api
 
 
 def request_deletion(client, user):

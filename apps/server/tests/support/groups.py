@@ -2,16 +2,7 @@ from datetime import timedelta
 
 from kairan.core.clock import get_current_time
 from kairan.free_groups import service as free_group_service
-from tests.support.clients import build_auth_headers
-
-
-def call_api(client, user, method, path, **body):
-    return client.open(path, method=method, json=body or None, headers=build_auth_headers(user))
-
-
-def list_values(client, user, path, field):
-    """Return `field` of each item that a GET of `path` lists."""
-    return [item[field] for item in call_api(client, user, "GET", path).json["items"]]
+from tests.support.clients import call_api, list_values
 
 
 def list_group_names(client, user):

@@ -1,5 +1,5 @@
 from kairan.api_keys.service import create_api_key
-from tests.support.clients import build_auth_headers, build_bearer_headers
+from tests.support.clients import build_bearer_headers, call_api
 
 LINK_SETTINGS = {
     "mysteryShopperUrl": "https://shopper.example/",
@@ -39,9 +39,9 @@ def build_survey_row(user, **fields):
 
 
 def get_external_links(client, user):
-    return client.get("/me/external-links", headers=build_auth_headers(user)).json
+    return call_api(client, user, "GET", "/me/external-links").json
 
 
 def update_link_settings(client, user, **fields):
     body = LINK_SETTINGS | fields
-    return client.put("/link-settings", json=body, headers=build_auth_headers(user))
+    return call_api(client, user, "PUT", "/link-settings", **body)

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from kairan.rooms import sending, service
 from kairan.rooms.schemas import CreateRoomRequest, SendMessageRequest
-from tests.support.groups import call_api
+from tests.support.clients import call_api
 
 
 def create_room(creator, *members, name=None):

@@ -8,3 +8,8 @@ def request_code(client, mailer, email=EMAIL):
 
 def verify_code(client, code, email=EMAIL, **fields):
     return client.post("/auth/verify", json={"email": email, "code": code, **fields})
+
+
+def sign_up(client, mailer, invite_code, display_name="Hana Mori", email=EMAIL):
+    code = request_code(client, mailer, email)
+    return verify_code(client, code, email, inviteCode=invite_code, displayName=display_name)

@@ -1,6 +1,6 @@
 """Everything that the server has stored."""
 
-from sqlalchemy import literal_column, select
+from sqlalchemy import func, literal_column, select
 
 from kairan.core.database import db
 from kairan.core.settings import get_settings
@@ -28,3 +28,7 @@ def find_columns(value, build_statement):
 
 def list_media_files():
     return {path for path in get_settings().media_directory.rglob("*") if path.is_file()}
+
+
+def count_rows(model):
+    return db.session.scalar(select(func.count()).select_from(model))

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.clients import connect_socket
+from tests.support.clients import call_api, connect_socket
 from tests.support.factories import create_manager, create_post, update_record
-from tests.support.groups import call_api
+from tests.support.posts import get_post
 
 
 @pytest.fixture
@@ -16,7 +16,7 @@ def tag_path(client, employee, post):
 
 
 def get_post_tags(client, user, post):
-    return call_api(client, user, "GET", f"/posts/{post.id}").json["tags"]
+    return get_post(client, user, post).json["tags"]
 
 
 def test_new_name_and_color_show_on_posts(client, manager, post, tag_path):

@@ -1,9 +1,10 @@
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_post
+from tests.support.posts import delete_post
 
 
 def list_tag_rows(client, user, group):
-    tags = client.get(f"/groups/{group.id}/tags", headers=build_auth_headers(user)).json["items"]
+    tags = call_api(client, user, "GET", f"/groups/{group.id}/tags").json["items"]
     return [(tag["name"], tag["postCount"], tag["latestPostTitle"]) for tag in tags]
 
 
@@ -20,6 +21,6 @@ def test_tags_carry_their_count_and_latest_title_most_used_first(client, store, 
 def test_deleted_post_leaves_no_count_or_title(client, store, employee):
     post = create_post(store, employee, tag_names=["Handover"])
 
-    client.delete(f"/posts/{post.id}", headers=build_auth_headers(employee))
+    delete_post(client, employee, post)
 
     assert list_tag_rows(client, employee, store) == [("Handover", 0, None)]

@@ -1,4 +1,4 @@
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_help_membership, create_post
 
 
@@ -9,7 +9,7 @@ def test_unconfirmed_posts_are_counted_for_each_group(
     create_post(store, manager, requires_confirm=True)
     create_post(store, manager)
 
-    items = client.get("/me/group-counts", headers=build_auth_headers(employee)).json["items"]
+    items = call_api(client, employee, "GET", "/me/group-counts").json["items"]
 
     counts = {item["groupId"]: item["unconfirmedCount"] for item in items}
     assert counts == {str(store.id): 1, str(other_store.id): 0}

@@ -1,15 +1,16 @@
 from kairan.unread import queries
-from tests.support.clients import build_auth_headers
+from tests.support.clients import call_api
 from tests.support.factories import create_employee, create_help_membership, create_post
+from tests.support.posts import delete_post
 
 
 def get_unread_count(client, user, group):
-    items = client.get("/me/group-counts", headers=build_auth_headers(user)).json["items"]
+    items = call_api(client, user, "GET", "/me/group-counts").json["items"]
     return next(item["unreadCount"] for item in items if item["groupId"] == str(group.id))
 
 
 def mark_read(client, user, post):
-    return client.post(f"/posts/{post.id}/read", headers=build_auth_headers(user))
+    return call_api(client, user, "POST", f"/posts/{post.id}/read")
 
 
 def test_posts_after_the_marker_are_unread(client, store, manager, employee):
@@ -55,7 +56,7 @@ def test_own_post_is_not_unread(client, store, employee):
 def test_deleted_post_is_not_unread(client, store, manager, employee):
     post = create_post(store, manager)
 
-    client.delete(f"/posts/{post.id}", headers=build_auth_headers(manager))
+    delete_post(client, manager, post)
 
     assert get_unread_count(client, employee, store) == 0
 
