@@ -46,6 +46,7 @@ def test_upload_returns_the_attachment(client, employee):
         "kind": "document",
         "mime": "application/pdf",
         "sizeBytes": len(PDF),
+        "storageKey": db.session.scalar(select(Attachment.storage_key)),
         "fileName": "menu.pdf",
         "width": None,
         "height": None,

@@ -8,6 +8,7 @@ from tests.support.clients import (
     build_bearer_headers,
     create_tokens,
 )
+from tests.support.storage import find_raw_columns
 
 
 @pytest.fixture
@@ -108,3 +109,7 @@ def test_sign_out_keeps_other_devices_signed_in(client, employee, tokens):
 @pytest.mark.parametrize("token", [None, "not-a-token", 42])
 def test_socket_without_a_valid_token_is_refused(token):
     assert not RecordingSocket(token).is_connected()
+
+
+def test_refresh_token_is_not_stored(tokens):
+    assert find_raw_columns(tokens.refresh_token) == set()

@@ -2,12 +2,15 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import select
 
+from kairan.auth.models import SignInChallenge
 from kairan.core.clock import get_current_time
+from kairan.core.database import db
 from kairan.core.mail import MailDeliveryError
 from tests.support.clients import build_auth_headers, build_bearer_headers
-from tests.support.factories import create_employee, update_record
-from tests.support.sign_in import EMAIL, request_code, verify_code
+from tests.support.factories import create_employee, create_invite, update_record
+from tests.support.sign_in import EMAIL, request_code, sign_up, verify_code
 
 WRONG_CODE = "not-the-code"
 
@@ -146,3 +149,17 @@ def test_mail_failure_asks_the_user_to_retry(client, mailer, monkeypatch):
     response = client.post("/auth/code", json={"email": EMAIL})
 
     assert (response.status_code, response.json["code"]) == (503, "mail_unavailable")
+
+
+def test_deactivated_user_cannot_return_with_an_invite(client, mailer, user, other_store):
+    update_record(user, deactivated_at=get_current_time())
+
+    response = sign_up(client, mailer, create_invite(other_store).code)
+
+    assert response.json["code"] == "account_deactivated"
+
+
+def test_code_is_not_stored(client, mailer):
+    code = request_code(client, mailer)
+
+    assert code.encode() not in db.session.scalar(select(SignInChallenge.code_hash))

@@ -10,7 +10,7 @@ def request_link_settings(client, user):
 
 
 def test_new_organization_has_no_links_and_no_summary(client, manager):
-    assert set(get_external_links(client, manager).values()) == {None}
+    assert set(get_external_links(client, manager).values()) == {str(manager.id), None}
 
 
 def test_hq_admin_reads_the_saved_settings(client, hq_admin):

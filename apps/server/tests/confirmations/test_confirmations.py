@@ -7,11 +7,13 @@ from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.notices.models import Notice
 from tests.support.clients import (
+    build_auth_headers,
     call_api,
     connect_socket,
     count_statements,
     get_ids,
 )
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import create_employee, create_help_membership, create_post
 from tests.support.posts import edit_post, get_post
 
@@ -148,3 +150,23 @@ def test_statement_count_does_not_grow_with_member_count(client, store, manager,
         create_employee(store)
 
     assert count_statements(client, url, manager) == small_group_count
+
+
+def test_edit_keeps_existing_confirmations(client, manager, employee, post):
+    confirm_post(client, employee, post)
+
+    response = edit_post(client, manager, post, body="Changed")
+
+    assert response.json["progress"] == {"confirmedCount": 2, "memberCount": 2}
+
+
+def test_concurrent_confirmations_make_one_record(client, employee, post):
+    posts = send_concurrently(client, employee, f"/posts/{post.id}/confirm")
+
+    assert len({post["confirmedAt"] for post in posts}) == 1
+
+
+def test_confirmation_needs_no_body(client, employee, post):
+    response = client.post(f"/posts/{post.id}/confirm", headers=build_auth_headers(employee))
+
+    assert response.json["confirmedAt"] is not None

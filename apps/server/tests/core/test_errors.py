@@ -69,3 +69,10 @@ def test_unexpected_exception_hides_its_text(client, monkeypatch):
 
     assert response.status_code == 500
     assert "internal detail" not in response.text
+
+
+@pytest.mark.parametrize("path", ["/auth/code", "/auth/verify"])
+def test_body_that_is_encoded_twice_is_refused(client, path):
+    response = client.post(path, json='{"email": "staff@shop.example", "code": "048217"}')
+
+    assert response.json["message"] == "The request must be a JSON object."

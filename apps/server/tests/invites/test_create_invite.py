@@ -1,10 +1,11 @@
+import re
 from datetime import datetime, timedelta
 
 import pytest
 
 from kairan.core.clock import get_current_time
 from tests.support.clients import call_api
-from tests.support.factories import create_hq_group, create_store, update_record
+from tests.support.factories import create_hq_group, create_invite, create_store, update_record
 
 
 def request_invite(client, user, group, role="employee", **fields):
@@ -60,3 +61,9 @@ def test_expiry_in_the_past_is_refused(client, manager, store):
     response = request_invite(client, manager, store, expiresAt="2020-01-01T00:00:00Z")
 
     assert response.json["field"] == "expiresAt"
+
+
+def test_code_has_8_characters_without_look_alikes(store):
+    codes = [create_invite(store).code for _ in range(20)]
+
+    assert [code for code in codes if not re.fullmatch("[^0O1IL]{8}", code)] == []

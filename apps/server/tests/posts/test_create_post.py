@@ -1,20 +1,24 @@
 from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import event, select
 
 from kairan.core.database import db
 from kairan.events.server import socketio
 from kairan.notices.models import Notice
-from tests.support.clients import call_api, connect_socket, get_ids
-from tests.support.concurrency import send_concurrently
+from kairan.posts.models import Tag
+from kairan.users.models import Role
+from tests.support.clients import build_auth_headers, call_api, connect_socket, get_ids
+from tests.support.concurrency import commit_during_request, send_concurrently
 from tests.support.factories import (
     build_post_request,
     create_employee,
     create_help_membership,
     create_post,
+    update_record,
 )
-from tests.support.posts import submit_post
+from tests.support.groups import create_free_group
+from tests.support.posts import list_feed, submit_post
 
 
 def test_response_has_the_trimmed_text_and_the_author(client, employee, store):
@@ -126,3 +130,41 @@ def test_failed_publish_does_not_fail_the_write(client, employee, store, monkeyp
     monkeypatch.setattr(socketio, "emit", Mock(side_effect=ConnectionError))
 
     assert submit_post(client, employee, store).status_code == 201
+
+
+def test_manager_requires_confirmation_in_a_free_group(client, manager, employee):
+    group = create_free_group(employee, manager)
+
+    assert submit_post(client, manager, group, requiresConfirm=True).status_code == 201
+
+
+def test_refused_confirmation_request_leaves_no_post(client, employee, store):
+    submit_post(client, employee, store, requiresConfirm=True)
+
+    assert list_feed(client, employee, store) == []
+
+
+def test_archived_group_refuses_a_post(client, employee, store):
+    update_record(store, archived=True)
+
+    assert submit_post(client, employee, store).status_code == 404
+
+
+def test_resend_succeeds_after_a_demotion(client, manager, store):
+    post = create_post(store, manager, clientId="resent", requiresConfirm=True)
+    update_record(manager, role=Role.EMPLOYEE)
+
+    response = submit_post(client, manager, store, clientId="resent", requiresConfirm=True)
+
+    assert response.json.get("id") == str(post.id)
+
+
+def test_post_is_published_while_its_tag_is_deleted(client, employee, store):
+    create_post(store, employee, tagNames=["Menu"])
+    body, headers = build_post_request(store, tagNames=["Menu"]), build_auth_headers(employee)
+    tag = db.session.scalars(select(Tag).with_for_update()).one()
+    event.listen(db.session(), "before_commit", lambda session: session.delete(tag), once=True)
+
+    response = commit_during_request(lambda: client.post("/posts", json=body, headers=headers))
+
+    assert response.status_code == 201

@@ -17,6 +17,7 @@ from kairan.users.models import UserStatus
 from tests.support.clients import call_api, record_statements
 from tests.support.factories import create_employee, create_post, update_record
 from tests.support.push import MENTION_PUSH, get_pushed_types
+from tests.support.rooms import create_message, create_room
 
 END_TIME = datetime(2027, 3, 1, 18, 0, tzinfo=UTC)
 
@@ -130,3 +131,17 @@ def test_outbox_is_drained_with_two_statements_for_each_batch(push_sender, emplo
 
     assert len(get_pushed_types(push_sender, employee)) == 3 * BATCH_SIZE
     assert len(statements) == 3 * 2 + 1
+
+
+def test_ordinary_post_does_not_push(push_sender, store, manager, employee):
+    create_post(store, manager)
+
+    assert get_pushed_types(push_sender, employee) == []
+
+
+def test_private_time_mutes_messages(push_sender, manager, employee):
+    update_record(employee, status=UserStatus.PRIVATE)
+
+    create_message(create_room(manager, employee), manager)
+
+    assert get_pushed_types(push_sender, employee) == []
