@@ -1,11 +1,14 @@
 import flask_migrate
+import psycopg
 import pytest
-from sqlalchemy import delete
+from psycopg import sql
+from sqlalchemy import delete, select
 
 from dev.databases import create_temporary_database
 from dev.mailer import ConsoleMailer
 from dev.push_sender import FakePushSender
 from kairan.app import create_app
+from kairan.core.clock import get_current_time
 from kairan.core.database import db
 from kairan.core.rate_limits import limiter
 from kairan.core.services import Services
@@ -20,11 +23,22 @@ from tests.support.factories import (
     create_store,
 )
 
+# One statement, at whose end PostgreSQL checks the foreign keys.
+DELETE_ALL_ROWS = select(1).add_cte(*(delete(table).cte() for table in db.metadata.tables.values()))
+
+
+def disable_synchronous_commit(database_url):
+    """Keep a commit from waiting for the disk."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        connection.execute(statement.format(sql.Identifier(connection.info.dbname)))
+
 
 @pytest.fixture(scope="session")
 def app(tmp_path_factory):
     """The app with production rate limits, on a migrated temporary database."""
     with create_temporary_database("test") as database_url:
+        disable_synchronous_commit(database_url)
         settings = Settings(
             database_url=database_url,
             redis_url=None,
@@ -45,10 +59,15 @@ def app_context(app):
     with app.app_context():
         yield
         db.session.rollback()
-        for table in reversed(db.metadata.sorted_tables):
-            db.session.execute(delete(table))
+        db.session.execute(DELETE_ALL_ROWS)
         db.session.commit()
         limiter.reset()
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    """Keep a time limit or a rate limit's window from passing on a slow machine."""
+    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
 
 
 @pytest.fixture

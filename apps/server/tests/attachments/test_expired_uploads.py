@@ -22,6 +22,7 @@ def list_attachment_ids():
 
 
 @pytest.mark.parametrize(("offset_minutes", "expected_count"), [(-1, 1), (1, 0)])
+@pytest.mark.usefixtures("frozen_clock")
 def test_unattached_file_is_deleted_after_7_days(employee, offset_minutes, expected_count):
     create_old_photo(employee, timedelta(days=7, minutes=offset_minutes))
 

@@ -198,6 +198,7 @@ def test_request_without_a_file_is_refused(client, employee, data):
     assert (response.status_code, response.json["field"]) == (422, "file")
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_upload_rate_is_limited_to_60_a_minute(client, employee):
     statuses = [upload_file(client, employee).status_code for _ in range(61)]
 

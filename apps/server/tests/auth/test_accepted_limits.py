@@ -4,15 +4,11 @@ from datetime import timedelta
 
 import pytest
 
-from kairan.core.clock import get_current_time
 from tests.support.clients import build_auth_headers, create_tokens
 from tests.support.factories import create_employee, create_invite
 from tests.support.sign_in import EMAIL, request_code, sign_up, verify_code
 
-
-@pytest.fixture(autouse=True)
-def stopped_clock(time_machine):
-    time_machine.move_to(get_current_time(), tick=False)
+pytestmark = pytest.mark.usefixtures("frozen_clock")
 
 
 def test_code_is_valid_for_ten_minutes(client, mailer, store, time_machine):

@@ -15,6 +15,7 @@ def create_challenge(minutes_since_expiry, **fields):
 
 
 @pytest.mark.parametrize(("minutes_since_expiry", "expected_count"), [(-5, 1), (14, 1), (16, 0)])
+@pytest.mark.usefixtures("frozen_clock")
 def test_code_is_deleted_15_minutes_after_it_expires(minutes_since_expiry, expected_count):
     create_challenge(minutes_since_expiry)
 

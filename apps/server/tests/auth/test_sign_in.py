@@ -133,6 +133,7 @@ def test_deactivated_user_cannot_sign_in(client, mailer, user):
     assert verify_code(client, request_code(client, mailer)).json["code"] == "account_deactivated"
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_sixth_code_request_for_an_address_is_refused(client, mailer):
     for _ in range(5):
         request_code(client, mailer)

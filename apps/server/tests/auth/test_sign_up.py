@@ -76,6 +76,7 @@ def test_one_of_two_concurrent_users_gets_the_last_use(client, mailer, invite):
     assert sorted(response.status_code for response in responses) == [200, 410]
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_eleventh_wrong_invite_code_is_rate_limited(client, code):
     status_codes = [submit_invite(client, code, "WRONG234").status_code for _ in range(11)]
 

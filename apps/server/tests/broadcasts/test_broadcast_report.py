@@ -83,12 +83,13 @@ def test_report_counts_who_can_still_be_reminded(get_json, send_reminders, broad
 
 
 @pytest.mark.parametrize(("minutes", "expected_count"), [(59, 0), (60, 3)])
+@pytest.mark.usefixtures("frozen_clock")
 def test_people_can_be_reminded_again_after_an_hour(
     get_json, send_reminders, broadcast_id, minutes, expected_count
 ):
     send_reminders()
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=minutes)):
+    with time_machine.travel(get_current_time() + timedelta(minutes=minutes), tick=False):
         reminders = get_json(f"/broadcasts/{broadcast_id}")["reminders"]
         assert reminders["eligibleCount"] == send_reminders()["remindedCount"] == expected_count
 

@@ -5,7 +5,6 @@ from datetime import timedelta
 
 import pytest
 
-from kairan.core.clock import get_current_time
 from tests.support.clients import build_auth_headers, connect_socket
 from tests.support.comments import build_comment_request
 from tests.support.factories import build_post_request, create_post
@@ -13,11 +12,7 @@ from tests.support.sign_in import EMAIL, verify_code
 
 MEGABYTE = 1024 * 1024
 
-
-@pytest.fixture(autouse=True)
-def stopped_clock(time_machine):
-    """Keeps a rate limit's window open however long a test takes."""
-    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
+pytestmark = pytest.mark.usefixtures("frozen_clock")
 
 
 def send_code(client, email=EMAIL):

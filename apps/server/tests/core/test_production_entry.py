@@ -10,11 +10,12 @@ from tests.support.environment import ENCRYPTION_KEY, SECRET_KEY
 def environment(app, tmp_path):
     return {
         "DATABASE_URL": app.extensions["settings"].database_url,
-        "REDIS_URL": "redis://127.0.0.1:6379/0",
+        # Listing the routes opens no connection.
+        "REDIS_URL": "redis://redis.invalid/0",
         "SECRET_KEY": SECRET_KEY,
         "ENCRYPTION_KEY": ENCRYPTION_KEY,
         "MEDIA_DIRECTORY": str(tmp_path),
-        "SMTP_HOST": "127.0.0.1",
+        "SMTP_HOST": "smtp.invalid",
         "SMTP_PORT": "2525",
         "MAIL_FROM": "kairan@shop.example",
     }

@@ -42,7 +42,7 @@ def test_access_ends_at_the_approved_time_without_a_worker(client, send_action, 
 
 @pytest.mark.parametrize(("extra_minutes", "expected_status"), [(0, 204), (1, 422)])
 def test_end_is_at_most_30_days_from_approval(send_action, manager, extra_minutes, expected_status):
-    with time_machine.travel(get_current_time() + timedelta(days=3)):
+    with time_machine.travel(get_current_time() + timedelta(days=3), tick=False):
         expires_at = format_time_from_now(days=30, minutes=extra_minutes)
 
         assert send_action(manager, "approve", expiresAt=expires_at).status_code == expected_status

@@ -67,6 +67,7 @@ def test_unanswered_request_lapses_at_its_proposed_end(client, employee, other_s
     ("duration", "expected_status"),
     [({"days": 30}, 201), ({"days": 30, "minutes": 1}, 422), ({"minutes": -1}, 422)],
 )
+@pytest.mark.usefixtures("frozen_clock")
 def test_proposed_end_limit(client, employee, other_store, duration, expected_status):
     expires_at = format_time_from_now(**duration)
 
@@ -95,6 +96,7 @@ def test_only_open_stores_of_the_organization_match(client, employee, hq_admin, 
 
 
 @pytest.mark.parametrize(("wrong_code_count", "expected_status"), [(9, 201), (10, 429)])
+@pytest.mark.usefixtures("frozen_clock")
 def test_wrong_code_limit(client, employee, other_store, wrong_code_count, expected_status):
     for _ in range(wrong_code_count):
         request_help(client, employee, other_store, code="WRONG")

@@ -14,5 +14,9 @@ def gateway():
 @pytest.fixture
 def gateway_sender(gateway):
     return create_push_sender(
-        PushSettings(push_gateway_url=gateway.url, push_gateway_token="gateway-token")
+        PushSettings(
+            push_gateway_url=gateway.url,
+            push_gateway_token="gateway-token",
+            push_gateway_timeout_seconds=60,
+        )
     )

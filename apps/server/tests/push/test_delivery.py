@@ -68,7 +68,7 @@ def test_private_time_ends_without_a_background_job(
 ):
     update_record(employee, status=UserStatus.PRIVATE, status_until=END_TIME)
 
-    with time_machine.travel(END_TIME + timedelta(minutes=minutes_after_end)):
+    with time_machine.travel(END_TIME + timedelta(minutes=minutes_after_end), tick=False):
         notify_user(employee)
         status = call_api(client, employee, "GET", "/me").json["status"]
 
@@ -114,10 +114,11 @@ def test_notice_saved_during_a_broker_outage_is_pushed_by_the_next_run(push_send
 
 
 @pytest.mark.parametrize(("age_in_minutes", "expected_types"), [(1439, ["mention"]), (1441, [])])
+@pytest.mark.usefixtures("frozen_clock")
 def test_push_expires_after_a_day(push_sender, employee, age_in_minutes, expected_types):
     create_pending_pushes(employee, 1)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=age_in_minutes)):
+    with time_machine.travel(get_current_time() + timedelta(minutes=age_in_minutes), tick=False):
         send_pending_pushes.delay()
 
     assert get_pushed_types(push_sender, employee) == expected_types

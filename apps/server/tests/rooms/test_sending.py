@@ -94,6 +94,7 @@ def test_attachment_needs_no_text(room_id, employee):
     assert acknowledgement["message"]["attachment"]["fileName"] == "勤務表.pdf"
 
 
+@pytest.mark.usefixtures("frozen_clock")
 def test_301st_message_in_a_minute_is_refused(room_id, employee):
     socket = connect_socket(employee)
 
