@@ -7,7 +7,6 @@ from typing import Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 
 from kairan.core.database import db
@@ -20,6 +19,7 @@ MAX_PAGE_SIZE = 100
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
 
+ANY_KEY = TypeAdapter(tuple[object, ...])
 TIME_KEY = TypeAdapter(tuple[Timestamp, UUID])
 TEXT_KEY = TypeAdapter(tuple[UserText, UUID])
 
@@ -40,7 +40,7 @@ class IdPage(NamedTuple):
 
 
 def encode_cursor(sort_key: Sequence[object]) -> str:
-    return base64.urlsafe_b64encode(to_json(tuple(sort_key))).decode()
+    return base64.urlsafe_b64encode(ANY_KEY.dump_json(tuple(sort_key))).decode()
 
 
 def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:

@@ -55,9 +55,9 @@ def test_edit_of_the_text_keeps_the_files(client, store, employee):
     attachment_ids = create_attachment_ids(employee, 2)
     post = create_post(store, employee, attachmentIds=attachment_ids)
 
-    assert (
-        edit_post(client, employee, post, title="New title").json["attachmentIds"] == attachment_ids
-    )
+    edited_post = edit_post(client, employee, post, title="New title").json
+
+    assert edited_post["attachmentIds"] == attachment_ids
 
 
 def test_file_removed_by_an_edit_is_deleted(client, store, employee):

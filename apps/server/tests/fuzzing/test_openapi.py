@@ -15,6 +15,9 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+# Tracing the generators is slow, and a line that only a random request reaches is not tested.
+pytestmark = pytest.mark.no_cover
+
 DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
 OPERATIONS = [item.ok() for item in schemathesis.openapi.from_dict(DOCUMENT).get_all_operations()]
 CHECKS = [

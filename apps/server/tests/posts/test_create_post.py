@@ -162,6 +162,7 @@ def test_resend_succeeds_after_a_demotion(client, manager, store):
 def test_post_is_published_while_its_tag_is_deleted(client, employee, store):
     create_post(store, employee, tagNames=["Menu"])
     body, headers = build_post_request(store, tagNames=["Menu"]), build_auth_headers(employee)
+    # As in `DELETE /tags/{id}`: the request finds the locked tag, which is then deleted.
     tag = db.session.scalars(select(Tag).with_for_update()).one()
     event.listen(db.session(), "before_commit", lambda session: session.delete(tag), once=True)
 
