@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.broadcasts import create_broadcast
+from tests.support.clients import call_api, list_values
 from tests.support.factories import create_help_membership, create_post
-from tests.support.groups import call_api, list_values
 
 
 @pytest.fixture

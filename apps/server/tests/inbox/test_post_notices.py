@@ -1,7 +1,7 @@
 from tests.support.broadcasts import create_broadcast, get_copy
+from tests.support.clients import call_api, list_values
 from tests.support.comments import create_comment
 from tests.support.factories import create_help_membership, create_post
-from tests.support.groups import call_api, list_values
 
 
 def mark_post_notices_read(client, user, post_id):
