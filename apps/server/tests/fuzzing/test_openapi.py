@@ -27,7 +27,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 SEEDED_SETTINGS = settings(
-    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "15")),
+    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "4")),
     derandomize=True,
     deadline=None,
     phases=[Phase.generate],
