@@ -1,9 +1,13 @@
 import "@testing-library/react-native/dont-cleanup-after-each";
 
+import { setTimeout as delay } from "node:timers/promises";
+
 import { cleanupAsync, configure } from "@testing-library/react-native";
 
 import { mockServer } from "./mockServer";
 import { runningStores, stopStore } from "./runningStores";
+
+const RESPONSE_DRAIN_MS = 100;
 
 // The drawer and toast libraries each import a deprecated React Native module.
 const LIBRARY_WARNING_PATTERN = /^(InteractionManager|SafeAreaView) has been deprecated/;
@@ -25,4 +29,8 @@ afterEach(async () => {
   runningStores.forEach(stopStore);
   mockServer.resetHandlers();
 });
-afterAll(() => mockServer.close());
+afterAll(async () => {
+  // A response that arrives after the environment is torn down fails the worker's next test file.
+  await delay(RESPONSE_DRAIN_MS);
+  mockServer.close();
+});
