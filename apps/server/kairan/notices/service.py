@@ -1,17 +1,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, func, insert, literal, select
 
 from kairan.core.clock import CURRENT_TIME
-from kairan.core.database import db
-from kairan.core.push import Push, PushNotice
 from kairan.events.service import UserIds, publish_event
 from kairan.notices.models import Notice, NoticeType
 from kairan.notices.schemas import NewNoticeEvent
-from kairan.push.service import add_pushes, deliver_pushes
+from kairan.push.service import add_pushes_from_select, deliver_pushes
 from kairan.users.models import User
 
 PUSH_MESSAGES = {
@@ -56,22 +53,13 @@ def add_notices_from_select(
         .returning(Notice.user_id, Notice.ref_id)
         .cte()
     )
-    recipients = select(notices.c.ref_id, func.array_agg(notices.c.user_id)).group_by(
-        notices.c.ref_id
-    )
-    user_ids_by_ref_id = dict(db.session.execute(recipients).all())
-
-    add_notice_pushes(notice_type, user_ids_by_ref_id)
-    return NoticeBatch(notice_type, list(chain.from_iterable(user_ids_by_ref_id.values())))
-
-
-def add_notice_pushes(
-    notice_type: NoticeType, user_ids_by_ref_id: dict[UUID, Sequence[UUID]]
-) -> None:
-    add_pushes(
-        Push(user_ids, PushNotice(notice_type.value, ref_id, PUSH_MESSAGES[notice_type]))
-        for ref_id, user_ids in user_ids_by_ref_id.items()
-    )
+    pushes = select(
+        func.array_agg(notices.c.user_id),
+        literal(notice_type.value),
+        notices.c.ref_id,
+        literal(PUSH_MESSAGES[notice_type]),
+    ).group_by(notices.c.ref_id)
+    return NoticeBatch(notice_type, add_pushes_from_select(pushes))
 
 
 def deliver_notices(*batches: NoticeBatch) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, func, select, update
+from sqlalchemy import ColumnElement, Select, case, false, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
@@ -23,12 +23,13 @@ def is_duplicate_for(user: User) -> ColumnElement[bool]:
     preferred_group_id = (
         select_readable_group_ids(user.id)
         .join(copy, copy.group_id == Membership.group_id)
-        .where(copy.broadcast_id == Post.original_id)
+        .where(copy.broadcast_id == Post.broadcast_id)
         .order_by(Membership.kind != MembershipKind.HOME, Membership.group_id)
         .limit(1)
         .scalar_subquery()
     )
-    return func.coalesce(Post.group_id != preferred_group_id, false())
+    # CASE keeps PostgreSQL from running the subquery for posts that are not broadcasts.
+    return case((Post.broadcast_id.is_(None), false()), else_=Post.group_id != preferred_group_id)
 
 
 def select_copy_ids(post: Post) -> Select[UUID]:

@@ -31,7 +31,7 @@ class Post(Model):
             "group_id",
             "original_id",
             # Lets the search for unconfirmed posts skip the table, whose rows are wide.
-            postgresql_include=["id", "created_at", "confirm_due_at"],
+            postgresql_include=["broadcast_id", "id", "created_at", "confirm_due_at"],
             postgresql_where=text("requires_confirm"),
         ),
         Index(None, "broadcast_id", "group_id", postgresql_where=text("broadcast_id IS NOT NULL")),

@@ -1,9 +1,11 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import Select, delete
 from sqlalchemy.dialects.postgresql import insert
 
+from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
 from kairan.core.push import Push
 from kairan.core.tasks import enqueue_coalesced_task
@@ -27,11 +29,19 @@ def register_device(session_id: UUID, request: RegisterDeviceRequest) -> None:
     db.session.commit()
 
 
-def add_pushes(pushes: Iterable[Push]) -> None:
-    """Store `pushes` in the caller's transaction. Call `deliver_pushes` after the commit."""
-    rows = [{"user_ids": user_ids, **notice._asdict()} for user_ids, notice in pushes if user_ids]
-    if rows:
-        db.session.execute(INSERT_PUSH, rows)
+def add_push(push: Push) -> None:
+    """Store `push` in the caller's transaction. Call `deliver_pushes` after the commit."""
+    if push.user_ids:
+        db.session.execute(INSERT_PUSH, {"user_ids": push.user_ids, **push.notice._asdict()})
+
+
+def add_pushes_from_select(pushes: Select[Sequence[UUID], str, UUID, str]) -> list[UUID]:
+    """Store each `(user_ids, type, ref_id, message)` of `pushes`, and return all the user ids."""
+    columns = ["user_ids", "type", "ref_id", "message", "created_at"]
+    statement = INSERT_PUSH.from_select(
+        columns, pushes.add_columns(CURRENT_TIME), include_defaults=False
+    )
+    return list(chain.from_iterable(db.session.scalars(statement.returning(PendingPush.user_ids))))
 
 
 def deliver_pushes() -> None:

@@ -9,7 +9,7 @@ from kairan.core.push import Push, PushNotice
 from kairan.mentions.queries import filter_mentioned_ids
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
-from kairan.push.service import add_pushes, deliver_pushes
+from kairan.push.service import add_push, deliver_pushes
 from kairan.rooms.access import ROOM_ID, ROOM_NOT_FOUND_MESSAGE, VIEWER_CAN_READ_MESSAGE
 from kairan.rooms.log import NewEntry, Recipient, add_entry, list_recipients, publish_message
 from kairan.rooms.message_queries import MESSAGE_ROWS, fetch_messages, load_quotes
@@ -42,7 +42,7 @@ def send_message(sender: User, request: SendMessageRequest) -> MessageResponse:
     (message,) = new_messages
     load_quotes(sender, [message])
     push = build_push(message, recipients)
-    add_pushes([push])
+    add_push(push)
     notice_batches = add_mention_notices(message)
     db.session.commit()
 

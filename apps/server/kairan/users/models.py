@@ -39,7 +39,17 @@ class User(Model):
     """A person. The home store is the group of their `home` membership."""
 
     __tablename__ = "users"
-    __table_args__ = (Index(None, "org_id", "role"),)
+    __table_args__ = (
+        Index(None, "org_id", "role"),
+        # Covers the member search, which then reads names in order without visiting the table.
+        Index(
+            None,
+            "org_id",
+            "search_name",
+            "id",
+            postgresql_include=["deactivated_at", "email_hash", "role"],
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id"))

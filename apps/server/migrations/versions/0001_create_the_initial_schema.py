@@ -10,7 +10,14 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "notices",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "id",
+            sa.Uuid(),
+            server_default=sa.text(
+                "(to_hex(extract(epoch FROM now())::bigint) || substr(gen_random_uuid()::text, 9))::uuid"
+            ),
+            nullable=False,
+        ),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column(
@@ -35,9 +42,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
     )
-    op.create_index(
-        op.f("ix_notices_ref_id_user_id"), "notices", ["ref_id", "user_id"], unique=False
-    )
+    op.create_index(op.f("ix_notices_ref_id"), "notices", ["ref_id"], unique=False)
     op.create_index(
         "ix_notices_unread",
         "notices",
@@ -46,10 +51,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT read"),
     )
     op.create_index(
-        op.f("ix_notices_user_id_created_at_id"),
-        "notices",
-        ["user_id", "created_at", "id"],
-        unique=False,
+        op.f("ix_notices_user_id_created_at"), "notices", ["user_id", "created_at"], unique=False
     )
     op.create_table(
         "organizations",
@@ -168,6 +170,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email_hash", name=op.f("uq_users_email_hash")),
     )
     op.create_index(op.f("ix_users_org_id_role"), "users", ["org_id", "role"], unique=False)
+    op.create_index(
+        op.f("ix_users_org_id_search_name_id"),
+        "users",
+        ["org_id", "search_name", "id"],
+        unique=False,
+        postgresql_include=["deactivated_at", "email_hash", "role"],
+    )
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -327,7 +336,7 @@ def upgrade() -> None:
         "posts",
         ["group_id", "original_id"],
         unique=False,
-        postgresql_include=["id", "created_at", "confirm_due_at"],
+        postgresql_include=["broadcast_id", "id", "created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.create_table(
@@ -592,7 +601,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_posts_requiring_confirmation",
         table_name="posts",
-        postgresql_include=["id", "created_at", "confirm_due_at"],
+        postgresql_include=["broadcast_id", "id", "created_at", "confirm_due_at"],
         postgresql_where=sa.text("requires_confirm"),
     )
     op.drop_index(op.f("ix_posts_group_id_created_at_id"), table_name="posts")
@@ -615,6 +624,11 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_attachments_owner_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(
+        op.f("ix_users_org_id_search_name_id"),
+        table_name="users",
+        postgresql_include=["deactivated_at", "email_hash", "role"],
+    )
     op.drop_index(op.f("ix_users_org_id_role"), table_name="users")
     op.drop_table("users")
     op.drop_table("link_settings")
@@ -626,7 +640,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pending_pushes_created_at"), table_name="pending_pushes")
     op.drop_table("pending_pushes")
     op.drop_table("organizations")
-    op.drop_index(op.f("ix_notices_user_id_created_at_id"), table_name="notices")
+    op.drop_index(op.f("ix_notices_user_id_created_at"), table_name="notices")
     op.drop_index("ix_notices_unread", table_name="notices", postgresql_where=sa.text("NOT read"))
-    op.drop_index(op.f("ix_notices_ref_id_user_id"), table_name="notices")
+    op.drop_index(op.f("ix_notices_ref_id"), table_name="notices")
     op.drop_table("notices")

@@ -11,7 +11,7 @@ from kairan.core.database import db
 from kairan.core.push import Push, PushDeliveryError, PushNotice
 from kairan.notices.models import NoticeType
 from kairan.notices.service import add_notices, deliver_notices
-from kairan.push.service import add_pushes
+from kairan.push.service import add_push
 from kairan.push.tasks import BATCH_SIZE, send_pending_pushes
 from kairan.users.models import UserStatus
 from tests.support.clients import call_api, record_statements
@@ -29,7 +29,8 @@ def notify_user(user, notice_type=NoticeType.MENTION):
 
 
 def create_pending_pushes(user, push_count):
-    add_pushes([Push([user.id], MENTION_PUSH)] * push_count)
+    for _ in range(push_count):
+        add_push(Push([user.id], MENTION_PUSH))
     db.session.commit()
 
 
