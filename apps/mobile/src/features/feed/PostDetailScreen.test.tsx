@@ -91,15 +91,26 @@ it("offers an employee neither edit nor delete on another's post", async () => {
   expect(screen.queryByRole("button", { name: /Edit post|Delete post/ })).toBeNull();
 });
 
-it("shows the placeholder after the author deletes the post", async () => {
+it("closes once the author has deleted the post", async () => {
   const post = buildPost({ author: currentUser });
   mockEndpoint("delete", `/posts/${post.id}`);
   await renderPost(post);
+
   await pressButton("Post options");
   await pressButton("Delete post");
-  mockEndpoint("get", `/posts/${post.id}`, { ...post, deleted: true });
-
   await pressButton("Delete for everyone");
+
+  expect(await screen.findByText("Post deleted")).toBeOnTheScreen();
+  expect(screen.queryByText(post.body)).not.toBeOnTheScreen();
+});
+
+it("shows a placeholder when someone else deletes the open post", async () => {
+  const post = buildPost();
+  const { emitServerEvent } = await renderPost(post);
+  await screen.findByText(post.body);
+
+  mockEndpoint("get", `/posts/${post.id}`, { ...post, deleted: true });
+  await emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
 
   expect(await screen.findByText("This post was removed")).toBeOnTheScreen();
 });

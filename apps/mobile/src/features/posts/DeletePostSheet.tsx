@@ -1,11 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
 import TrashIcon from "lucide-react-native/icons/trash";
 
 import type { PostResponse } from "../../api/schema";
 import { MutationPrompt } from "../../components/MutationPrompt";
+import { showToast } from "../../components/toast";
 import { useDeletePostMutation } from "./postsApi";
 
+/** Deletes `post` after a prompt, then closes the screen that showed it. */
 export function DeletePostSheet({ post, onClose }: { post: PostResponse; onClose: () => void }) {
+  const navigation = useNavigation();
   const [deletePost] = useDeletePostMutation();
+
+  function closeScreen(): void {
+    showToast("success", post.broadcastId ? "Deleted from every store" : "Post deleted");
+    // The user may have left during a slow request.
+    if (navigation.isFocused()) navigation.goBack();
+  }
   return (
     <MutationPrompt
       icon={TrashIcon}
@@ -14,6 +24,7 @@ export function DeletePostSheet({ post, onClose }: { post: PostResponse; onClose
       message="Its text, files, comments and confirmations will be gone for everyone. This can't be undone."
       acceptLabel="Delete for everyone"
       sendMutation={() => deletePost(post)}
+      onSuccess={closeScreen}
       onClose={onClose}
     />
   );
