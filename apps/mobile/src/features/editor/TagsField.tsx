@@ -9,17 +9,17 @@ import { Chip, ChipRow } from "../../components/Chip";
 import { SectionTitle } from "../../components/SectionTitle";
 import { isSameText } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { useListTagsQuery } from "../tags/tagsApi";
 import type { PostFormValues } from "./postForm";
 import { TagPicker } from "./TagPicker";
+import { useTargetTags } from "./useTargetTags";
 
 const MAX_TAG_COUNT = fieldLimits.CreatePostRequest.tagNames.maxItems;
 
 export function TagsField() {
-  const { getValues, setValue } = useFormContext<PostFormValues>();
-  const groupId = useWatch<PostFormValues, "groupId">({ name: "groupId" });
+  const { control, getValues, setValue } = useFormContext<PostFormValues>();
+  const [groupId, broadcastTarget] = useWatch({ control, name: ["groupId", "broadcastTarget"] });
   const { field } = useController<PostFormValues, "tagNames">({ name: "tagNames" });
-  const { currentData: groupTags = [] } = useListTagsQuery({ groupId });
+  const groupTags = useTargetTags(groupId, broadcastTarget);
   const [isPicking, setIsPicking] = useState(() => getValues("typedTagName") !== "");
   const chosenNames = field.value;
   const isChosen = (name: string) => chosenNames.some((chosenName) => isSameText(chosenName, name));

@@ -15,6 +15,7 @@ beforeEach(async () => {
   mockEndpoint("get", "/me", buildCurrentUser({ role: "hq_admin" }));
   mockEndpoint("get", "/groups", buildPage([buildGroup({ type: "hq", name: "Headquarters" })]));
   mockEndpoint("get", "/admin/groups", buildPage(STORES));
+  mockEndpoint("get", "/admin/groups/:groupId/tags", buildPage([]));
   mockEndpoint("get", "/broadcasts", buildPage([]));
   mockEndpoint("post", "/broadcasts/audience", { storeCount: 2, personCount: 28 });
   app = await renderScreen("NewPost", BROADCAST_PARAMS);

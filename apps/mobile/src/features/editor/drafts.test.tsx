@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildCurrentUser, HOME_STORE_ID } from "../../testing/builders";
+import { buildCurrentUser, buildPage, HOME_STORE_ID } from "../../testing/builders";
 import { buildPendingResponse, mockEndpoint } from "../../testing/mockServer";
 import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 
@@ -37,6 +37,7 @@ it("keeps the draft out of another group's editor", async () => {
 
 it("addresses a group's draft to all stores when it opens as a broadcast", async () => {
   mockEndpoint("get", "/me", buildCurrentUser({ role: "hq_admin" }));
+  mockEndpoint("get", "/admin/groups", buildPage([]));
   const params = { groupId: HOME_STORE_ID, broadcastTarget: "allStores" };
   await app.closeApp();
 
