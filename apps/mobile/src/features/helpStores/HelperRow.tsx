@@ -20,7 +20,7 @@ export function HelperRow({ membership }: { membership: HelpMembership }) {
     <>
       <ListRow
         title={user.displayName}
-        subtitle={`At ${groupName} until ${formatDay(membership.expiresAt)}`}
+        subtitle={`Until ${formatDay(membership.expiresAt)} at ${groupName}`}
         leading={<UserAvatar user={user} size={40} />}
         trailing={
           <Button

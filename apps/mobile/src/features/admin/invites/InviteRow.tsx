@@ -31,9 +31,19 @@ export function InviteRow({ invite }: { invite: InviteResponse }) {
           <Text variant="title" style={styles.code}>
             {formatCode(invite.code)}
           </Text>
-          <Text variant="bodySmall" color="onSurfaceMuted" numberOfLines={2}>
-            {invite.groupName} · {describeUsesLeft(invite)}
-          </Text>
+          <View style={styles.details}>
+            <Text
+              variant="bodySmall"
+              color="onSurfaceMuted"
+              numberOfLines={1}
+              style={styles.groupName}
+            >
+              {invite.groupName} ·
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceMuted">
+              {describeUsesLeft(invite)}
+            </Text>
+          </View>
           {invite.role !== "employee" && (
             <Label text={ROLE_NAMES[invite.role]} tone="primary" size="small" />
           )}
@@ -69,4 +79,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, alignItems: "flex-start", gap: spacing.xxs },
   code: { letterSpacing: 1 },
+  details: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  groupName: { flexShrink: 1 },
 });

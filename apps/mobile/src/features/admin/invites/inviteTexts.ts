@@ -16,7 +16,6 @@ export function buildInviteMessage(invite: InviteResponse): string {
   ].join("\n");
 }
 
-/** Joined by no-break spaces, so that a narrow row wraps before it. */
 export function describeUsesLeft(invite: InviteResponse): string {
-  return `${formatCount(invite.usesLeft, "use")} left`.replaceAll(" ", "\u00a0");
+  return `${formatCount(invite.usesLeft, "use")} left`;
 }
