@@ -1,11 +1,10 @@
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
+import { RowChevron } from "../../components/RowChevron";
 import { buildRemoteFile } from "./downloadThunks";
 import { formatFileSize, getFileType } from "./fileTypes";
 import { type DraftFile, isUploadedFile } from "./localFiles";
@@ -16,11 +15,7 @@ import { useRemoteFile } from "./useRemoteFile";
 export function DocumentCard({ file, onLongPress }: { file: DraftFile; onLongPress?: () => void }) {
   const { presentFile, isLoading } = useRemoteFile("openFile");
   const { icon, tone, label } = getFileType(file);
-  const indicator = isLoading ? (
-    <ActivityIndicator size={18} />
-  ) : (
-    <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
-  );
+  const indicator = isLoading ? <ActivityIndicator size={18} /> : <RowChevron />;
 
   return (
     <Card>

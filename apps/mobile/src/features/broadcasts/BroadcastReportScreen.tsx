@@ -8,7 +8,7 @@ import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { RemindAllButton } from "../confirmations/RemindAllButton";
-import { showReminderResult } from "../confirmations/useReminders";
+import { showReminderResult } from "../confirmations/showReminderResult";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
 import { RemovedPostView } from "../posts/RemovedPostView";
 import { describeBroadcast, isBroadcastOpen } from "./broadcastRules";

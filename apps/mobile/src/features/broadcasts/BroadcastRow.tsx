@@ -1,12 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import MegaphoneIcon from "lucide-react-native/icons/megaphone";
-import type { PropsWithChildren } from "react";
-import { View } from "react-native";
 
 import type { BroadcastSummary } from "../../api/schema";
-import { IconTile } from "../../components/IconTile";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { TileRow, type TileRowProps } from "../../components/TileRow";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { DueTime } from "../posts/DueTime";
@@ -44,39 +40,11 @@ export function QueuedBroadcastRow({ item }: { item: QueueItem<"post"> }) {
   );
 }
 
-interface RowLayoutProps extends PropsWithChildren {
-  title: string;
-  subtitle: string;
-  onPress: () => void;
-}
-
-function RowLayout({ title, subtitle, onPress, children }: RowLayoutProps) {
+function RowLayout(props: Omit<TileRowProps, "icon" | "tone">) {
   const styles = useStyles();
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon={MegaphoneIcon} tone="violet" />
-      <View style={styles.content}>
-        <View>
-          <Text weight="semibold" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="bodySmall" color="onSurfaceMuted">
-            {subtitle}
-          </Text>
-        </View>
-        {children}
-      </View>
-    </Touchable>
-  );
+  return <TileRow {...props} icon={MegaphoneIcon} tone="violet" style={styles.row} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: "row",
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderBottomWidth: 1,
-    borderColor: colors.outline,
-  },
-  content: { flex: 1, gap: spacing.sm },
+  row: { paddingVertical: spacing.lg, borderBottomWidth: 1, borderColor: colors.outline },
 }));

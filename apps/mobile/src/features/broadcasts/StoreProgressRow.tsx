@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 
 import type { BroadcastReport, StoreProgress } from "../../api/schema";
-import { Icon } from "../../components/Icon";
 import { ProgressBar } from "../../components/ProgressBar";
+import { RowChevron } from "../../components/RowChevron";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { formatCount, formatNumber } from "../../lib/text";
@@ -49,7 +48,7 @@ export function StoreProgressRow({ store, report }: StoreProgressRowProps) {
           </Text>
         </View>
         {hasRate && <Text weight="semibold">{percent}%</Text>}
-        <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
+        <RowChevron />
       </View>
       {hasRate && <ProgressBar percent={percent} color={isBehind ? "badge" : "primary"} />}
     </Touchable>

@@ -2,30 +2,30 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useForm } from "react-hook-form";
 
 import type { LinkSettingsResponse } from "../../api/schema";
-import { BottomBar } from "../../components/BottomBar";
-import { Button } from "../../components/Button";
-import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
+import { FormScreen } from "../../components/FormScreen";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
 import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
-import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useGetLinkSettingsQuery, useUpdateLinkSettingsMutation } from "./companionApi";
 import { COMPANION_TOOLS, type LinkField } from "./companionTools";
+
+const TITLE = "Edit links";
 
 export function LinkSettingsScreen({ route }: StaticScreenProps<{ focusedField: LinkField }>) {
   const settingsQuery = useGetLinkSettingsQuery();
 
+  if (settingsQuery.data) {
+    return (
+      <LinkSettingsForm settings={settingsQuery.data} focusedField={route.params.focusedField} />
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Edit links" dismissButton="close" />}>
-      {settingsQuery.data ? (
-        <LinkSettingsForm settings={settingsQuery.data} focusedField={route.params.focusedField} />
-      ) : (
-        <QueryFallback query={settingsQuery} />
-      )}
+    <Screen header={<ScreenHeader title={TITLE} dismissButton="close" />}>
+      <QueryFallback query={settingsQuery} />
     </Screen>
   );
 }
@@ -55,32 +55,32 @@ function LinkSettingsForm({ settings, focusedField }: LinkSettingsFormProps) {
   });
 
   return (
-    <>
-      <ScrollContent>
-        {COMPANION_TOOLS.map(({ field, title, icon }) => (
-          <FormField
-            key={field}
-            control={form.control}
-            name={field}
-            label={title}
-            icon={icon}
-            placeholder="https://"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoFocus={field === focusedField}
-          />
-        ))}
-        <Text variant="bodySmall" color="onSurfaceMuted">
-          Leave an address empty to hide its link. Only managers and headquarters see the supervisor
-          site.
-        </Text>
-      </ScrollContent>
-      <BottomBar>
-        <FieldError message={errors.root?.message} />
-        <Button label="Save links" isLoading={isSubmitting} onPress={submitForm} />
-      </BottomBar>
-      <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
-    </>
+    <FormScreen
+      title={TITLE}
+      submitLabel="Save links"
+      isSubmitting={isSubmitting}
+      hasChanges={isDirty}
+      errorMessage={errors.root?.message}
+      onSubmit={submitForm}
+    >
+      {COMPANION_TOOLS.map(({ field, title, icon }) => (
+        <FormField
+          key={field}
+          control={form.control}
+          name={field}
+          label={title}
+          icon={icon}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={field === focusedField}
+        />
+      ))}
+      <Text variant="bodySmall" color="onSurfaceMuted">
+        Leave an address empty to hide its link. Only managers and headquarters see the supervisor
+        site.
+      </Text>
+    </FormScreen>
   );
 }

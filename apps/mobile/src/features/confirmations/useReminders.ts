@@ -1,13 +1,11 @@
 import { isAfter } from "date-fns/isAfter";
-import * as Haptics from "expo-haptics";
 import { useSelector } from "react-redux";
 
 import type { PendingMember, SendRemindersRequest } from "../../api/schema";
-import { showToast } from "../../components/toast";
-import { formatPersonCount } from "../../lib/text";
 import { useCurrentTime } from "../../lib/useCurrentTime";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { useSendRemindersMutation } from "./followUpApi";
+import { showReminderResult } from "./showReminderResult";
 
 export function useReminders(postId: string) {
   const currentUserId = useSelector(selectCurrentUserId);
@@ -24,13 +22,4 @@ export function useReminders(postId: string) {
   }
 
   return { canRemind, sendReminders, isSending };
-}
-
-export function showReminderResult(remindedCount: number): void {
-  if (remindedCount === 0) {
-    showToast("error", "No reminder sent. They have confirmed, or were reminded in the last hour.");
-    return;
-  }
-  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  showToast("success", `Reminder sent to ${formatPersonCount(remindedCount)}`);
 }

@@ -1,14 +1,13 @@
 import { addDays } from "date-fns/addDays";
 import { startOfHour } from "date-fns/startOfHour";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import ClockIcon from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { Button } from "../../components/Button";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
+import { RowChevron } from "../../components/RowChevron";
 import { Text } from "../../components/Text";
 import { DateTimeSheet } from "../../device/DateTimeSheet";
 import { formatDayAndTime } from "../../lib/dates";
@@ -35,7 +34,7 @@ export function DueTimeField() {
             <Text color="onSurfaceVariant">
               {dueAt ? capitalizeText(formatDayAndTime(dueAt)) : "Any time"}
             </Text>
-            <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
+            <RowChevron />
           </>
         }
         onPress={() => setIsSheetOpen(true)}

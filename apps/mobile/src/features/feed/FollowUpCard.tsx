@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import BellRingIcon from "lucide-react-native/icons/bell-ring";
 
-import { formatCount } from "../../lib/text";
 import { useGetFollowUpCountQuery } from "../confirmations/followUpApi";
+import { describePostCount } from "./describePostCount";
 import { ShortcutCard } from "./ShortcutCard";
 
 export function FollowUpCard() {
@@ -13,13 +13,8 @@ export function FollowUpCard() {
     <ShortcutCard
       icon={BellRingIcon}
       title="Follow up"
-      detail={describePostCount(postCount)}
+      detail={postCount === undefined ? "Posts" : describePostCount(postCount)}
       onPress={() => navigation.navigate("FollowUp")}
     />
   );
-}
-
-function describePostCount(postCount: number | undefined): string {
-  if (postCount === undefined) return "Posts";
-  return postCount > 0 ? formatCount(postCount, "post") : "All done";
 }

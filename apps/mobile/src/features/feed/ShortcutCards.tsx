@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import CircleCheckBigIcon from "lucide-react-native/icons/circle-check-big";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { formatCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
 import { BroadcastsCard } from "./BroadcastsCard";
+import { describePostCount } from "./describePostCount";
 import { FollowUpCard } from "./FollowUpCard";
 import { ManagerCard } from "./ManagerCard";
 import { OutboxCard } from "./OutboxCard";
@@ -28,7 +28,7 @@ export function ShortcutCards() {
       <ShortcutCard
         icon={CircleCheckBigIcon}
         title="To confirm"
-        detail={unconfirmedCount > 0 ? formatCount(unconfirmedCount, "post") : "All done"}
+        detail={describePostCount(unconfirmedCount)}
         highlightColor={unconfirmedCount > 0 ? "warning" : undefined}
         onPress={() => navigation.navigate("ToConfirm")}
       />

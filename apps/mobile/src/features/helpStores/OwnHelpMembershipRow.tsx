@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import HandshakeIcon from "lucide-react-native/icons/handshake";
 import HourglassIcon from "lucide-react-native/icons/hourglass";
 
 import type { HelpMembership } from "../../api/schema";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
+import { RowChevron } from "../../components/RowChevron";
 import { formatDay } from "../../lib/dates";
 
 interface OwnHelpMembershipRowProps {
@@ -34,7 +33,7 @@ export function OwnHelpMembershipRow({ membership, onOpen }: OwnHelpMembershipRo
           size={42}
         />
       }
-      trailing={<Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />}
+      trailing={<RowChevron />}
       onPress={openMembership}
     />
   );

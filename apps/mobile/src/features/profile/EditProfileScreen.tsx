@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import LockIcon from "lucide-react-native/icons/lock";
-import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -27,25 +26,22 @@ export function EditProfileScreen() {
   const userQuery = useGetCurrentUserQuery();
   const user = userQuery.data;
   const form = useForm({ values: { displayName: user?.displayName ?? "" } });
-  const [updateProfile, { isLoading, isSuccess }] = useUpdateProfileMutation();
+  const [updateProfile] = useUpdateProfileMutation();
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { error } = await updateProfile(values);
-    if (error) setServerError(form, error);
+    if (error) return setServerError(form, error);
+    navigation.goBack();
   });
-
-  // The screen closes after the render that lifts the guard.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   return (
     <FormScreen
       title="Edit profile"
       submitLabel="Save"
-      isSubmitting={isLoading}
-      hasChanges={form.formState.isDirty && !isSuccess}
-      errorMessage={form.formState.errors.root?.message}
+      isSubmitting={isSubmitting}
+      hasChanges={isDirty}
+      errorMessage={errors.root?.message}
       onSubmit={submitForm}
     >
       {user ? (

@@ -1,4 +1,3 @@
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import ClockIcon from "lucide-react-native/icons/clock";
 import MoonIcon from "lucide-react-native/icons/moon";
 import SunIcon from "lucide-react-native/icons/sun";
@@ -9,6 +8,7 @@ import type { UserStatus } from "../../api/schema";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
+import { RowChevron } from "../../components/RowChevron";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { formatDayAndTime } from "../../lib/dates";
 import { spacing } from "../../theme/tokens";
@@ -54,7 +54,7 @@ export function StatusCard() {
             titleWeight="medium"
             subtitle="Only manager reminders will alert you"
             leading={<Icon icon={ClockIcon} color="privateTime" />}
-            trailing={<Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />}
+            trailing={<RowChevron />}
             onPress={() => setIsSheetOpen(true)}
           />
         )}

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import TagIcon from "lucide-react-native/icons/tag";
 
 import type { TagResponse } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { NoResultsView } from "../../components/NoResultsView";
 import { QueryList } from "../../components/QueryList";
+import { RowChevron } from "../../components/RowChevron";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
 import { containsWords, formatCount, formatNumber } from "../../lib/text";
@@ -69,7 +68,7 @@ function TagRow({ tag }: { tag: TagResponse }) {
           <Text variant="label" color="onSurfaceVariant">
             {formatNumber(tag.postCount)}
           </Text>
-          <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />
+          <RowChevron />
         </>
       }
       onPress={() => navigation.navigate("TagFeed", { groupId: tag.groupId, tagId: tag.id })}

@@ -1,4 +1,3 @@
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { usePageItems } from "../../../api/pagination";
 import type { AdministeredGroup } from "../../../api/schema";
 import { FloatingButton } from "../../../components/FloatingButton";
-import { Icon } from "../../../components/Icon";
 import { ListRow, type ListRowProps } from "../../../components/ListRow";
 import { NoResultsView } from "../../../components/NoResultsView";
 import { QueryList } from "../../../components/QueryList";
 import { RoundCheck } from "../../../components/RoundCheck";
+import { RowChevron } from "../../../components/RowChevron";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SearchField } from "../../../components/SearchField";
@@ -59,7 +58,7 @@ export function GroupListScreen({
       return { role: "checkbox", "aria-checked": isChecked, trailing };
     }
     if (id === checkedGroupId) return { "aria-selected": true, trailing: <RoundCheck isChecked /> };
-    return { trailing: <Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" /> };
+    return { trailing: <RowChevron /> };
   }
 
   return (

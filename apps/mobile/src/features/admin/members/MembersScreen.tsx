@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import UserRoundPlusIcon from "lucide-react-native/icons/user-round-plus";
 import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
 import UsersRoundIcon from "lucide-react-native/icons/users-round";
@@ -10,10 +9,10 @@ import { usePageItems } from "../../../api/pagination";
 import { ChoiceChips } from "../../../components/ChoiceChips";
 import { EmptyView } from "../../../components/EmptyView";
 import { FloatingButton } from "../../../components/FloatingButton";
-import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { NoResultsView } from "../../../components/NoResultsView";
 import { QueryList } from "../../../components/QueryList";
+import { RowChevron } from "../../../components/RowChevron";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SearchField } from "../../../components/SearchField";
@@ -92,7 +91,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
             title={member.displayName}
             subtitle={`${ROLE_NAMES[member.role]} · ${member.homeStoreName}`}
             leading={<UserAvatar user={member} size={40} />}
-            trailing={<Icon icon={ChevronRightIcon} size={18} color="onSurfaceMuted" />}
+            trailing={<RowChevron />}
             onPress={() => navigation.navigate("MemberAccount", { userId: member.id })}
           />
         )}
