@@ -4,12 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, useEffect, useRef } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type PropsWithChildren, use, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
 import { radius, spacing } from "../theme/tokens";
+import { useSheetRegistration } from "./SheetProvider";
 import { Text } from "./Text";
 
 const ANIMATION = { duration: 220 };
@@ -24,6 +26,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // Undefined outside a screen.
+  const navigation = use(NavigationContext);
+  useSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -38,6 +43,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  // A link or a push can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
 
   function handleDismiss(): void {
     // The modal also reports the end of the closing animation that follows an unmount.
