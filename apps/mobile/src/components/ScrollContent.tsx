@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
+  useKeyboardState,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,9 +18,12 @@ export function ScrollContent({
   ...props
 }: KeyboardAwareScrollViewProps) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <KeyboardAwareScrollView
       bottomOffset={bottomOffset}
+      // Cancels the inset of one keyboard height, because `Screen` already ends above the keyboard.
+      extraKeyboardSpace={-keyboardHeight}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
