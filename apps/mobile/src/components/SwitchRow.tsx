@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { createStyles } from "../theme/createStyles";
 import { radius } from "../theme/tokens";
@@ -13,6 +13,8 @@ interface SwitchRowProps extends Omit<ListRowProps, "trailing" | "onPress"> {
 /** A row that is one switch, for touch and for screen readers. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
+  // Reanimated applies the system setting to its animations, but not to CSS transitions.
+  const transition = useReducedMotion() ? undefined : THUMB_TRANSITION;
 
   return (
     <ListRow
@@ -23,7 +25,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       onPress={() => onValueChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
-          <Animated.View style={[styles.thumb, THUMB_TRANSITION, value && styles.checkedThumb]} />
+          <Animated.View style={[styles.thumb, transition, value && styles.checkedThumb]} />
         </View>
       }
     />

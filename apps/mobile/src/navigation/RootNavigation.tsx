@@ -13,18 +13,14 @@ import { RootStack } from "./RootStack";
 
 const Navigation = createStaticNavigation(RootStack);
 
-const INITIAL_LINK_OPTIONS = {
-  // A link that starts the app opens its screen over the tabs, so that Back has a target.
-  config: { initialRouteName: "Main" },
-  // The default discards the link after a timeout of 150 ms, which a slow cold start can exceed.
-  getInitialURL: () => Linking.getInitialURL(),
-};
+// The default discards the link after a timeout of 150 ms, which a slow cold start can exceed.
+const getInitialURL = () => Linking.getInitialURL();
 
 export function RootNavigation({ initialState }: { initialState?: InitialState }) {
   const theme = useTheme();
   const isSessionRestored = useSelector(selectIsSessionRestored);
   const { device } = useAppServices();
-  const linking = useMemo(() => ({ ...device.linking, ...INITIAL_LINK_OPTIONS }), [device]);
+  const linking = useMemo(() => ({ ...device.linking, getInitialURL }), [device]);
   if (!isSessionRestored) return null;
 
   return (

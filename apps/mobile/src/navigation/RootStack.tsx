@@ -1,7 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
+import { SheetProvider } from "../components/SheetProvider";
 import { GalleryScreen } from "../features/attachments/GalleryScreen";
 import { selectIsSignedIn } from "../features/auth/authSlice";
 import { CodeScreen } from "../features/auth/CodeScreen";
@@ -11,27 +12,23 @@ import { BroadcastReportScreen } from "../features/broadcasts/BroadcastReportScr
 import { BroadcastsScreen } from "../features/broadcasts/BroadcastsScreen";
 import { BroadcastStoreScreen } from "../features/broadcasts/BroadcastStoreScreen";
 import { CompanionToolsScreen } from "../features/companion/CompanionToolsScreen";
-import { LinkSettingsScreen } from "../features/companion/LinkSettingsScreen";
-import { NewApiKeyScreen } from "../features/companion/NewApiKeyScreen";
 import { SurveySummaryScreen } from "../features/companion/SurveySummaryScreen";
 import { FollowUpScreen } from "../features/confirmations/FollowUpScreen";
 import { ToConfirmScreen } from "../features/confirmations/ToConfirmScreen";
-import { EditPostScreen } from "../features/editor/EditPostScreen";
-import { EditQueuedPostScreen } from "../features/editor/EditQueuedPostScreen";
-import { NewPostScreen } from "../features/editor/NewPostScreen";
 import { PostDetailScreen } from "../features/feed/PostDetailScreen";
-import { EditQueuedTextScreen } from "../features/outbox/EditQueuedTextScreen";
 import { OutboxScreen } from "../features/outbox/OutboxScreen";
 import { DeleteDataScreen } from "../features/profile/DeleteDataScreen";
-import { EditProfileScreen } from "../features/profile/EditProfileScreen";
+import { RoomScreen } from "../features/rooms/conversation/RoomScreen";
+import { RoomDetailsScreen } from "../features/rooms/details/RoomDetailsScreen";
+import { RoomFilesScreen } from "../features/rooms/details/RoomFilesScreen";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { TagFeedScreen } from "../features/search/TagFeedScreen";
 import { ProfileSheet } from "../features/team/ProfileSheet";
 import { TeamScreen } from "../features/team/TeamScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
-import { FORM_OPTIONS } from "./formOptions";
+import { FORM_SCREENS } from "./formScreens";
 import { GroupDrawer } from "./GroupDrawer";
-import { ROOM_SCREENS } from "./roomScreens";
+import { prependMainRoute } from "./prependMainRoute";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
 const useIsSignedOut = () => !useIsSignedIn();
@@ -39,12 +36,18 @@ const useIsSignedOut = () => !useIsSignedIn();
 export const RootStack = createNativeStackNavigator({
   // Inside the navigator, so that the content of a sheet can navigate.
   layout: ({ children }) => (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       {children}
       <ProfileSheet />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   ),
   screenOptions: { headerShown: false },
+  // A link that arrives while signed out opens after sign-in.
+  UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
+  UNSTABLE_router: (router) => ({
+    getRehydratedState: (state, options) =>
+      router.getRehydratedState(state.stale === false ? state : prependMainRoute(state), options),
+  }),
   groups: {
     SignedOut: {
       if: useIsSignedOut,
@@ -59,23 +62,19 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Main: GroupDrawer,
         ...ADMIN_SCREENS,
-        ...ROOM_SCREENS,
+        ...FORM_SCREENS,
         BroadcastReport: BroadcastReportScreen,
         Broadcasts: BroadcastsScreen,
         BroadcastStore: BroadcastStoreScreen,
         CompanionTools: CompanionToolsScreen,
         DeleteData: DeleteDataScreen,
-        EditPost: { screen: EditPostScreen, options: FORM_OPTIONS },
-        EditProfile: { screen: EditProfileScreen, options: FORM_OPTIONS },
-        EditQueuedPost: { screen: EditQueuedPostScreen, options: FORM_OPTIONS },
-        EditQueuedText: { screen: EditQueuedTextScreen, options: FORM_OPTIONS },
         FollowUp: FollowUpScreen,
         Gallery: { screen: GalleryScreen, options: { animation: "fade", gestureEnabled: false } },
-        LinkSettings: { screen: LinkSettingsScreen, options: FORM_OPTIONS },
-        NewApiKey: { screen: NewApiKeyScreen, options: FORM_OPTIONS },
-        NewPost: { screen: NewPostScreen, options: FORM_OPTIONS },
         Outbox: OutboxScreen,
         PostDetail: { screen: PostDetailScreen, linking: "posts/:postId([0-9a-f-]{36})" },
+        Room: { screen: RoomScreen, linking: "rooms/:roomId([0-9a-f-]{36})" },
+        RoomDetails: RoomDetailsScreen,
+        RoomFiles: RoomFilesScreen,
         Search: SearchScreen,
         SurveySummary: SurveySummaryScreen,
         TagFeed: TagFeedScreen,
@@ -84,7 +83,21 @@ export const RootStack = createNativeStackNavigator({
       },
     },
   },
+}).with(function AnimatedStack({ Navigator }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Navigator
+      screenOptions={({ route }) => ({
+        animation: isMotionReduced ? "fade" : getScreenAnimation(route.name),
+      })}
+    />
+  );
 });
+
+// A native modal would cover the sheets and toasts, so a form has only the animation of one.
+function getScreenAnimation(routeName: string) {
+  return routeName in FORM_SCREENS ? "slide_from_bottom" : "default";
+}
 
 type RootStackType = typeof RootStack;
 

@@ -2,12 +2,12 @@ import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { DeviceServices } from "../device/DeviceServices";
-import { buildPost } from "../testing/builders";
+import { buildPost, buildTokens } from "../testing/builders";
 import { mockEndpoint } from "../testing/mockServer";
-import { pressButton, renderApp } from "../testing/renderScreen";
+import { fillField, pressButton, renderApp } from "../testing/renderScreen";
+import { buildMessage, mockRoom } from "../testing/rooms";
 import { buildDeviceServices, InMemoryTokenStorage } from "../testing/testDeviceServices";
 
-const SIGNED_OUT = { tokenStorage: new InMemoryTokenStorage(null) };
 const INVITE_URL = "kairan://invite/K7QM4XPD";
 
 function startFromLink(url: Promise<string> | string | null, services?: Partial<DeviceServices>) {
@@ -16,8 +16,25 @@ function startFromLink(url: Promise<string> | string | null, services?: Partial<
   return renderApp(buildDeviceServices({ linking, ...services }));
 }
 
+function startSignedOut(url: Promise<string> | string | null) {
+  return startFromLink(url, { tokenStorage: new InMemoryTokenStorage(null) });
+}
+
+function receiveLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  return act(async () => listener({ url }));
+}
+
+async function signIn() {
+  mockEndpoint("post", "/auth/code");
+  mockEndpoint("post", "/auth/verify", buildTokens());
+  await fillField("E-mail address", "ren@shop.example");
+  await pressButton("Send me a code");
+  await fillField("6-digit code", "048217");
+}
+
 it("fills in the invite code of the link that started the app", async () => {
-  await startFromLink(INVITE_URL, SIGNED_OUT);
+  await startSignedOut(INVITE_URL);
 
   expect(await screen.findByDisplayValue("K7QM4XPD")).toBeOnTheScreen();
 });
@@ -25,30 +42,79 @@ it("fills in the invite code of the link that started the app", async () => {
 it("follows an initial link that the system reports late", async () => {
   const delayedUrl = new Promise<string>((resolve) => setTimeout(resolve, 1_000, INVITE_URL));
 
-  await startFromLink(delayedUrl, SIGNED_OUT);
+  await startSignedOut(delayedUrl);
 
   expect(await screen.findByDisplayValue("K7QM4XPD")).toBeOnTheScreen();
 });
 
 it("fills in the invite code of a link that arrives while the app runs", async () => {
-  const addListener = jest.spyOn(Linking, "addEventListener");
-  await startFromLink(null, SIGNED_OUT);
+  await startSignedOut(null);
   await screen.findByText("Send me a code");
 
-  await act(async () => addListener.mock.lastCall?.[1]({ url: INVITE_URL }));
+  await receiveLink(INVITE_URL);
 
   expect(await screen.findByDisplayValue("K7QM4XPD")).toBeOnTheScreen();
 });
 
-it("opens a linked post over Home", async () => {
+describe("a link to a post", () => {
   const post = buildPost();
-  mockEndpoint("get", `/posts/${post.id}`, post);
-  await startFromLink(`kairan://posts/${post.id}`);
-  await screen.findByText(post.body);
+  const postUrl = `kairan://posts/${post.id}`;
 
-  await pressButton("Back");
+  beforeEach(() => {
+    mockEndpoint("get", `/posts/${post.id}`, post);
+  });
 
-  expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen();
+  it("opens over Home", async () => {
+    await startFromLink(postUrl);
+    await screen.findByText(post.body);
+
+    await pressButton("Back");
+
+    expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen();
+  });
+
+  it("opens after sign-in if it started the app", async () => {
+    await startSignedOut(postUrl);
+
+    await signIn();
+
+    expect(await screen.findByText(post.body)).toBeOnTheScreen();
+  });
+
+  it("opens over Home after sign-in if it arrived on the sign-in screen", async () => {
+    await startSignedOut(null);
+    await screen.findByText("Send me a code");
+    // In development, React Navigation logs the action that it defers as unhandled.
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    await receiveLink(postUrl);
+    await signIn();
+    await screen.findByText(post.body);
+
+    await pressButton("Back");
+
+    expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen();
+  });
+
+  it("closes the sheet of the previous screen", async () => {
+    await startFromLink(null);
+    await screen.findByText(/^No posts yet/);
+    await pressButton("Write a post");
+    await pressButton("Add a photo or document");
+
+    await receiveLink(postUrl);
+
+    expect(screen.queryByText("Take a photo")).not.toBeOnTheScreen();
+  });
+});
+
+it("opens a linked room after sign-in", async () => {
+  const roomId = crypto.randomUUID();
+  mockRoom([buildMessage(1)], { id: roomId });
+  await startSignedOut(`kairan://rooms/${roomId}`);
+
+  await signIn();
+
+  expect(await screen.findByText("Message 1")).toBeOnTheScreen();
 });
 
 it.each([INVITE_URL, "kairan://posts/..%2Fme", "kairan://unknown"])(
