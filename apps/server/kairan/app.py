@@ -14,8 +14,9 @@ from kairan.broadcasts import routes as broadcast_routes
 from kairan.comments import routes as comment_routes
 from kairan.companion import routes as companion_routes
 from kairan.confirmations import routes as confirmation_routes
-from kairan.core.database import db, parse_database_url
+from kairan.core.database import db
 from kairan.core.encryption import TextCipher
+from kairan.core.engines import create_engines
 from kairan.core.error_handlers import handle_exception
 from kairan.core.errors import ErrorResponse
 from kairan.core.rate_limits import build_storage_uri, limiter
@@ -99,17 +100,6 @@ def create_app(settings: Settings, services: Services) -> ApiApp:
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         RATELIMIT_STORAGE_URI=build_storage_uri(settings.redis_url),
-        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            # Parameters hold users' text, which must not reach the logs through an exception.
-            "hide_parameters": True,
-            "pool_size": 20,
-            "max_overflow": 0,
-            "pool_pre_ping": True,
-            # The connection that was used last has the most prepared statements.
-            "pool_use_lifo": True,
-            "connect_args": {"connect_timeout": 3, "options": "-c timezone=UTC -c jit=off"},
-        },
     )
     initialize_extensions(app, settings, services)
     install_middleware(app, settings)
@@ -128,7 +118,7 @@ def initialize_extensions(app: Flask, settings: Settings, services: Services) ->
     app.extensions["services"] = services
     app.extensions["text_cipher"] = TextCipher(settings.encryption_key.get_secret_value())
     app.extensions["celery"] = create_celery(app, settings.redis_url)
-    db.init_app(app)
+    create_engines(app, settings.database_url)
     install_transaction_hooks(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     limiter.init_app(app)

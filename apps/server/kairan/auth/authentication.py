@@ -5,12 +5,13 @@ from uuid import UUID
 import flask
 import flask_socketio
 from flask import current_app, g, request
+from gevent.lock import Semaphore
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import bindparam, select, update
 
 from kairan.auth.tokens import UnauthorizedError, decode_session_id
 from kairan.core.clock import CURRENT_TIME
-from kairan.core.database import db
+from kairan.core.database import db, enable_autocommit
 from kairan.core.error_handlers import convert_exception
 from kairan.core.routing import is_public
 from kairan.events.server import socketio
@@ -27,6 +28,10 @@ SET_SOCKET_ID = (
     .values(socket_id=bindparam("new_socket_id"))
     .execution_options(dml_strategy="core_only")
 )
+
+# After a restart every app reconnects at once, and refetches its data when it is accepted. One
+# handshake at a time paces those refetches by the worker's load, so other requests stay fast.
+handshake_semaphore = Semaphore(1)
 
 
 def authenticate_request() -> None:
@@ -53,13 +58,15 @@ def handle_connect(handshake: object = None) -> None:
     """Accept a socket whose handshake is `{"token": <access token>}`."""
     token = handshake.get("token") if isinstance(handshake, dict) else None
     try:
-        register_socket(decode_session_id(str(token), "access"))
+        with handshake_semaphore:
+            register_socket(decode_session_id(str(token), "access"))
     except Exception as error:
         response = convert_exception(error).response
         raise SocketRefusedError(response.message, response.model_dump()) from None
 
 
 def register_socket(session_id: UUID) -> None:
+    enable_autocommit()
     authenticate_session(session_id)
     socket_id: str = request.sid  # type: ignore[attr-defined]  # Flask-SocketIO adds `sid`.
     db.session.execute(SET_SOCKET_ID, {"session_id": session_id, "new_socket_id": socket_id})

@@ -69,7 +69,7 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
     ).all()
     db.session.commit()
 
-    emit_to_sessions(SessionRevokedEvent(), [session.id for session in sessions])
+    emit_to_sessions(SessionRevokedEvent(), [str(session.id) for session in sessions])
     for session in sessions:
         if session.socket_id:
             disconnect_socket(session.socket_id)

@@ -15,7 +15,7 @@ from kairan.confirmations.models import REMINDER_INTERVAL, Reminder
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import IdExpression, db
 from kairan.core.pagination import PageQuery, paginate_descending
-from kairan.core.rows import DictBundle, fetch_response, fetch_responses
+from kairan.core.rows import build_json_object, fetch_response, fetch_responses
 from kairan.groups.models import IS_ACTIVE_MEMBERSHIP, Group, Membership
 from kairan.posts.models import Confirmation, Post
 from kairan.posts.responses import COMMENT_COUNT, get_post_response, list_post_responses
@@ -68,11 +68,10 @@ def get_broadcast_page(admin: User, query: PageQuery) -> BroadcastPage:
             Broadcast.id,
             select_active_copy_ids(Broadcast.id).limit(1).label("post_id"),
             func.count().label("store_count"),
-            DictBundle(
-                "progress",
+            build_json_object(
                 func.sum(stores.c.confirmed_count).label("confirmed_count"),
                 func.sum(stores.c.member_count).label("member_count"),
-            ),
+            ).label("progress"),
         )
         .join_from(Broadcast, stores, true())
         .where(Broadcast.id.in_(page.ids))

@@ -7,7 +7,7 @@ from kairan.broadcasts.access import select_active_copy_ids
 from kairan.broadcasts.audience import resolve_store_ids
 from kairan.broadcasts.schemas import CreateBroadcastRequest
 from kairan.confirmations.service import require_confirmable
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.events.service import publish_event
 from kairan.groups.models import IS_GROUP_MANAGER, Group, Membership
 from kairan.posts.access import include_hq_admins
@@ -52,8 +52,9 @@ def add_copies(post: Post, store_ids: Sequence[UUID]) -> None:
     # Only the first copy has the request's `client_id`, which is unique for each author.
     rows = (
         select(Group.id, cast(func.gen_random_uuid(), Text), *SHARED_COLUMNS)
-        .join_from(Post, Group, Group.id.in_(store_ids))
+        .join_from(Post, Group, is_among(Group.id, "store_ids"))
         .where(Post.id == post.id)
+        .params(store_ids=store_ids)
     )
     column_names = ["group_id", "client_id", *(column.name for column in SHARED_COLUMNS)]
     db.session.execute(insert(Post).from_select(column_names, rows, include_defaults=False))

@@ -6,19 +6,19 @@ from sqlalchemy import Select, or_, select
 from kairan.comments.schemas import CommentPage, CommentResponse
 from kairan.core.database import is_among
 from kairan.core.pagination import PageQuery, paginate_descending
-from kairan.core.rows import DictBundle, fetch_responses
+from kairan.core.rows import fetch_responses
 from kairan.mentions.queries import build_mentions_column
 from kairan.posts.access import select_reader_ids
 from kairan.posts.models import Comment, Post
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.queries import USER_SUMMARY
 
 COMMENT_ROWS = (
     select(
         Comment.id,
         Comment.client_id,
         Comment.post_id,
-        DictBundle("author", *USER_SUMMARY_COLUMNS),
+        USER_SUMMARY.label("author"),
         Comment.text,
         build_mentions_column(Comment.mentioned_user_ids),
         Comment.created_at,

@@ -56,10 +56,12 @@ def add_comment_notices(post: Post, comment: Comment) -> list[NoticeBatch]:
     """Notify each person once. A mention takes precedence over a comment notice."""
     mentioned_ids = comment.mentioned_user_ids
     participant_ids = select_participant_ids(post).where(User.id.not_in(mentioned_ids))
-    return [
-        add_notices(NoticeType.MENTION, comment.id, comment.author_id, mentioned_ids),
-        add_notices(NoticeType.COMMENT, comment.id, comment.author_id, participant_ids),
-    ]
+    batches = [add_notices(NoticeType.COMMENT, comment.id, comment.author_id, participant_ids)]
+    if mentioned_ids:
+        batches.append(
+            add_notices(NoticeType.MENTION, comment.id, comment.author_id, mentioned_ids)
+        )
+    return batches
 
 
 def delete_comment(user: User, comment: Comment) -> None:

@@ -11,9 +11,10 @@ from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
 from kairan.core.errors import ApiError, InvalidFieldError
 from kairan.events.schemas import Event
-from kairan.events.service import publish_event
+from kairan.events.service import publish_to_sessions, select_session_ids
+from kairan.groups.queries import select_group_hq_admin_ids
 from kairan.notices.models import Notice, NoticeType
-from kairan.posts.access import VIEWER_IS_RECIPIENT, include_hq_admins, require_not_deleted
+from kairan.posts.access import VIEWER_IS_RECIPIENT, require_not_deleted
 from kairan.posts.copies import is_copy_of
 from kairan.posts.models import Confirmation, Post
 from kairan.users.access import VIEWER_ID
@@ -47,6 +48,11 @@ NEW_CONFIRMATION = (
 )
 INSERT_CONFIRMATION = select(NEW_CONFIRMATION.c.confirmed_at).add_cte(MARK_REQUESTS_READ.cte())
 
+TRACKER_SESSION_IDS = select_session_ids(TRACKER_IDS)
+BROADCAST_TRACKER_SESSION_IDS = select_session_ids(
+    TRACKER_IDS.union_all(select_group_hq_admin_ids(bindparam("group_id")))
+)
+
 
 def create_confirmation(user: User, post: Post, post_version: int | None) -> None:
     """Record that `user` confirmed every copy of `post`. A repeated call keeps the first record."""
@@ -71,7 +77,8 @@ def create_confirmation(user: User, post: Post, post_version: int | None) -> Non
 def publish_to_trackers(event: Event, post: Post, actor: User) -> None:
     """Emit `event` to the users who track the confirmations of `post`, and to `actor`."""
     parameters = {"group_id": post.group_id, "author_id": post.author_id, "viewer_id": actor.id}
-    publish_event(event, include_hq_admins(post, TRACKER_IDS), parameters)
+    session_ids = BROADCAST_TRACKER_SESSION_IDS if post.broadcast_id else TRACKER_SESSION_IDS
+    publish_to_sessions(event, session_ids, parameters)
 
 
 def list_received_copies(user: User, post: Post) -> Sequence[Post]:

@@ -4,11 +4,13 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
+from flask_sqlalchemy.session import Session
 from sqlalchemy import (
     ARRAY,
     URL,
     ColumnElement,
     DateTime,
+    Engine,
     Enum,
     MetaData,
     SQLColumnExpression,
@@ -18,10 +20,13 @@ from sqlalchemy import (
     bindparam,
     func,
     make_url,
+    select,
 )
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kairan.core.clock import get_current_time
+
+AUTOCOMMIT_BIND_KEY = "autocommit"
 
 # The server default serves `INSERT ... SELECT`, where a Python default would repeat in every row.
 PrimaryKey = Annotated[
@@ -56,8 +61,23 @@ class Model(DeclarativeBase):
     )
 
 
-# A session lasts one request, so reloading every object after a commit would only add statements.
-db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+class RoutingSession(Session):
+    """Takes its connection from the default pool, unless `enable_autocommit` was called."""
+
+    def get_bind(self, *_args: object, **_kwargs: object) -> Engine:
+        return db.engines[self.info.get("bind_key")]
+
+
+db = SQLAlchemy(
+    metadata=Model.metadata,
+    # A session lasts one request, so reloading objects after a commit would only add statements.
+    session_options={"class_": RoutingSession, "expire_on_commit": False},
+)
+
+
+def enable_autocommit() -> None:
+    """Run the session's statements without a transaction. Call this before the first one."""
+    db.session.info["bind_key"] = AUTOCOMMIT_BIND_KEY
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -67,4 +87,6 @@ def parse_database_url(database_url: str) -> URL:
 
 def is_among(id_column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
     """Match the ids in a list parameter. Unlike `IN`, the SQL is the same for every length."""
-    return id_column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+    ids = bindparam(parameter_name, type_=ARRAY(Uuid))
+    # The subquery hides the list's length, for which PostgreSQL would plan each execution anew.
+    return id_column == any_(select(ids).scalar_subquery().cast(ARRAY(Uuid)))

@@ -9,8 +9,8 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 
-from kairan.core.database import db
 from kairan.core.errors import InvalidFieldError
+from kairan.core.rows import execute_statement
 from kairan.core.schemas import QuerySchema, Schema, Timestamp, UserText
 
 DEFAULT_PAGE_SIZE = 20
@@ -80,7 +80,7 @@ def paginate_by_text(keys: Select[str, UUID], query: PageQuery) -> IdPage:
 
 
 def fetch_id_page(ordered_keys: Select[KeyT, UUID], limit: int) -> IdPage:
-    return build_id_page(db.session.execute(ordered_keys.limit(limit + 1)).all(), limit)
+    return build_id_page(execute_statement(ordered_keys.limit(limit + 1)).all(), limit)
 
 
 def build_id_page(rows: Sequence[tuple[object, UUID]], limit: int) -> IdPage:

@@ -1,33 +1,40 @@
 """Conversion of result rows into dictionaries and response models."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Mapping
+from itertools import chain
 from typing import Any, TypeVar
 
-from sqlalchemy import Executable
-from sqlalchemy.orm import Bundle
+from sqlalchemy import ColumnElement, CursorResult, Executable, Label, Text, func, literal_column
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kairan.core.database import db
 from kairan.core.schemas import Schema
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
 
+# `Any`, because the type parameter is invariant.
+NamedColumn = InstrumentedAttribute[Any] | Label[Any]
 
-class DictBundle(Bundle[dict[str, Any]]):
-    """Selects several columns as one dictionary, for a nested object of a response model."""
 
-    # `Any` follows the signature of the overridden method.
-    def create_row_processor(
-        self, query: Any, procs: Sequence[Callable[..., Any]], labels: Sequence[str]
-    ) -> Callable[[Any], dict[str, Any]]:
-        column_readers = list(zip(labels, procs, strict=True))
-        return lambda row: {label: read_column(row) for label, read_column in column_readers}
+def build_json_object(*columns: NamedColumn) -> ColumnElement[object]:
+    """Combine `columns` into one, for a nested object of a response model."""
+    pairs = [(literal_column(f"'{column.key}'", Text), column) for column in columns]
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def execute_statement(
+    statement: Executable, parameters: Mapping[str, object] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute a `statement` that returns columns, without the ORM's work for each result."""
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters)
 
 
 def fetch_dictionaries(
     statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> list[dict[str, Any]]:
     """Return the rows of `statement` by column name, several times faster than `Row._asdict`."""
-    rows = db.session.execute(statement, parameters)
+    rows = execute_statement(statement, parameters)
     names = tuple(rows.keys())
     return [dict(zip(names, row, strict=True)) for row in rows.all()]
 

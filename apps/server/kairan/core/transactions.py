@@ -10,19 +10,20 @@ from http import HTTPStatus
 from flask import Flask, Response, request
 from sqlalchemy.exc import OperationalError
 
-from kairan.core.database import db
+from kairan.core.database import db, enable_autocommit
+from kairan.core.routing import is_autocommit_route
 
 
 def install_transaction_hooks(app: Flask) -> None:
-    app.before_request(skip_transaction_for_reads)
+    app.before_request(skip_needless_transaction)
     app.after_request(end_read_transaction)
     app.teardown_appcontext(close_session)
 
 
-def skip_transaction_for_reads() -> None:
+def skip_needless_transaction() -> None:
     """Save two round trips. Under READ COMMITTED each statement has its own snapshot anyway."""
-    if request.method == "GET" and request.authorization:
-        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    if request.method == "GET" or is_autocommit_route():
+        enable_autocommit()
 
 
 def end_read_transaction(response: Response) -> Response:

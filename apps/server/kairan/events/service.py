@@ -1,11 +1,12 @@
 import logging
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, SelectBase, Uuid, func, literal, select
+from sqlalchemy import ARRAY, Select, SelectBase, Text, Uuid, bindparam, cast, func, select
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
+from kairan.core.rows import execute_statement
 from kairan.events.schemas import Event
 from kairan.events.server import socketio
 from kairan.users.models import AuthSession
@@ -14,36 +15,50 @@ logger = logging.getLogger(__name__)
 
 UserIds = Collection[UUID] | SelectBase
 
+# A socket joins the Socket.IO room of this name.
+SESSION_ID_TEXT = cast(AuthSession.id, Text)
 
-def publish_event(
-    event: Event, recipient_ids: UserIds, parameters: Mapping[str, object] | None = None
+
+def select_session_ids(user_ids: SelectBase) -> Select[Sequence[str]]:
+    """Select the ids of the users' unexpired sessions as one array, which is null if empty."""
+    return select(func.array_agg(SESSION_ID_TEXT)).where(
+        AuthSession.user_id.in_(user_ids), AuthSession.expires_at > CURRENT_TIME
+    )
+
+
+# One array, because a statement takes at most 65,535 parameters.
+LISTED_USER_SESSION_IDS = select_session_ids(
+    select(func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))))
+)
+
+
+def publish_event(event: Event, recipient_ids: UserIds) -> None:
+    """Emit `event` to every signed-in device of the users in `recipient_ids`."""
+    if isinstance(recipient_ids, SelectBase):
+        publish_to_sessions(event, select_session_ids(recipient_ids), {})
+    elif recipient_ids:
+        publish_to_sessions(event, LISTED_USER_SESSION_IDS, {"user_ids": list(recipient_ids)})
+
+
+def publish_to_sessions(
+    event: Event, session_ids: Select[Sequence[str]], parameters: Mapping[str, object]
 ) -> None:
-    """Emit `event` to every signed-in device of the users in `recipient_ids`.
+    """Emit `event` to the sessions that a statement from `select_session_ids` selects.
 
     Call this after the commit. It never raises, because the write has already succeeded, and
-    clients recover a lost event by refetching. `parameters` are those of a module-level statement.
+    clients recover a lost event by refetching.
     """
-    if not isinstance(recipient_ids, SelectBase):
-        # One array, because a statement takes at most 65,535 parameters.
-        recipient_ids = select(func.unnest(literal(list(recipient_ids), ARRAY(Uuid))))
     try:
-        session_ids = db.session.scalars(
-            select(AuthSession.id).where(
-                AuthSession.user_id.in_(recipient_ids), AuthSession.expires_at > CURRENT_TIME
-            ),
-            parameters,
-        ).all()
-        emit_to_sessions(event, session_ids)
+        emit_to_sessions(event, execute_statement(session_ids, parameters).scalar())
     except Exception:
         logger.exception("Publishing %s failed", event.event_name)
         db.session.rollback()
 
 
-def emit_to_sessions(event: Event, session_ids: Collection[UUID]) -> None:
+def emit_to_sessions(event: Event, session_ids: Sequence[str] | None) -> None:
     # Socket.IO reads an empty room list as "every client".
     if session_ids:
-        rooms = [str(session_id) for session_id in session_ids]
-        socketio.emit(event.event_name, event.model_dump(mode="json"), to=rooms)  # type: ignore[arg-type]  # The stubs lack room lists.
+        socketio.emit(event.event_name, event.model_dump(mode="json"), to=session_ids)  # type: ignore[arg-type]  # The stubs lack room lists.
 
 
 def disconnect_socket(socket_id: str) -> None:

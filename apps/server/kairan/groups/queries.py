@@ -15,7 +15,7 @@ from kairan.groups.models import (
 )
 from kairan.groups.schemas import GroupMember, JoinedGroup
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.queries import USER_SUMMARY_COLUMNS, select_hq_admin_ids
 
 HomeMembership = aliased(Membership)
 HomeStore = aliased(Group)
@@ -52,6 +52,11 @@ def select_member_ids(group_id: IdExpression) -> Select[UUID]:
 
 def select_manager_ids(group_id: IdExpression) -> Select[UUID]:
     return select_member_ids(group_id).join(User).where(IS_GROUP_MANAGER)
+
+
+def select_group_hq_admin_ids(group_id: IdExpression) -> Select[UUID]:
+    """Select the HQ admins of the organization of `group_id`."""
+    return select_hq_admin_ids(select(Group.org_id).where(Group.id == group_id).scalar_subquery())
 
 
 def select_member_count(group_id: IdExpression) -> Select[int]:

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, Select, case, select
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
 from kairan.core.pagination import PageQuery, paginate_ascending
-from kairan.core.rows import DictBundle, fetch_responses
+from kairan.core.rows import fetch_responses
 from kairan.groups.access import select_administered_group_ids
 from kairan.groups.models import (
     Group,
@@ -16,7 +16,7 @@ from kairan.groups.models import (
 from kairan.groups.queries import HOME_STORE_NAME, select_manager_ids
 from kairan.help_stores.schemas import HelpMembership, HelpMembershipPage
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS, select_hq_admin_ids
+from kairan.users.queries import USER_SUMMARY, select_hq_admin_ids
 
 IS_PENDING_REQUEST = Membership.state == MembershipState.PENDING
 
@@ -64,7 +64,7 @@ def list_membership_responses(condition: ColumnElement[bool]) -> list[HelpMember
             Membership.group_id,
             Group.name.label("group_name"),
             Membership.user_id,
-            DictBundle("user", *USER_SUMMARY_COLUMNS),
+            USER_SUMMARY.label("user"),
             HOME_STORE_NAME,
             Membership.kind,
             Membership.state,

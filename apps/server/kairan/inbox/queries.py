@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, func, select, true
 
 from kairan.core.database import db, is_among
 from kairan.core.pagination import paginate_descending
-from kairan.core.rows import DictBundle
 from kairan.inbox.schemas import NoticeFilter, NoticePage, NoticeQuery, NoticeResponse, NoticeSource
 from kairan.inbox.sources.comments import resolve_comments
 from kairan.inbox.sources.help_memberships import resolve_help_memberships
@@ -14,13 +13,14 @@ from kairan.inbox.sources.posts import resolve_posts
 from kairan.inbox.sources.reports import resolve_reports
 from kairan.notices.models import Notice, NoticeType
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.queries import USER_SUMMARY
 
+# The most frequent source comes first.
 SOURCE_RESOLVERS = (
-    resolve_comments,
-    resolve_help_memberships,
-    resolve_messages,
     resolve_posts,
+    resolve_comments,
+    resolve_messages,
+    resolve_help_memberships,
     resolve_reports,
 )
 
@@ -31,7 +31,7 @@ FILTER_CONDITIONS: dict[NoticeFilter, ColumnElement[bool]] = {
 }
 
 NOTICE_ROWS = (
-    select(*Notice.__table__.columns, DictBundle("actor", *USER_SUMMARY_COLUMNS))
+    select(*Notice.__table__.columns, USER_SUMMARY.label("actor"))
     .outerjoin_from(Notice, User, User.id == Notice.actor_id)
     .where(is_among(Notice.id, "notice_ids"))
     .order_by(Notice.created_at.desc(), Notice.id.desc())
@@ -66,7 +66,8 @@ def list_notice_responses(viewer: User, notice_ids: Sequence[UUID]) -> list[Noti
 def resolve_sources(viewer: User, ref_ids: Sequence[UUID]) -> dict[UUID, NoticeSource]:
     sources: dict[UUID, NoticeSource] = {}
     for resolver in SOURCE_RESOLVERS:
-        sources |= resolver(viewer, ref_ids)
+        if unresolved_ids := [ref_id for ref_id in ref_ids if ref_id not in sources]:
+            sources |= resolver(viewer, unresolved_ids)
     return sources
 
 

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
 from kairan.core.database import db
+from kairan.core.rows import build_json_object
 from kairan.events.service import UserIds
 from kairan.users.models import User
 
@@ -23,9 +24,7 @@ def filter_mentioned_ids(requested_ids: Sequence[UUID], reader_ids: UserIds) -> 
 
 def build_mentions_column(user_ids: SQLColumnExpression[list[UUID]]) -> Label[object]:
     """Build the `mentions` field of a response from a record's `mentioned_user_ids` column."""
-    mention = func.json_build_object(
-        "id", MentionedUser.id, "display_name", MentionedUser.display_name
-    )
+    mention = build_json_object(MentionedUser.id, MentionedUser.display_name)
     position = func.array_position(user_ids, MentionedUser.id)
     mentions = func.json_agg(aggregate_order_by(mention, position))
     return (

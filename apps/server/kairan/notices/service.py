@@ -1,14 +1,17 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import Select, Uuid, func, insert, literal, select
 
 from kairan.core.clock import CURRENT_TIME
+from kairan.core.database import db
 from kairan.events.service import UserIds, publish_event
 from kairan.notices.models import Notice, NoticeType
 from kairan.notices.schemas import NewNoticeEvent
-from kairan.push.service import add_pushes_from_select, deliver_pushes
+from kairan.push.models import PendingPush
+from kairan.push.service import build_push_insert, deliver_pushes
 from kairan.users.models import User
 
 PUSH_MESSAGES = {
@@ -59,7 +62,8 @@ def add_notices_from_select(
         notices.c.ref_id,
         literal(PUSH_MESSAGES[notice_type]),
     ).group_by(notices.c.ref_id)
-    return NoticeBatch(notice_type, add_pushes_from_select(pushes))
+    user_id_lists = db.session.scalars(build_push_insert(pushes).returning(PendingPush.user_ids))
+    return NoticeBatch(notice_type, list(chain.from_iterable(user_id_lists)))
 
 
 def deliver_notices(*batches: NoticeBatch) -> None:

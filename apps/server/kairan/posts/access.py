@@ -11,11 +11,10 @@ from kairan.groups.access import (
     select_readable_group_ids,
 )
 from kairan.groups.models import Group
-from kairan.groups.queries import select_member_ids
+from kairan.groups.queries import select_group_hq_admin_ids, select_member_ids
 from kairan.posts.models import Post
 from kairan.users.access import VIEWER_ID, require_hq_admin
 from kairan.users.models import Role, User
-from kairan.users.queries import select_hq_admin_ids
 
 # Every group that is not archived for an HQ admin, and none for anyone else.
 VIEWER_HQ_GROUP_IDS = (
@@ -53,8 +52,7 @@ def include_hq_admins(post: Post, user_ids: Select[UUID]) -> SelectBase:
     """Select `user_ids` and, if `post` is a copy of a broadcast, the organization's HQ admins."""
     if post.broadcast_id is None:
         return user_ids
-    org_id = select(Group.org_id).where(Group.id == post.group_id).scalar_subquery()
-    return user_ids.union_all(select_hq_admin_ids(org_id))
+    return user_ids.union_all(select_group_hq_admin_ids(post.group_id))
 
 
 def can_manage_post(user: User, post: Post) -> bool:

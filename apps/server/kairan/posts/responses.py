@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kairan.core.database import is_among
 from kairan.core.pagination import IdPage
-from kairan.core.rows import DictBundle, fetch_dictionaries
+from kairan.core.rows import build_json_object, fetch_dictionaries
 from kairan.groups.models import Group, Membership
 from kairan.groups.queries import select_member_count
 from kairan.mentions.queries import build_mentions_column
@@ -18,9 +18,9 @@ from kairan.posts.models import Comment, Confirmation, Post, PostAttachment, Pos
 from kairan.posts.schemas import PostPage, PostResponse
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.queries import USER_SUMMARY
 
-TAG_OBJECT = func.json_build_object("id", Tag.id, "name", Tag.name, "color", Tag.color)
+TAG_OBJECT = build_json_object(Tag.id, Tag.name, Tag.color)
 TAG_ARRAY = func.json_agg(aggregate_order_by(TAG_OBJECT, PostTag.position))
 TAGS = (
     select(func.coalesce(TAG_ARRAY, func.json_build_array()))
@@ -34,17 +34,17 @@ VIEWER_CONFIRMED_AT = select(Confirmation.confirmed_at).where(
     Confirmation.post_id == Post.original_id, Confirmation.user_id == VIEWER_ID
 )
 
-MEMBER_COUNT = select_member_count(Post.group_id).scalar_subquery()
+MEMBER_COUNT = select_member_count(Post.group_id).label("member_count")
 CONFIRMED_COUNT = (
     select_member_count(Post.group_id)
     .join(Confirmation, Confirmation.user_id == Membership.user_id)
     .where(Confirmation.post_id == Post.original_id)
-    .scalar_subquery()
+    .label("confirmed_count")
 )
 PROGRESS = case(
     (
         and_(Post.requires_confirm, or_(Post.author_id == VIEWER_ID, VIEWER_CAN_MANAGE_POST)),
-        func.json_build_object("confirmed_count", CONFIRMED_COUNT, "member_count", MEMBER_COUNT),
+        build_json_object(CONFIRMED_COUNT, MEMBER_COUNT),
     )
 )
 
@@ -59,7 +59,7 @@ POST_ROWS = (
         Post.to_all_stores,
         VIEWER_IS_RECIPIENT.label("is_recipient"),
         Post.author_id,
-        DictBundle("author", *USER_SUMMARY_COLUMNS),
+        USER_SUMMARY.label("author"),
         Post.title,
         Post.body,
         build_mentions_column(Post.mentioned_user_ids),

@@ -1,20 +1,15 @@
 from collections.abc import Sequence
-from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import Select, delete
+from sqlalchemy import Insert, Select, delete
 from sqlalchemy.dialects.postgresql import insert
 
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
-from kairan.core.push import Push
 from kairan.core.tasks import enqueue_coalesced_task
 from kairan.push.models import PendingPush, PushDevice
 from kairan.push.schemas import RegisterDeviceRequest
 from kairan.push.tasks import send_pending_pushes
-
-# Names the table, because the ORM would copy the statement at each execution.
-INSERT_PUSH = insert(db.metadata.tables[PendingPush.__tablename__])
 
 
 def register_device(session_id: UUID, request: RegisterDeviceRequest) -> None:
@@ -29,19 +24,14 @@ def register_device(session_id: UUID, request: RegisterDeviceRequest) -> None:
     db.session.commit()
 
 
-def add_push(push: Push) -> None:
-    """Store `push` in the caller's transaction. Call `deliver_pushes` after the commit."""
-    if push.user_ids:
-        db.session.execute(INSERT_PUSH, {"user_ids": push.user_ids, **push.notice._asdict()})
+def build_push_insert(pushes: Select[Sequence[UUID], str, UUID, str]) -> Insert:
+    """Build the statement that stores each `(user_ids, type, ref_id, message)` of `pushes`.
 
-
-def add_pushes_from_select(pushes: Select[Sequence[UUID], str, UUID, str]) -> list[UUID]:
-    """Store each `(user_ids, type, ref_id, message)` of `pushes`, and return all the user ids."""
+    Execute it in the transaction of the cause, and call `deliver_pushes` after the commit.
+    """
     columns = ["user_ids", "type", "ref_id", "message", "created_at"]
-    statement = INSERT_PUSH.from_select(
-        columns, pushes.add_columns(CURRENT_TIME), include_defaults=False
-    )
-    return list(chain.from_iterable(db.session.scalars(statement.returning(PendingPush.user_ids))))
+    rows = pushes.add_columns(CURRENT_TIME)
+    return insert(PendingPush).from_select(columns, rows, include_defaults=False)
 
 
 def deliver_pushes() -> None:

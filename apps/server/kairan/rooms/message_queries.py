@@ -10,7 +10,7 @@ from kairan.attachments.queries import ATTACHMENT_COLUMNS
 from kairan.attachments.schemas import AttachmentResponse
 from kairan.core.database import db, is_among
 from kairan.core.pagination import PageQuery, decode_cursor, encode_cursor
-from kairan.core.rows import DictBundle, fetch_dictionaries
+from kairan.core.rows import fetch_dictionaries
 from kairan.mentions.queries import build_mentions_column
 from kairan.rooms.access import ROOM_ID, VIEWER_CAN_READ_MESSAGE
 from kairan.rooms.models import Message, MessageKind, Room, RoomMember
@@ -23,7 +23,7 @@ from kairan.rooms.schemas import (
 )
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
-from kairan.users.queries import USER_SUMMARY_COLUMNS
+from kairan.users.queries import USER_SUMMARY
 
 SUMMARY_TEXT_LENGTH = 200
 SEQUENCE_KEY = TypeAdapter(tuple[SequenceNumber])
@@ -34,7 +34,7 @@ def select_message_rows(messages: FromClause) -> Select[*tuple[Any, ...]]:
     """Select the responses of `messages`, which has the columns of the `Message` table."""
     return select(
         *(column for column in messages.c if column.name in MessageResponse.model_fields),
-        DictBundle("sender", *USER_SUMMARY_COLUMNS),
+        USER_SUMMARY.label("sender"),
         build_mentions_column(messages.c.mentioned_user_ids),
     ).join_from(messages, User, User.id == messages.c.sender_id)
 

@@ -1,26 +1,27 @@
-from collections.abc import Sequence
-
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, literal, select
 
 from kairan.attachments.service import lock_own_attachments
-from kairan.core.database import db
+from kairan.core.database import db, is_among
 from kairan.core.errors import InvalidFieldError, NotFoundError
-from kairan.core.push import Push, PushNotice
 from kairan.mentions.queries import filter_mentioned_ids
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
-from kairan.push.service import add_push, deliver_pushes
+from kairan.push.service import build_push_insert, deliver_pushes
 from kairan.rooms.access import ROOM_ID, ROOM_NOT_FOUND_MESSAGE, VIEWER_CAN_READ_MESSAGE
-from kairan.rooms.log import NewEntry, Recipient, add_entry, list_recipients, publish_message
+from kairan.rooms.log import NewEntry, add_entry
+from kairan.rooms.delivery import prepare_delivery, publish_message
+    AUDIENCE,
+    NewEntry,
+    add_entry,
+    fetch_audience,
+    publish_message,
+)
 from kairan.rooms.message_queries import MESSAGE_ROWS, fetch_messages, load_quotes
 from kairan.rooms.models import Message, MessageKind, RoomMember
 from kairan.rooms.queries import select_room_member_ids
 from kairan.rooms.schemas import MessageResponse, SendMessageRequest
 from kairan.users.access import VIEWER_ID
 from kairan.users.models import User
-
-PUSH_TYPE = "message"
-PUSH_MESSAGE = "You have a new message."
 
 SENT_MESSAGE_ROW = MESSAGE_ROWS.join(RoomMember, VIEWER_CAN_READ_MESSAGE).where(
     Message.sender_id == VIEWER_ID,
@@ -32,24 +33,23 @@ SENT_MESSAGE_ROW = MESSAGE_ROWS.join(RoomMember, VIEWER_CAN_READ_MESSAGE).where(
 def send_message(sender: User, request: SendMessageRequest) -> MessageResponse:
     """Store and deliver a message. A repeated `client_id` returns the first message."""
     new_messages = add_entry(prepare_entry(sender, request))
-    recipients = list_recipients(request.room_id)
-    # Membership is read under the room's lock, so no message can follow its sender's removal.
-    is_member = any(recipient.user_id == sender.id for recipient in recipients)
-    if not new_messages or not is_member:
+    if not new_messages:
         db.session.rollback()
         return get_sent_message(sender, request)
 
     (message,) = new_messages
     load_quotes(sender, [message])
-    push = build_push(message, recipients)
-    add_push(push)
+    audience = prepare_delivery(message)
+    # Membership is read under the room's lock, so no message can follow its sender's removal.
+    if not audience.includes_sender:
+        db.session.rollback()
+        raise NotFoundError(ROOM_NOT_FOUND_MESSAGE)
     notice_batches = add_mention_notices(message)
     db.session.commit()
 
-    publish_message(message, recipients)
+    publish_message(message, audience)
     deliver_notices(*notice_batches)
-    if push.user_ids:
-        deliver_pushes()
+    deliver_pushes()
     return message
 
 
@@ -87,13 +87,6 @@ def get_sent_message(sender: User, request: SendMessageRequest) -> MessageRespon
         raise NotFoundError(ROOM_NOT_FOUND_MESSAGE)
     load_quotes(sender, messages)
     return messages[0]
-
-
-def build_push(message: MessageResponse, recipients: Sequence[Recipient]) -> Push:
-    """A mentioned member receives the push of the mention instead."""
-    skipped_ids = {message.sender_id, *(mention.id for mention in message.mentions)}
-    user_ids = {recipient.user_id for recipient in recipients if not recipient.muted} - skipped_ids
-    return Push(list(user_ids), PushNotice(PUSH_TYPE, message.room_id, PUSH_MESSAGE))
 
 
 def add_mention_notices(message: MessageResponse) -> list[NoticeBatch]:

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import Select, case, select
 
 from kairan.core.database import IdExpression
+from kairan.core.rows import build_json_object
 from kairan.users.models import IS_ACTIVE_USER, IS_ON_PRIVATE_TIME, Role, User, UserStatus
 
 # The fields of `UserSummary`. Private time that has ended reads as working.
@@ -14,6 +15,7 @@ USER_SUMMARY_COLUMNS = (
     case((IS_ON_PRIVATE_TIME, User.status_until)).label("status_until"),
     User.avatar_key,
 )
+USER_SUMMARY = build_json_object(*USER_SUMMARY_COLUMNS)
 
 
 def select_hq_admin_ids(org_id: IdExpression) -> Select[UUID]:

@@ -17,11 +17,12 @@ def app_context(app):
 @pytest.fixture(scope="module")
 def connection(app_context):
     """The connection of every session. A session's commit only releases a savepoint on it."""
-    with db.engine.connect() as connection, patch.dict(db.engines, {None: connection}):
+    with (
+        db.engine.connect() as connection,
+        patch.dict(db.engines, dict.fromkeys(db.engines, connection)),
+    ):
         connection.begin_nested()
-        # A GET request asks for AUTOCOMMIT, which an open transaction refuses.
-        with patch.object(connection, "execution_options", return_value=connection):
-            yield connection
+        yield connection
 
 
 @pytest.fixture(scope="module")

@@ -177,6 +177,7 @@ def test_reading_reaches_the_other_devices_of_the_user(client, employee):
 
 @pytest.mark.parametrize("url", ["/notices", "/notices/unread-count"])
 def test_statement_count_does_not_grow_with_the_list(client, post, store, manager, employee, url):
+    create_comment(create_post(store, employee), manager)
     expected_count = count_statements(client, url, employee)
     for _ in range(5):
         create_post(store, manager, requiresConfirm=True)

@@ -8,10 +8,10 @@ from kombu.exceptions import OperationalError
 
 from kairan.core.clock import get_current_time
 from kairan.core.database import db
-from kairan.core.push import Push, PushDeliveryError, PushNotice
+from kairan.core.push import PushDeliveryError, PushNotice
 from kairan.notices.models import NoticeType
 from kairan.notices.service import add_notices, deliver_notices
-from kairan.push.service import add_push
+from kairan.push.models import PendingPush
 from kairan.push.tasks import BATCH_SIZE, send_pending_pushes
 from kairan.users.models import UserStatus
 from tests.support.clients import call_api, record_statements
@@ -30,7 +30,7 @@ def notify_user(user, notice_type=NoticeType.MENTION):
 
 def create_pending_pushes(user, push_count):
     for _ in range(push_count):
-        add_push(Push([user.id], MENTION_PUSH))
+        db.session.add(PendingPush(user_ids=[user.id], **MENTION_PUSH._asdict()))
     db.session.commit()
 
 

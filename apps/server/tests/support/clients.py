@@ -3,7 +3,7 @@ from contextvars import Context
 
 from flask import current_app
 from flask.testing import FlaskClient
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from kairan.auth.sessions import add_session
 from kairan.core.database import db
@@ -76,11 +76,11 @@ def record_statements():
     def record_statement(statement, **_):
         statements.append(statement)
 
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
         yield statements
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 def count_statements(client, url, user):
