@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from kairan.core.clock import get_current_time
@@ -22,6 +22,7 @@ from kairan.users.models import IS_ACTIVE_USER, User
 
 
 def create_free_group(user: User, name: str, member_ids: Collection[UUID]) -> Group:
+    lock_active_users(user.org_id, {user.id, *member_ids})
     group = Group(org_id=user.org_id, type=GroupType.FREE, name=name)
     db.session.add(group)
     db.session.flush()
@@ -38,6 +39,7 @@ def create_free_group(user: User, name: str, member_ids: Collection[UUID]) -> Gr
 def admit_members(user: User, group: Group, member_ids: Collection[UUID]) -> None:
     if not has_owner_rights(user, group):
         raise ForbiddenError("Only the group's owner can add people.")
+    lock_active_users(group.org_id, set(member_ids))
     lock_group(group.id)
     add_memberships(group, set(member_ids))
     assign_owner(group)
@@ -54,15 +56,17 @@ def remove_member(user: User, group: Group, member_id: UUID) -> None:
     publish_group_change(group.id, member_id)
 
 
-def add_memberships(group: Group, user_ids: set[UUID]) -> None:
-    active_user_count = db.session.scalar(
-        select(func.count()).where(
-            User.id.in_(user_ids), User.org_id == group.org_id, IS_ACTIVE_USER
-        )
-    )
-    if active_user_count != len(user_ids):
+def lock_active_users(org_id: UUID, user_ids: set[UUID]) -> None:
+    """Refuse unless all of `user_ids` are active, and delay their deactivation until the commit.
+
+    Call this before `lock_group`, in the order in which a deactivation takes the two locks.
+    """
+    active_ids = select(User.id).where(User.id.in_(user_ids), User.org_id == org_id, IS_ACTIVE_USER)
+    if set(db.session.scalars(active_ids.with_for_update(read=True))) != user_ids:
         raise InvalidFieldError("memberIds", "Someone you chose is no longer on the team.")
 
+
+def add_memberships(group: Group, user_ids: set[UUID]) -> None:
     fields = {"state": MembershipState.ACTIVE, "joined_at": get_current_time()}
     rows = [
         {"group_id": group.id, "user_id": user_id, "kind": MembershipKind.FREE, **fields}

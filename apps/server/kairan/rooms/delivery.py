@@ -12,11 +12,7 @@ from kairan.events.service import SESSION_ID_TEXT, emit_to_sessions
 from kairan.push.service import build_push_insert
 from kairan.rooms.access import ROOM_ID
 from kairan.rooms.models import MessageKind, RoomMember
-from kairan.rooms.schemas import (
-    MAX_SEQUENCE_NUMBER,
-    MessageResponse,
-    NewMessageEvent,
-)
+from kairan.rooms.schemas import MAX_SEQUENCE_NUMBER, MessageResponse, NewMessageEvent
 from kairan.users.models import AuthSession
 
 PUSH_TYPE = "message"

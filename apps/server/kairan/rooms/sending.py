@@ -1,21 +1,15 @@
-from sqlalchemy import bindparam, func, literal, select
+from sqlalchemy import bindparam
 
 from kairan.attachments.service import lock_own_attachments
-from kairan.core.database import db, is_among
+from kairan.core.database import db
 from kairan.core.errors import InvalidFieldError, NotFoundError
 from kairan.mentions.queries import filter_mentioned_ids
 from kairan.notices.models import NoticeType
 from kairan.notices.service import NoticeBatch, add_notices, deliver_notices
-from kairan.push.service import build_push_insert, deliver_pushes
+from kairan.push.service import deliver_pushes
 from kairan.rooms.access import ROOM_ID, ROOM_NOT_FOUND_MESSAGE, VIEWER_CAN_READ_MESSAGE
-from kairan.rooms.log import NewEntry, add_entry
 from kairan.rooms.delivery import prepare_delivery, publish_message
-    AUDIENCE,
-    NewEntry,
-    add_entry,
-    fetch_audience,
-    publish_message,
-)
+from kairan.rooms.log import NewEntry, add_entry
 from kairan.rooms.message_queries import MESSAGE_ROWS, fetch_messages, load_quotes
 from kairan.rooms.models import Message, MessageKind, RoomMember
 from kairan.rooms.queries import select_room_member_ids

@@ -1,7 +1,7 @@
 from kairan.core.clock import get_current_time
 from tests.support.clients import build_auth_headers
 from tests.support.concurrency import commit_during_request
-from tests.support.groups import format_time_from_now
+from tests.support.groups import create_free_group, format_time_from_now
 from tests.support.sign_in import request_code, verify_code
 
 
@@ -33,3 +33,13 @@ def test_help_request_waits_for_an_uncommitted_deactivation(client, employee, ot
     )
 
     assert response.status_code == 403
+
+
+def test_free_group_admission_waits_for_an_uncommitted_deactivation(client, manager, employee):
+    url = f"/groups/{create_free_group(manager).id}/members"
+    body, headers = {"memberIds": [employee.id]}, build_auth_headers(manager)
+    employee.deactivated_at = get_current_time()
+
+    response = commit_during_request(lambda: client.post(url, json=body, headers=headers))
+
+    assert response.json["message"] == "Someone you chose is no longer on the team."
