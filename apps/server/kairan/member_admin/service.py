@@ -16,6 +16,7 @@ from kairan.invites.service import expire_invites_created_by, validate_home_grou
 from kairan.member_admin.access import lock_organization
 from kairan.member_admin.queries import get_home_membership
 from kairan.member_admin.schemas import UpdateMemberRequest
+from kairan.posts.notifying import move_broadcast_notices
 from kairan.rooms import service as room_service
 from kairan.users.access import require_hq_admin
 from kairan.users.models import AuthSession, Role, User
@@ -38,6 +39,7 @@ def update_member(user: User, member: User, request: UpdateMemberRequest) -> Non
     member.role = role
     if home_group.id != previous_group_id:
         replace_home_membership(home_membership, home_group)
+        move_broadcast_notices(member.id, previous_group_id, home_group.id)
     if role is not Role.HQ_ADMIN:
         # An invite must not outlast the authority with which it was created.
         expire_invites_created_by(member)
@@ -85,10 +87,12 @@ def deactivate_account(member: User) -> None:
         else:
             membership.state = MembershipState.ENDED
     expire_invites_created_by(member)
-    room_service.transfer_ownership(member.id)
+    room_ids = room_service.transfer_ownership(member.id)
     revoke_sessions(AuthSession.user_id == member.id)
     for membership in memberships:
         publish_group_change(membership.group_id)
+    for room_id in room_ids:
+        room_service.publish_room_update(room_id)
 
 
 def reactivate_member(user: User, member: User) -> None:

@@ -7,14 +7,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kairan.core.database import db
 from kairan.events.service import publish_event
-from kairan.groups.models import Membership
 from kairan.notices.models import NoticeType
-from kairan.notices.service import NoticeBatch, add_notices_from_select, deliver_notices
+from kairan.notices.service import deliver_notices
 from kairan.posts.access import get_readable_post, include_hq_admins
 from kairan.posts.attaching import add_post_attachments
-from kairan.posts.copies import select_recipient_ids, select_recipients
+from kairan.posts.copies import select_recipient_ids
 from kairan.posts.mentioning import set_post_mentions
 from kairan.posts.models import Confirmation, Post
+from kairan.posts.notifying import add_post_notices
 from kairan.posts.schemas import BroadcastChangedEvent, NewPostFields, PostChangedEvent
 from kairan.posts.search import build_search_text
 from kairan.posts.tagging import add_post_tags
@@ -69,11 +69,6 @@ def complete_post(author: User, post: Post, fields: NewPostFields) -> None:
 
     publish_post_change(post)
     deliver_notices(*notice_batches)
-
-
-def add_post_notices(post: Post, notice_type: NoticeType) -> NoticeBatch:
-    recipients = select_recipients(post).where(Membership.user_id != post.author_id)
-    return add_notices_from_select(notice_type, post.author_id, recipients)
 
 
 def publish_post_change(post: Post) -> None:

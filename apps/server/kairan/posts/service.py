@@ -22,6 +22,7 @@ from kairan.posts.attaching import (
 from kairan.posts.copies import lock_copies, select_copy_ids, update_copies
 from kairan.posts.mentioning import set_post_mentions
 from kairan.posts.models import Comment, Post
+from kairan.posts.notifying import dismiss_post_notices
 from kairan.posts.publishing import (
     complete_post,
     get_resent_post_id,
@@ -106,6 +107,7 @@ def delete_post(user: User, post: Post) -> None:
 
     delete_detached_attachments(attachment_ids)
     publish_post_change(post)
+    dismiss_post_notices(post)
 
 
 def erase_comments(condition: ColumnElement[bool]) -> None:

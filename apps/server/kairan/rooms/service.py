@@ -115,10 +115,10 @@ def delete_member(room: Room, user_id: UUID) -> bool:
     return db.session.scalar(deletion.returning(RoomMember.user_id)) is not None
 
 
-def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> None:
+def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> Sequence[UUID]:
     """Pass each room of `creator_id` to its longest-standing member, without committing.
 
-    A deactivated member takes over only if no active one is left.
+    A deactivated member takes over only if no active one is left. Return the rooms' ids.
     """
     successor_id = (
         select_room_member_ids(Room.id)
@@ -128,11 +128,12 @@ def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> No
         .limit(1)
         .scalar_subquery()
     )
-    db.session.execute(
+    return db.session.scalars(
         update(Room)
         .where(Room.created_by == creator_id, *conditions)
         .values(created_by=func.coalesce(successor_id, Room.created_by))
-    )
+        .returning(Room.id)
+    ).all()
 
 
 def publish_room_update(room_id: UUID) -> None:

@@ -11,6 +11,7 @@ from tests.support.factories import (
 )
 from tests.support.groups import create_free_group, list_group_names
 from tests.support.posts import get_post
+from tests.support.rooms import create_room
 from tests.support.sign_in import EMAIL, request_code, sign_up, verify_code
 
 
@@ -95,3 +96,12 @@ def test_reactivation_restores_only_the_home_store(client, manager, employee, ot
     send_action(client, manager, employee, "reactivate")
 
     assert list_group_names(client, employee) == ["Harbor Street"]
+
+
+def test_room_members_learn_of_the_new_creator(client, manager, employee):
+    room_id = create_room(employee, manager)
+    socket = connect_socket(manager)
+
+    send_action(client, manager, employee, "deactivate")
+
+    assert socket.get_payloads("room:updated") == [{"roomId": str(room_id)}]
