@@ -21,6 +21,16 @@ const TRANSFORMED_PACKAGES = [
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 
+// Not UTC, so that a test fails if the code confuses local time with UTC.
+process.env.TZ = "Asia/Tokyo";
+
+const FAKE_TIMERS = {
+  enableGlobally: true,
+  now: new Date("2027-01-09T12:00").getTime(),
+  // These schedule work without a delay, and React and the mock server depend on them.
+  doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
+};
+
 function buildProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, { caller }] = transform[SCRIPT_PATTERN];
@@ -32,14 +42,16 @@ function buildProject(platform) {
     roots: ["<rootDir>/src"],
     transform: { [SCRIPT_PATTERN]: hermesTransform, "\\.mjs$": hermesTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    fakeTimers: FAKE_TIMERS,
     setupFiles: ["react-native-gesture-handler/jestSetup", "./src/testing/mockNativeModules.ts"],
-    setupFilesAfterEnv: ["./src/testing/setUpTests.ts"],
+    setupFilesAfterEnv: ["./src/testing/setUpTests.ts", "./src/testing/failOnConsoleOutput.ts"],
   };
 }
 
 module.exports = {
   projects: ["ios", "android"].map(buildProject),
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a worker includes compiling the app.
+  testTimeout: 120_000,
   // The default leaves one core idle.
   maxWorkers: "100%",
 };

@@ -51,7 +51,10 @@ it("reads a value after a transient storage failure", async () => {
   await openStorage().setItem("queue", "Low on lids");
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("database is locked"));
 
-  expect(await openStorage().getItem("queue")).toBe("Low on lids");
+  const value = openStorage().getItem("queue");
+  await jest.runAllTimersAsync();
+
+  expect(await value).toBe("Low on lids");
 });
 
 it("reads a value back after a restart", async () => {

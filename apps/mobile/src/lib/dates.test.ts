@@ -2,8 +2,7 @@ import { getCalendars } from "expo-localization";
 
 import { formatDay, formatTime } from "./dates";
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-09T12:00") }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date("2027-01-09T12:00")));
 
 it.each([
   ["2027-01-09T00:00", "today"],

@@ -15,7 +15,6 @@ function countInvalidations(expectedType) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   invalidatedTags = [];
   socket = new EventEmitter();
   subscribeToServerEvents(socket, dispatch);

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { http, HttpResponse, type JsonBodyType } from "msw";
 import { setupServer } from "msw/native";
 
@@ -5,6 +7,8 @@ import { buildAdminOverview } from "./adminBuilders";
 import { buildCurrentUser, buildExternalLinks, buildGroup, buildPage } from "./builders";
 
 export const API_URL = "http://127.0.0.1:9";
+
+const MAX_SETTLE_TURNS = 100;
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
 type MockResponse = JsonBodyType | Response;
@@ -39,6 +43,25 @@ export const mockServer = setupServer(
     http.get(API_URL + path, () => HttpResponse.json(body)),
   ),
 );
+
+const openRequests = new Set<Request>();
+mockServer.events.on("request:start", ({ request }) => void openRequests.add(request));
+mockServer.events.on("request:end", ({ request }) => void openRequests.delete(request));
+
+const pendingResolvers: ((response: Response) => void)[] = [];
+
+/** Fails every pending response, and returns once the app has no request in flight. */
+export async function settleRequests() {
+  for (let turn = 0; turn < MAX_SETTLE_TURNS; turn++) {
+    pendingResolvers.splice(0).forEach((resolve) => resolve(buildNetworkError()));
+    await setImmediate();
+    // msw reports no end for an aborted request.
+    if ([...openRequests].every((request) => request.signal.aborted)) break;
+  }
+  const urls = [...openRequests].filter(({ signal }) => !signal.aborted).map(({ url }) => url);
+  openRequests.clear();
+  if (urls.length > 0) throw new Error(`Requests outlived the test: ${urls.join(", ")}`);
+}
 
 /** Answers `method path` for the current test, and returns a list that collects its requests. */
 export function mockEndpoint(
@@ -77,6 +100,7 @@ export function buildNetworkError(): Response {
   return HttpResponse.error();
 }
 
-export function buildPendingResponse(): Promise<never> {
-  return new Promise(() => {});
+/** Leaves a request unanswered until the end of the test. */
+export function buildPendingResponse(): Promise<Response> {
+  return new Promise((resolve) => pendingResolvers.push(resolve));
 }

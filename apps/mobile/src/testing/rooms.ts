@@ -93,8 +93,5 @@ export function spyOnSends(socket: AppSocket) {
 export async function renderRoom(roomId = ROOM_ID, device = buildDeviceServices()) {
   const app = await renderScreen("Room", { roomId }, device);
   await screen.findByLabelText("Your message");
-  const { socket } = app.services.apiClient;
-  // The acknowledgement timeout of a real `emit` would outlive the test.
-  jest.spyOn(socket, "emit").mockReturnValue(socket);
-  return { ...app, ...spyOnSends(socket) };
+  return { ...app, ...spyOnSends(app.services.apiClient.socket) };
 }

@@ -4,7 +4,7 @@ import type { AppStore } from "../redux/createAppStore";
 
 export const runningStores = new Set<AppStore>();
 
-/** Cancels running mutations, the queue's retries and the cache's timers, which outlive a test. */
+/** Keeps `store` from sending further requests, as the end of the app's process would. */
 export function stopStore(store: AppStore) {
   runningStores.delete(store);
   store.dispatch(connectivityChanged({ isOnline: false }));

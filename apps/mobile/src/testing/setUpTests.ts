@@ -1,36 +1,26 @@
 import "@testing-library/react-native/dont-cleanup-after-each";
 
-import { setTimeout as delay } from "node:timers/promises";
-
 import { cleanupAsync, configure } from "@testing-library/react-native";
 
-import { mockServer } from "./mockServer";
+import { mockServer, settleRequests } from "./mockServer";
 import { runningStores, stopStore } from "./runningStores";
-
-const RESPONSE_DRAIN_MS = 100;
-
-// The drawer and toast libraries each import a deprecated React Native module.
-const LIBRARY_WARNING_PATTERN = /^(InteractionManager|SafeAreaView) has been deprecated/;
-
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!LIBRARY_WARNING_PATTERN.test(message)) printWarning(message, ...details);
-};
 
 // React captures a stack for each element, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
 
-configure({ asyncUtilTimeout: 10_000 });
+// In fake time, so the load of the machine does not matter.
+configure({ asyncUtilTimeout: 3_000 });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: "error" }));
-// The library's own cleanup yields first, which lets a late response render outside `act`.
+afterAll(() => mockServer.close());
+
+// A new clock for each test, so a timer of an earlier test can never fire.
+beforeEach(() => jest.useFakeTimers());
+
 afterEach(async () => {
+  // The library's own cleanup yields first, which lets a late response render outside `act`.
   await cleanupAsync();
   runningStores.forEach(stopStore);
+  await settleRequests();
   mockServer.resetHandlers();
-});
-afterAll(async () => {
-  // A response that arrives after the environment is torn down fails the worker's next test file.
-  await delay(RESPONSE_DRAIN_MS);
-  mockServer.close();
 });

@@ -32,6 +32,7 @@ it("splits any text without losing or repeating a character", () => {
 
       expect(segments.map((segment) => segment.text).join("")).toBe(text);
     }),
+    { seed: 1 },
   );
 });
 

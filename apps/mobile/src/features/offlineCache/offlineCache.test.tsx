@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
 
 import { buildGroup, buildPage, buildPost } from "../../testing/builders";
 import { mockFeed } from "../../testing/mockFeed";
@@ -71,9 +72,9 @@ it("erases the posts of a group that the user has lost", async () => {
 });
 
 it("erases the posts of an expired help membership without the server", async () => {
-  await (
-    await openFeed({ ...helpStore, membershipExpiresAt: new Date().toISOString() })
-  ).closeApp();
+  const membershipExpiresAt = addDays(new Date(), 1).toISOString();
+  await (await openFeed({ ...helpStore, membershipExpiresAt })).closeApp();
+  jest.setSystemTime(addDays(new Date(), 2));
   mockEndpoint("get", "/*", buildNetworkError);
 
   await (await renderApp(device)).closeApp();

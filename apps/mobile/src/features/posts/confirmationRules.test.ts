@@ -12,6 +12,7 @@ it("reports 100% only when nobody is pending", () => {
 
       expect(percent === 100).toBe(pendingCount === 0);
     }),
+    { seed: 1 },
   );
 });
 

@@ -5,7 +5,7 @@ import { useRerenderOnDateChange } from "../../lib/useRerenderOnDateChange";
 import { ThemeProvider } from "../../theme/ThemeProvider";
 import { DueTime } from "./DueTime";
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-09T23:58") }));
+beforeEach(() => jest.setSystemTime(new Date("2027-01-09T23:58")));
 
 it("marks a due time as passed without new data", () => {
   render(

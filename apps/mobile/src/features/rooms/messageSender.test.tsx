@@ -17,8 +17,6 @@ const getItems = () => selectQueueItems(store.getState());
 const sendDraft = () => store.dispatch(queueMessages(buildRoom(), [], null));
 
 beforeEach(async () => {
-  // The socket keeps the timer functions that exist when it is created.
-  jest.useFakeTimers();
   const app = createAppStore(API_URL, buildDeviceServices());
   await app.restoreState();
   store = app.store;
@@ -28,8 +26,6 @@ beforeEach(async () => {
   store.dispatch(composerDraftChanged({ targetId: ROOM_ID, text: "Hello", mentions: [] }));
   sendDraft();
 });
-
-afterEach(() => jest.useRealTimers());
 
 it("queues one message for a double tap", () => {
   sendDraft();

@@ -83,8 +83,6 @@ function groupTextsByTarget(items) {
   );
 }
 
-beforeAll(() => jest.useFakeTimers());
-
 it("delivers each item once, in order within its target, whatever fails", async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: "max" });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {

@@ -27,7 +27,6 @@ async function failAttempts(attemptCount, status) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   device = buildDeviceServices();
   await startQueue();
 });
