@@ -1,17 +1,26 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
+import TrashIcon from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { useSelector, useStore } from "react-redux";
 
+import { DiscardButton } from "../../components/DiscardButton";
 import { useAppDispatch } from "../../device/appServices";
 import { deleteLocalFiles } from "../attachments/localFiles";
 import type { NewQueueItem } from "../sendQueue/queueItem";
 import { itemQueued } from "../sendQueue/sendQueueSlice";
-import { DiscardDraftButton } from "./DiscardDraftButton";
 import { PostComposer } from "./PostComposer";
 import { draftRemoved, draftSaved, selectPostDraft } from "./postDraftsSlice";
 import { EMPTY_POST, hasContent, type PostFormValues } from "./postForm";
+
+const DISCARD_PROMPT = {
+  title: "Discard this draft?",
+  message: "Its text and attachments will be gone from Kairan.",
+  acceptLabel: "Discard",
+  cancelLabel: "Keep editing",
+};
 
 type NewPostParams = { groupId: string; broadcastTarget?: "allStores" };
 
@@ -60,7 +69,20 @@ export function NewPostScreen({ route }: StaticScreenProps<NewPostParams>) {
       subtitle={hasDraft ? "Draft saved" : undefined}
       onSubmit={queuePost}
     >
-      {hasDraft && <DiscardDraftButton onDiscard={discardDraft} />}
+      {hasDraft && (
+        <View style={styles.discard}>
+          <DiscardButton
+            label="Discard draft"
+            icon={TrashIcon}
+            prompt={DISCARD_PROMPT}
+            onDiscard={discardDraft}
+          />
+        </View>
+      )}
     </PostComposer>
   );
 }
+
+const styles = StyleSheet.create({
+  discard: { alignSelf: "center", marginTop: "auto" },
+});

@@ -1,24 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
-import TrashIcon from "lucide-react-native/icons/trash";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../components/Button";
-import { PromptSheet } from "../../components/PromptSheet";
+import { DiscardButton } from "../../components/DiscardButton";
 import { useAppDispatch } from "../../device/appServices";
 import { spacing } from "../../theme/tokens";
-import type { QueueItem } from "../sendQueue/queueItem";
+import { canEditItem, type QueueItem } from "../sendQueue/queueItem";
 import { discardItem } from "../sendQueue/queueThunks";
 import { itemRetried } from "../sendQueue/sendQueueSlice";
 
 export function OutboxActions({ item }: { item: QueueItem }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canRetry = item.status === "failed" || item.status === "delayed";
-  // The server answers a known `clientId` with its first copy, and would ignore the edit.
-  const canEdit = item.kind !== "confirmation" && item.status !== "sending" && !item.mayBeDelivered;
   const editorName = item.kind === "post" ? "EditQueuedPost" : "EditQueuedText";
 
   return (
@@ -32,7 +27,7 @@ export function OutboxActions({ item }: { item: QueueItem }) {
           onPress={() => dispatch(itemRetried(item.id))}
         />
       )}
-      {canEdit && (
+      {canEditItem(item) && (
         <Button
           label="Edit"
           variant="secondary"
@@ -40,28 +35,18 @@ export function OutboxActions({ item }: { item: QueueItem }) {
           onPress={() => navigation.navigate(editorName, { itemId: item.id })}
         />
       )}
-      <Button
+      <DiscardButton
         label="Discard"
-        variant="secondary"
-        size="small"
-        onPress={() => setIsSheetOpen(true)}
+        prompt={{
+          title: `Discard this ${item.kind}?`,
+          message: item.mayBeDelivered
+            ? "Kairan will stop trying to send it. An earlier try may already have arrived."
+            : "It hasn't been sent, and will be gone from this phone.",
+          acceptLabel: `Discard ${item.kind}`,
+          cancelLabel: "Keep it",
+        }}
+        onDiscard={() => dispatch(discardItem(item.id))}
       />
-      {isSheetOpen && (
-        <PromptSheet
-          icon={TrashIcon}
-          tone="error"
-          title={`Discard this ${item.kind}?`}
-          message={
-            item.mayBeDelivered
-              ? "Kairan will stop trying to send it. An earlier try may already have arrived."
-              : "It hasn't been sent, and will be gone from this phone."
-          }
-          acceptLabel={`Discard ${item.kind}`}
-          cancelLabel="Keep it"
-          onAccept={() => dispatch(discardItem(item.id))}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }

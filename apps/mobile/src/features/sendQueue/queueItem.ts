@@ -48,6 +48,11 @@ export function isItemOfKind<Kind extends QueueItemKind>(
   return item.kind === kind;
 }
 
+export function canEditItem(item: QueueItem): boolean {
+  // The server answers a known `clientId` with its first copy, and would ignore the edit.
+  return item.kind !== "confirmation" && item.status !== "sending" && !item.mayBeDelivered;
+}
+
 export interface Sender<Kind extends QueueItemKind = QueueItemKind> {
   kind: Kind;
   /** The number of timeouts and 5xx answers that fails an item. Unlimited by default. */
