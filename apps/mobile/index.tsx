@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { App } from "./src/App";
+import { createApp } from "./src/createApp";
 import { nativeDeviceServices } from "./src/device/nativeDeviceServices";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -12,8 +12,10 @@ if (!apiUrl) {
 
 void SplashScreen.preventAutoHideAsync();
 
+const App = createApp(apiUrl, nativeDeviceServices);
+
 registerRootComponent(() => (
   <SafeAreaProvider>
-    <App apiUrl={apiUrl} deviceServices={nativeDeviceServices} />
+    <App />
   </SafeAreaProvider>
 ));

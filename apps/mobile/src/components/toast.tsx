@@ -14,8 +14,9 @@ import { Text } from "./Text";
 const HEADER_CLEARANCE = 60;
 
 export function showToast(type: "success" | "error", message: string): void {
-  Toast.hideAll();
-  Toast.show(message, { type });
+  // `Toast` is undefined until its provider mounts, and the store starts before that.
+  Toast?.hideAll();
+  Toast?.show(message, { type });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

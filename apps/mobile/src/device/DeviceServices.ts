@@ -26,7 +26,7 @@ export interface DateTimeInputProps {
   onChange: (value: Date) => void;
 }
 
-/** What neither a browser nor a test can run. Each entry point passes its own to `App`. */
+/** What neither a browser nor a test can run. Each entry point passes its own to `createApp`. */
 export interface DeviceServices extends FileServices {
   tokenStorage: TokenStorage;
   stateStorage: StateStorage;

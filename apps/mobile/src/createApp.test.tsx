@@ -1,0 +1,44 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { createApp } from "./createApp";
+import { API_URL } from "./testing/mockServer";
+import { buildDeviceServices, InMemoryTokenStorage } from "./testing/testDeviceServices";
+
+let device;
+
+async function mountApp(App) {
+  render(<App />);
+  await act(async () => {});
+}
+
+beforeEach(() => {
+  // Fake timers stand still, as those of an app in the background do.
+  jest.useFakeTimers();
+  // While signed out, the socket does not connect.
+  device = buildDeviceServices({ tokenStorage: new InMemoryTokenStorage(null) });
+});
+
+afterEach(() => jest.useRealTimers());
+
+it("keeps its store when Android mounts the root component again", async () => {
+  const App = createApp(API_URL, device);
+  await mountApp(App);
+  screen.unmount();
+  const getItemSpy = jest.spyOn(device.stateStorage, "getItem");
+
+  await mountApp(App);
+
+  expect(getItemSpy).not.toHaveBeenCalled();
+});
+
+it("writes pending state when the app enters the background", async () => {
+  await mountApp(createApp(API_URL, device));
+  const setItemSpy = jest.spyOn(device.stateStorage, "setItem");
+
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener("background");
+  });
+
+  expect(setItemSpy).toHaveBeenCalledWith("persist:sendQueue", expect.any(String));
+});
