@@ -11,6 +11,7 @@ import tseslint from "typescript-eslint";
 const LAYERS = ["lib", "theme", "api", "components", "device", "features", "redux", "navigation"];
 const FEATURES = [
   "connectivity",
+  "storageRecovery",
   "auth",
   "offlineCache",
   "attachments",

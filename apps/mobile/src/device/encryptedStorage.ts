@@ -3,8 +3,6 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 
 import type { StateStorage } from "./DeviceServices";
 
-const READ_RETRY_DELAYS_MS = [100, 500, 2000];
-
 /** Holds the encryption key, as hexadecimal text. */
 export interface KeyStorage {
   loadKey(): Promise<string | null>;
@@ -15,7 +13,15 @@ export interface KeyStorage {
 export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
   let pendingKey: Promise<AESEncryptionKey> | undefined;
   let lastWrite: Promise<void> = Promise.resolve();
-  const getKey = () => (pendingKey ??= loadOrCreateKey(keyStorage));
+
+  function getKey(): Promise<AESEncryptionKey> {
+    pendingKey ??= loadOrCreateKey(keyStorage).catch((error: unknown) => {
+      // Lets the next call load the key again.
+      pendingKey = undefined;
+      throw error;
+    });
+    return pendingKey;
+  }
 
   // Encryption time depends on size, so an unordered write could overtake a newer one.
   function scheduleWrite(write: () => Promise<void>): Promise<void> {
@@ -25,7 +31,7 @@ export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
 
   return {
     async getItem(name) {
-      const [ciphertext, key] = await Promise.all([readCiphertext(name), getKey()]);
+      const [ciphertext, key] = await Promise.all([AsyncStorage.getItem(name), getKey()]);
       return ciphertext && decryptText(ciphertext, key);
     },
     setItem: (name, text) =>
@@ -34,18 +40,6 @@ export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
       ),
     removeItem: (name) => scheduleWrite(() => AsyncStorage.removeItem(name)),
   };
-}
-
-/** Retries, because redux-persist overwrites a value whose read has failed. */
-async function readCiphertext(name: string): Promise<string | null> {
-  for (const delayMs of READ_RETRY_DELAYS_MS) {
-    try {
-      return await AsyncStorage.getItem(name);
-    } catch {
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
-    }
-  }
-  return AsyncStorage.getItem(name);
 }
 
 async function loadOrCreateKey(keyStorage: KeyStorage): Promise<AESEncryptionKey> {

@@ -7,6 +7,8 @@ import { useSelector } from "react-redux";
 
 import { useAppServices } from "../device/appServices";
 import { selectIsSessionRestored } from "../features/auth/authSlice";
+import { StorageErrorScreen } from "../features/storageRecovery/StorageErrorScreen";
+import { selectHasReadFailed } from "../features/storageRecovery/storageRecoverySlice";
 import type { Theme } from "../theme/themes";
 import { useTheme } from "../theme/useTheme";
 import { RootStack } from "./RootStack";
@@ -19,8 +21,11 @@ const getInitialURL = () => Linking.getInitialURL();
 export function RootNavigation({ initialState }: { initialState?: InitialState }) {
   const theme = useTheme();
   const isSessionRestored = useSelector(selectIsSessionRestored);
+  const hasReadFailed = useSelector(selectHasReadFailed);
   const { device } = useAppServices();
   const linking = useMemo(() => ({ ...device.linking, getInitialURL }), [device]);
+
+  if (hasReadFailed) return <StorageErrorScreen />;
   if (!isSessionRestored) return null;
 
   return (

@@ -16,6 +16,7 @@ import { removeExpiredGroups } from "../features/groups/removeExpiredGroups";
 import { createOfflineCacheMiddleware } from "../features/offlineCache/offlineCacheMiddleware";
 import { roomSyncMiddleware } from "../features/rooms/roomSyncMiddleware";
 import { createSendQueueMiddleware } from "../features/sendQueue/sendQueueMiddleware";
+import { createRecoverableStorage } from "../features/storageRecovery/createRecoverableStorage";
 import { createPrivateTimeMiddleware } from "../features/users/privateTimeMiddleware";
 import { CACHED_ENDPOINTS } from "./cachedEndpoints";
 import { errorToastMiddleware } from "./errorToastMiddleware";
@@ -44,7 +45,7 @@ export function createAppStore(apiUrl: string, device: DeviceServices): AppSetup
   const services = { apiClient, device };
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(device.stateStorage),
+    reducer: createRootReducer(createRecoverableStorage(device.stateStorage, () => store)),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

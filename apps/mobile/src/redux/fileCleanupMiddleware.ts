@@ -15,11 +15,8 @@ function selectUsedFiles(state: RootState): DraftFile[] {
 const listener = createListenerMiddleware<RootState, AppDispatch>();
 
 listener.startListening({
-  predicate(_action, state, previousState) {
-    // After a failed read of the storage, the queue has no owner and its files are unknown.
-    const isQueueLoaded = previousState.sendQueue.ownerId !== undefined;
-    return isQueueLoaded && selectIsSignedIn(state) && !selectIsSignedIn(previousState);
-  },
+  predicate: (_action, state, previousState) =>
+    selectIsSignedIn(state) && !selectIsSignedIn(previousState),
   effect: (_action, { dispatch, getState }) =>
     dispatch(deleteUnusedLocalFiles(selectUsedFiles(getState()))),
 });

@@ -14,6 +14,7 @@ import { recentConfirmationsSlice } from "../features/posts/recentConfirmationsS
 import { appearanceSlice } from "../features/profile/appearanceSlice";
 import { pushSlice } from "../features/push/pushSlice";
 import { sendQueueSlice } from "../features/sendQueue/sendQueueSlice";
+import { storageRecoverySlice } from "../features/storageRecovery/storageRecoverySlice";
 import { profileSheetSlice } from "../features/users/profileSheetSlice";
 import { persistSlice, persistUserSlice } from "./persistSlice";
 
@@ -26,6 +27,7 @@ export function createRootReducer(storage: StateStorage) {
     authSlice,
     connectivitySlice,
     profileSheetSlice,
+    storageRecoverySlice,
     uploadsSlice,
     persistSlice(storage, appearanceSlice),
     persistSlice(storage, pendingSignOutsSlice),
