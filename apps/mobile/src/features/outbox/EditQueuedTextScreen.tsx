@@ -10,31 +10,38 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
-import { buildRequiredTextRules } from "../../lib/validation";
+import { buildRequiredTextRules, validateTextLength } from "../../lib/validation";
+import { NotEditableScreen } from "../sendQueue/NotEditableScreen";
+import type { QueueItem } from "../sendQueue/queueItem";
 import { itemEdited } from "../sendQueue/sendQueueSlice";
 import { useEditedItem } from "../sendQueue/useEditedItem";
 
 // Messages have the same limit.
 const TEXT_LIMIT = fieldLimits.CreateCommentRequest.text;
+const TEXT_RULES = buildRequiredTextRules(TEXT_LIMIT, "Write a few words.");
+const CAPTION_RULES = { validate: (text: string) => validateTextLength(text, TEXT_LIMIT) };
 
 /** Edits an unsent comment or message. */
 export function EditQueuedTextScreen({ route }: StaticScreenProps<{ itemId: string }>) {
-  const { itemId } = route.params;
+  const item = useEditedItem(route.params.itemId);
+  return item ? <QueuedTextForm item={item} /> : <NotEditableScreen />;
+}
+
+function QueuedTextForm({ item }: { item: QueueItem }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const item = useEditedItem(itemId);
-  const form = useForm({ defaultValues: { text: item?.text ?? "" } });
+  const form = useForm({ defaultValues: { text: item.text } });
   const { field, fieldState } = useController({
     control: form.control,
     name: "text",
-    rules: buildRequiredTextRules(TEXT_LIMIT, "Write a few words."),
+    rules: item.files.length > 0 ? CAPTION_RULES : TEXT_RULES,
   });
   const { isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(({ text }) => {
     // The first press of a double tap has already closed the screen.
     if (!navigation.isFocused()) return;
-    dispatch(itemEdited({ id: itemId, text }));
+    dispatch(itemEdited({ id: item.id, text }));
     navigation.goBack();
   });
 
@@ -43,7 +50,7 @@ export function EditQueuedTextScreen({ route }: StaticScreenProps<{ itemId: stri
       header={
         <ScreenHeader
           title="Edit before sending"
-          subtitle={item?.label}
+          subtitle={item.label}
           dismissButton="close"
           action={<Button label="Send" variant="header" size="small" onPress={submitForm} />}
         />

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildPost, buildTokens } from "../../testing/builders";
+import { buildAttachment, buildPost, buildTokens } from "../../testing/builders";
 import { buildQueueItem } from "../../testing/createQueueStore";
 import { mockFeed } from "../../testing/mockFeed";
 import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
-import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
+import { fillField, pressButton, renderApp, renderScreen } from "../../testing/renderScreen";
 import { buildPickedFile } from "../../testing/testFileServices";
 import { writePost } from "../../testing/writePost";
 import { saveLocalFile } from "../attachments/localFiles";
 import { saveTokens } from "../auth/sessionThunks";
-import { itemQueued } from "../sendQueue/sendQueueSlice";
+import { itemQueued, selectQueueItem } from "../sendQueue/sendQueueSlice";
 
 let app, requests;
 
@@ -169,3 +169,27 @@ it("keeps only the files of queued items after a restart", async () => {
   await screen.findByRole("button", { name: "Outbox, 1 waiting" });
   expect(await device.localFileStorage.listLocalIds()).toEqual([queuedFile.localId]);
 });
+
+it("removes the text of an unsent message that has a file", async () => {
+  const item = buildQueueItem("1", { kind: "message", files: [buildAttachment()] });
+  await app.setOnline(false);
+  await act(async () => app.store.dispatch(itemQueued(item)));
+  await pressButton(/^Outbox/);
+  await pressButton("Edit");
+
+  await fillField("Text", "");
+  await pressButton("Send");
+
+  expect(selectQueueItem(app.store.getState(), item.id).text).toBe("");
+});
+
+it.each(["EditQueuedPost", "EditQueuedText"])(
+  "shows no form on %s for a sent item",
+  async (name) => {
+    await app.closeApp();
+
+    await renderScreen(name, { itemId: "sent" });
+
+    expect(screen.getByText("Already on its way")).toBeOnTheScreen();
+  },
+);

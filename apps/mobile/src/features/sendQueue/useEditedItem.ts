@@ -2,10 +2,13 @@ import { useEffect, useState } from "react";
 import { useStore } from "react-redux";
 
 import { useAppDispatch } from "../../device/appServices";
-import type { QueueItem } from "./queueItem";
+import { canEditItem, type QueueItem } from "./queueItem";
 import { editingEnded, editingStarted, selectQueueItem } from "./sendQueueSlice";
 
-/** Keeps the item `id` from being sent while the caller is mounted. Returns its first value. */
+/**
+ * Keeps the item `id` from being sent while the caller is mounted. Returns its initial value, or
+ * undefined if it was no longer editable.
+ */
 export function useEditedItem(id: string): QueueItem | undefined {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -15,5 +18,5 @@ export function useEditedItem(id: string): QueueItem | undefined {
     dispatch(editingStarted(id));
     return () => void dispatch(editingEnded(id));
   }, [dispatch, id]);
-  return item;
+  return item && canEditItem(item) ? item : undefined;
 }
