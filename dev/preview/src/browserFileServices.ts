@@ -29,6 +29,7 @@ const filePicker: FilePicker = {
       sizeBytes: file.size,
     }));
   },
+  takePendingFiles: async () => [],
 };
 
 const openCache = () => caches.open("preview.pickedFiles");

@@ -14,6 +14,8 @@ export interface PickedFile extends DeviceFile {
 export interface FilePicker {
   /** Resolves to no files if the user cancels, and to "denied" without the permission. */
   pickFiles(source: FileSource, maxCount: number): Promise<PickedFile[] | "denied">;
+  /** Resolves, once, to the photos of a picker during which Android destroyed the activity. */
+  takePendingFiles(): Promise<PickedFile[]>;
 }
 
 /** Keeps picked files until they are sent, across restarts and app updates. */

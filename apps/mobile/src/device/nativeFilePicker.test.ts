@@ -60,3 +60,20 @@ it.each(["camera", "library"] as const)("reports a denied %s permission", async 
 
   expect(await nativeFilePicker.pickFiles(source, 1)).toBe("denied");
 });
+
+it("reports the storage permission that the camera needs on Android 9 as denied", async () => {
+  const error = Object.assign(new Error(), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+  jest.mocked(ImagePicker.launchCameraAsync).mockRejectedValue(error);
+
+  expect(await nativeFilePicker.pickFiles("camera", 1)).toBe("denied");
+});
+
+it.each([
+  ["a photo", { assets: [asset] }, [expectedFile]],
+  ["an error", { code: "ERR_FAILED_TO_PICK_MEDIA", message: "" }, []],
+  ["nothing", null, []],
+])("converts a pending result of %s", async (_description, result, expectedFiles) => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+  expect(await nativeFilePicker.takePendingFiles()).toEqual(expectedFiles);
+});

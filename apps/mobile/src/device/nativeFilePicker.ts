@@ -18,7 +18,19 @@ function listPickedImages({ assets }: ImagePicker.ImagePickerResult): PickedFile
 
 async function takePhoto(): Promise<PickedFile[] | "denied"> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
-  return listPickedImages(await ImagePicker.launchCameraAsync({ quality: CAMERA_QUALITY }));
+  try {
+    return listPickedImages(await ImagePicker.launchCameraAsync({ quality: CAMERA_QUALITY }));
+  } catch (error) {
+    // Before Android 10, the launch also asks for the storage permission.
+    if (isPermissionError(error)) return "denied";
+    throw error;
+  }
+}
+
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+  );
 }
 
 async function pickPhotos(maxCount: number): Promise<PickedFile[] | "denied"> {
@@ -44,4 +56,9 @@ const PICKERS = { camera: takePhoto, library: pickPhotos, documents: pickDocumen
 
 export const nativeFilePicker: FilePicker = {
   pickFiles: (source, maxCount) => PICKERS[source](maxCount),
+
+  async takePendingFiles() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && "assets" in result ? listPickedImages(result) : [];
+  },
 };

@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 
+import { PendingFilesListener } from "../features/attachments/PendingFilesListener";
 import { GroupSwitcher } from "../features/groups/GroupSwitcher";
 import { PendingHelpStores } from "../features/helpStores/PendingHelpStores";
 import { PushListener } from "../features/notices/PushListener";
@@ -10,6 +11,7 @@ export const GroupDrawer = createDrawerNavigator({
   layout: ({ children }) => (
     <>
       {children}
+      <PendingFilesListener />
       <PushListener />
     </>
   ),

@@ -2,6 +2,7 @@ import { combineSlices } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
 import type { StateStorage } from "../device/DeviceServices";
+import { pendingFilesSlice } from "../features/attachments/pendingFilesSlice";
 import { uploadsSlice } from "../features/attachments/uploadsSlice";
 import { authSlice } from "../features/auth/authSlice";
 import { pendingSignOutsSlice } from "../features/auth/pendingSignOutsSlice";
@@ -35,6 +36,7 @@ export function createRootReducer(storage: StateStorage) {
     persistUserSlice(storage, composerDraftsSlice),
     persistUserSlice(storage, currentGroupSlice),
     persistUserSlice(storage, offlineCacheSlice, CACHE_THROTTLE_MS),
+    persistUserSlice(storage, pendingFilesSlice),
     persistUserSlice(storage, postDraftsSlice),
     persistUserSlice(storage, recentConfirmationsSlice),
     persistUserSlice(storage, sendQueueSlice),

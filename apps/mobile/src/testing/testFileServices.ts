@@ -38,7 +38,7 @@ export function buildPickedFile(fields?: Partial<PickedFile>): PickedFile {
 /** The picker returns no files until a test sets its result. */
 export function buildFileServices(): FileServices {
   return {
-    filePicker: { pickFiles: jest.fn(async () => []) },
+    filePicker: { pickFiles: jest.fn(async () => []), takePendingFiles: jest.fn(async () => []) },
     localFileStorage: new InMemoryLocalFileStorage(),
     downloadCache: {
       downloadFile: jest.fn(async ({ cacheKey }) => `file:///downloads/${cacheKey}`),

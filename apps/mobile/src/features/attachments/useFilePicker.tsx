@@ -1,16 +1,18 @@
+import { useRoute } from "@react-navigation/native";
 import CameraIcon from "lucide-react-native/icons/camera";
 import ImageIcon from "lucide-react-native/icons/image";
 import PaperclipIcon from "lucide-react-native/icons/paperclip";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useSelector, useStore } from "react-redux";
 
 import { ActionSheet } from "../../components/ActionSheet";
 import { showToast } from "../../components/toast";
 import { useAppDispatch, useAppServices } from "../../device/appServices";
 import type { FileSource, PickedFile } from "../../device/FileServices";
-import { formatCount } from "../../lib/text";
-import { validateFile } from "./fileTypes";
-import { type LocalFile, saveLocalFile } from "./localFiles";
+import type { LocalFile } from "./localFiles";
+import { pendingFilesConsumed, pickerOpened, selectPendingFiles } from "./pendingFilesSlice";
 import { PermissionSheet } from "./PermissionSheet";
+import { storePickedFiles } from "./storePickedFiles";
 
 export const FILE_SOURCES = [
   { source: "camera", icon: CameraIcon, title: "Take a photo" },
@@ -26,26 +28,43 @@ interface FilePickerOptions {
 
 /** Picks, checks and stores files. The caller renders `sheets`. */
 export function useFilePicker({ maxCount, onPick }: FilePickerOptions) {
+  const route = useRoute();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { filePicker } = useAppServices().device;
+  const hasPendingFiles = useSelector((state: RootState) => !!selectPendingFiles(state, route));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [deniedSource, setDeniedSource] = useState<FileSource | null>(null);
 
+  async function attachFiles(files: PickedFile[]): Promise<void> {
+    const localFiles = await dispatch(storePickedFiles(files, maxCount));
+    if (localFiles.length > 0) onPick(localFiles);
+  }
+
   async function pickFiles(source: FileSource): Promise<void> {
     if (maxCount <= 0) return showToast("error", "Remove a file to make room for another.");
+
+    dispatch(pickerOpened({ name: route.name, params: route.params }));
     try {
       const result = await filePicker.pickFiles(source, maxCount);
       if (result === "denied") return setDeniedSource(source);
-
-      const errorMessage = describeRefusal(result, maxCount);
-      if (errorMessage) showToast("error", errorMessage);
-      const validFiles = result.filter((file) => !validateFile(file)).slice(0, maxCount);
-      if (validFiles.length === 0) return;
-      onPick(await Promise.all(validFiles.map((file) => dispatch(saveLocalFile(file)))));
+      await attachFiles(result);
     } catch {
-      showToast("error", "We couldn't attach that. Check your phone's free space and try again.");
+      showAttachError();
     }
   }
+
+  const attachPendingFiles = useEffectEvent(() => {
+    // Another picker of this screen may have consumed them in the same commit.
+    const files = selectPendingFiles(store.getState(), route);
+    if (!files) return;
+    dispatch(pendingFilesConsumed());
+    attachFiles(files).catch(showAttachError);
+  });
+
+  useEffect(() => {
+    if (hasPendingFiles) attachPendingFiles();
+  }, [hasPendingFiles]);
 
   const sheets = (
     <>
@@ -67,12 +86,6 @@ export function useFilePicker({ maxCount, onPick }: FilePickerOptions) {
   return { pickFiles, openSourceMenu: () => setIsMenuOpen(true), sheets };
 }
 
-/** Describes the first of `files` that is left out. The others are still attached. */
-function describeRefusal(files: PickedFile[], maxCount: number): string | null {
-  for (const file of files) {
-    const message = validateFile(file);
-    if (message) return files.length > 1 ? `${file.fileName}: ${message}` : message;
-  }
-  if (files.length <= maxCount) return null;
-  return `There was room for only ${formatCount(maxCount, "more file")}.`;
+function showAttachError(): void {
+  showToast("error", "We couldn't attach that. Check your phone's free space and try again.");
 }
