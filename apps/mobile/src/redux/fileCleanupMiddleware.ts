@@ -4,11 +4,12 @@ import type { AppDispatch } from "../device/appServices";
 import { deleteUnusedLocalFiles, type DraftFile } from "../features/attachments/localFiles";
 import { selectIsSignedIn } from "../features/auth/authSlice";
 import { selectPostDrafts } from "../features/editor/postDraftsSlice";
+import { selectComposerDrafts } from "../features/mentions/composerDraftsSlice";
 import { selectQueueItems } from "../features/sendQueue/sendQueueSlice";
 
 /** Must cover every persisted slice that holds local files. */
 function selectUsedFiles(state: RootState): DraftFile[] {
-  const drafts = Object.values(selectPostDrafts(state));
+  const drafts = [...Object.values(selectPostDrafts(state)), ...selectComposerDrafts(state)];
   return [...selectQueueItems(state), ...drafts].flatMap(({ files }) => files);
 }
 

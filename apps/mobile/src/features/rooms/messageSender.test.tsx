@@ -14,7 +14,7 @@ import { queueMessages } from "./messageSender";
 let store, socket, getRequests;
 
 const getItems = () => selectQueueItems(store.getState());
-const sendDraft = () => store.dispatch(queueMessages(buildRoom(), [], null));
+const sendDraft = () => store.dispatch(queueMessages(buildRoom()));
 
 beforeEach(async () => {
   const app = createAppStore(API_URL, buildDeviceServices());

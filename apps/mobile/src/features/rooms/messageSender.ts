@@ -10,7 +10,6 @@ import type {
 } from "../../api/schema";
 import type { AppSocket } from "../../api/socket";
 import type { AppThunk } from "../../device/appServices";
-import type { LocalFile } from "../attachments/localFiles";
 import {
   composerDraftChanged,
   EMPTY_DRAFT,
@@ -32,15 +31,11 @@ declare global {
 
 /**
  * Moves the draft of `room` into the queue. A message carries one file, so the text goes with the
- * first of `files`, and each further file is its own message. A double tap queues nothing twice.
+ * first file, and each further file is its own message. A double tap finds the draft empty.
  */
-export function queueMessages(
-  room: RoomResponse,
-  files: LocalFile[],
-  replyTo: MessageSummary | null,
-): AppThunk {
+export function queueMessages(room: RoomResponse): AppThunk {
   return (dispatch, getState) => {
-    const { text, mentions } = selectComposerDraft(getState(), room.id);
+    const { text, mentions, files, replyTo } = selectComposerDraft(getState(), room.id);
     if (!text.trim() && files.length === 0) return;
 
     const fields = {
@@ -51,7 +46,7 @@ export function queueMessages(
     dispatch(
       itemQueued({
         ...fields,
-        id: files[0]?.localId ?? randomUUID(),
+        id: randomUUID(),
         text: text.trim(),
         files: files.slice(0, 1),
         payload: { mentions, replyTo },
@@ -59,7 +54,7 @@ export function queueMessages(
     );
     for (const file of files.slice(1)) {
       const payload = { mentions: [], replyTo: null };
-      dispatch(itemQueued({ ...fields, id: file.localId, text: "", files: [file], payload }));
+      dispatch(itemQueued({ ...fields, id: randomUUID(), text: "", files: [file], payload }));
     }
     dispatch(composerDraftChanged({ ...EMPTY_DRAFT, targetId: room.id }));
   };

@@ -8,6 +8,7 @@ import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
 import { useReadMarker } from "./useReadMarker";
+import { useReplyTarget } from "./useReplyTarget";
 
 export function Conversation({ room }: { room: RoomResponse }) {
   const historyQuery = useGetMessageHistoryQuery(room.id);
@@ -16,7 +17,7 @@ export function Conversation({ room }: { room: RoomResponse }) {
   // The divider stays where it was on opening, while the read marker moves on.
   const [initialReadNumber] = useState(room.readSequenceNumber);
   const [menuMessage, setMenuMessage] = useState<MessageResponse | null>(null);
-  const [replyTo, setReplyTo] = useState<MessageResponse | null>(null);
+  const { replyTo, setReplyTo } = useReplyTarget(room.id, history);
   useReadMarker(room, history);
 
   return (

@@ -5,12 +5,11 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../../api/fieldLimits";
-import type { MessageResponse, RoomResponse } from "../../../api/schema";
+import type { MessageSummary, RoomResponse } from "../../../api/schema";
 import { BottomBar } from "../../../components/BottomBar";
 import { FieldError } from "../../../components/FieldError";
 import { IconButton } from "../../../components/IconButton";
 import { TileButton } from "../../../components/TileButton";
-import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../../device/appServices";
 import { validateTextLength } from "../../../lib/validation";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/tokens";
@@ -22,11 +21,11 @@ import { queueMessages } from "../messageSender";
 import { useListRoomMembersQuery } from "../roomsApi";
 import { AvailabilityLine } from "./AvailabilityLine";
 import { MessageQuote } from "./MessageQuote";
-import { useStagedFiles } from "./useStagedFiles";
+import { useDraftFiles } from "./useDraftFiles";
 
 interface MessageComposerProps {
   room: RoomResponse;
-  replyTo: MessageResponse | null;
+  replyTo: MessageSummary | null;
   onClearReply: () => void;
   onSend: () => void;
 }
@@ -36,7 +35,7 @@ export function MessageComposer({ room, replyTo, onClearReply, onSend }: Message
   const { data: members = [] } = useListRoomMembersQuery(room.id);
   const controller = useComposerDraft(room.id);
   const { value: draft, inputRef } = controller;
-  const { files, picker, removeFile, releaseFiles } = useStagedFiles();
+  const { files, picker, removeFile } = useDraftFiles(room.id);
   const errorMessage = validateTextLength(draft.text, fieldLimits.SendMessageRequest.text);
   const canSend = !errorMessage && (draft.text.trim() !== "" || files.length > 0);
 
@@ -45,9 +44,7 @@ export function MessageComposer({ room, replyTo, onClearReply, onSend }: Message
   }, [replyTo, inputRef]);
 
   function sendDraft(): void {
-    dispatch(queueMessages(room, files, replyTo));
-    releaseFiles();
-    onClearReply();
+    dispatch(queueMessages(room));
     onSend();
   }
 
@@ -92,7 +89,6 @@ export function MessageComposer({ room, replyTo, onClearReply, onSend }: Message
         <FieldError message={errorMessage} />
       </BottomBar>
       {picker.sheets}
-      <UnsavedChangesGuard hasChanges={files.length > 0} />
     </>
   );
 }

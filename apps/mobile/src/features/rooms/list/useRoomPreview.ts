@@ -17,19 +17,20 @@ interface RoomPreview {
 /** The second line of a room's row. What the user has not sent comes before the last message. */
 export function useRoomPreview(room: RoomResponse): RoomPreview {
   const currentUserId = useSelector(selectCurrentUserId);
-  const draft = useSelector((state: RootState) => selectComposerDraft(state, room.id).text.trim());
+  const draft = useSelector((state: RootState) => selectComposerDraft(state, room.id));
+  const hasDraft = draft.text.trim() !== "" || draft.files.length > 0;
   const queuedItems = useQueueItems("message", room.id);
   const failedItem = queuedItems.findLast((item) => item.status === "failed");
   const lastItem = queuedItems.at(-1);
 
-  if (failedItem) return { warning: "Not sent: ", text: summarizeItem(failedItem) };
-  if (draft) return { warning: "Draft: ", text: summarizeContent(draft, null) };
-  if (lastItem) return { text: `Sending: ${summarizeItem(lastItem)}` };
+  if (failedItem) return { warning: "Not sent: ", text: summarizeUnsentContent(failedItem) };
+  if (hasDraft) return { warning: "Draft: ", text: summarizeUnsentContent(draft) };
+  if (lastItem) return { text: `Sending: ${summarizeUnsentContent(lastItem)}` };
   return { text: describeLastMessage(room, currentUserId) };
 }
 
-function summarizeItem({ text, files }: QueueItem): string {
-  return summarizeContent(text, files[0] ?? null);
+function summarizeUnsentContent({ text, files }: Pick<QueueItem, "text" | "files">): string {
+  return summarizeContent(text.trim(), files[0] ?? null);
 }
 
 function describeLastMessage(room: RoomResponse, currentUserId: string | undefined): string {
