@@ -13,13 +13,9 @@ async function mountApp(App) {
 }
 
 beforeEach(() => {
-  // Fake timers stand still, as those of an app in the background do.
-  jest.useFakeTimers();
   // While signed out, the socket does not connect.
   device = buildDeviceServices({ tokenStorage: new InMemoryTokenStorage(null) });
 });
-
-afterEach(() => jest.useRealTimers());
 
 it("keeps its store when Android mounts the root component again", async () => {
   const App = createApp(API_URL, device);
