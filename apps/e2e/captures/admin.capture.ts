@@ -2,6 +2,7 @@ import { openAdmin, openSwitcher } from "../support/admin";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
 import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
+import { openPath } from "./screens";
 
 test("members", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
@@ -55,6 +56,13 @@ test("help approvals", async ({ openApp }) => {
   await captureScreen(page, "admin-manager");
   await pressAndCapture(page, /^Help approvals/, "help-approvals");
   await pressAndCapture(page, /^Last day/, "help-last-day");
+});
+
+test("a manager's invite", async ({ openApp, manager }) => {
+  const page = await openApp(manager);
+  await openPath(page, ["Me", "Admin", "Store and help code"]);
+  await captureScreen(page, "admin-store-manager");
+  await pressAndCapture(page, "Invite people", "admin-new-invite-manager");
 });
 
 test("a help request", async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { buildPdf, buildPhoto, pickFiles } from "../support/files";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost } from "../support/locators";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, pressAndCapture } from "../support/screenshots";
 
 const TITLE = "Winter drinks launch on Friday";
 const DRINKS = buildPhoto("Winter drinks.png", "winter-drinks");
@@ -15,8 +15,7 @@ test("a post with files", async ({ openApp, manager }) => {
   await pickFiles(page, "Choose a document", DRINKS, buildPdf("Allergen sheet.pdf"));
   await captureScreen(page, "editor-files");
 
-  await getButton(page, "Add a photo or document").click();
-  await captureScreen(page, "editor-file-sources");
+  await pressAndCapture(page, "Add a photo or document", "editor-file-sources");
 
   await page.getByLabel("Dismiss").click({ position: { x: 10, y: 200 } });
   await page.getByRole("dialog").waitFor({ state: "detached" });
@@ -30,8 +29,7 @@ test("a post with files", async ({ openApp, manager }) => {
   await openPost(page, TITLE);
   await captureScreen(page, "post-files");
 
-  await getButton(page, "Photo 1 of 5").click();
-  await captureScreen(page, "gallery");
+  await pressAndCapture(page, "Photo 1 of 5", "gallery");
 });
 
 test("a denied permission", async ({ openApp, employee }) => {
@@ -39,6 +37,5 @@ test("a denied permission", async ({ openApp, employee }) => {
   await page.evaluate(() => localStorage.setItem("preview.deniesPhotoAccess", "true"));
   await getButton(page, "Write a post").first().click();
   await getField(page, "Title").fill(TITLE);
-  await getButton(page, "Choose a photo").click();
-  await captureScreen(page, "permission-denied");
+  await pressAndCapture(page, "Choose a photo", "permission-denied");
 });

@@ -1,39 +1,41 @@
+import type { Page } from "@playwright/test";
+
 import { test } from "../support/fixtures";
 import { getButton, getField, getText } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { goOffline } from "../support/network";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
+import { openPath } from "./screens";
+
+async function fillBroadcast(page: Page) {
+  await openPath(page, ["Home", "Broadcasts", "New broadcast"]);
+  await getField(page, "Title").fill("New aprons arrive next week");
+  await getField(page, "Post text").fill("Please tell your manager your size by Wednesday.");
+}
 
 test("a broadcast's report", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
   await getButton(page, "Broadcasts, 1 open").waitFor();
   await captureScreen(page, "home-hq");
 
-  await getButton(page, "Broadcasts, 1 open").click();
-  await captureScreen(page, "broadcasts");
+  await pressAndCapture(page, "Broadcasts, 1 open", "broadcasts");
 
-  await getButton(page, /^Winter drinks/).click();
-  await captureScreen(page, "broadcast-report");
+  await pressAndCapture(page, /^Winter drinks/, "broadcast-report");
 
-  await getButton(page, /^Airport/).click();
-  await captureScreen(page, "broadcast-store");
+  await pressAndCapture(page, /^Airport/, "broadcast-store");
 });
 
 test("a broadcast without confirmation", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
   await getButton(page, /^Broadcasts/).click();
-  await getButton(page, /^Card readers/).click();
-  await captureScreen(page, "broadcast-report-without-confirmation");
+  await pressAndCapture(page, /^Card readers/, "broadcast-report-without-confirmation");
 
-  await getButton(page, "Broadcast options").click();
-  await captureScreen(page, "broadcast-menu");
+  await pressAndCapture(page, "Broadcast options", "broadcast-menu");
 });
 
 test("a new broadcast", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
-  await getButton(page, "Write a post").click();
-  await getField(page, "Title").fill("New aprons arrive next week");
-  await getField(page, "Post text").fill("Please tell your manager your size by Wednesday.");
-  await getButton(page, /^Post to:/).click();
-  await captureScreen(page, "broadcast-target");
+  await fillBroadcast(page);
+  await pressAndCapture(page, /^Post to:/, "broadcast-target");
 
   await getButton(page, "Choose stores").click();
   await page.getByRole("checkbox", { name: "Airport" }).click();
@@ -48,6 +50,21 @@ test("a new broadcast", async ({ openApp }) => {
 
 test("no broadcasts", async ({ openApp, hqAdmin }) => {
   const page = await openApp(hqAdmin);
-  await getButton(page, /^Broadcasts/).click();
-  await captureScreen(page, "broadcasts-empty");
+  await pressAndCapture(page, /^Broadcasts/, "broadcasts-empty");
+});
+
+test("a broadcast without stores", async ({ openApp, hqAdmin }) => {
+  const page = await openApp(hqAdmin);
+  await fillBroadcast(page);
+  await getButton(page, "Post").click();
+  await getText(page, "Check the stores").waitFor();
+  await captureScreen(page, "broadcast-without-stores");
+});
+
+test("a queued broadcast", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("grace"));
+  await fillBroadcast(page);
+  await goOffline(page);
+  await getButton(page, "Post").click();
+  await pressAndCapture(page, "Send", "broadcasts-queued");
 });

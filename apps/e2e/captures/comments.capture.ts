@@ -1,6 +1,6 @@
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 const POST_TITLE = "New allergen sheet starts Monday";
 
@@ -28,26 +28,21 @@ test("a mention in the editor", async ({ openApp }) => {
 
 test("following up", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("maya"));
-  await getButton(page, /^Follow up/).click();
-  await captureScreen(page, "follow-up");
+  await pressAndCapture(page, /^Follow up/, "follow-up");
 
   await openPost(page, POST_TITLE);
   await getField(page, "Your comment").scrollIntoViewIfNeeded();
   await captureScreen(page, "reminders");
 
-  await getButton(page, "Remind Lucía Vega").click();
-  await captureScreen(page, "reminder-private-time");
+  await pressAndCapture(page, "Remind Lucía Vega", "reminder-private-time");
 
   await getButton(page, "Cancel").click();
-  await getButton(page, "Options for Priya Nair's comment").click();
-  await captureScreen(page, "comment-menu");
+  await pressAndCapture(page, "Options for Priya Nair's comment", "comment-menu");
 
-  await getButton(page, "Delete comment").click();
-  await captureScreen(page, "comment-delete");
+  await pressAndCapture(page, "Delete comment", "comment-delete");
 });
 
 test("nothing to follow up", async ({ openApp, manager }) => {
   const page = await openApp(manager);
-  await getButton(page, /^Follow up/).click();
-  await captureScreen(page, "follow-up-empty");
+  await pressAndCapture(page, /^Follow up/, "follow-up-empty");
 });

@@ -1,13 +1,12 @@
 import { openCompanionTools } from "../support/companion";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openTab } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 test("the survey summary", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
   await openTab(page, "Me");
-  await getButton(page, "Survey summary").click();
-  await captureScreen(page, "survey-summary");
+  await pressAndCapture(page, "Survey summary", "survey-summary");
 });
 
 test("an empty survey summary", async ({ openApp, employee }) => {
@@ -24,8 +23,7 @@ test("the companion tools in Admin", async ({ openApp }) => {
   await getText(page, "API keys").waitFor();
   await captureScreen(page, "companion-tools");
 
-  await getButton(page, "Revoke Staff survey").click();
-  await captureScreen(page, "api-key-revoke");
+  await pressAndCapture(page, "Revoke Staff survey", "api-key-revoke");
 
   await getButton(page, "Cancel").click();
   await getButton(page, /^Supervisor site/).click();

@@ -1,6 +1,6 @@
 import { test } from "../support/fixtures";
 import { getButton, getText, openTab } from "../support/locators";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, pressAndCapture } from "../support/screenshots";
 
 test("data deletion", async ({ openApp, employee }) => {
   const page = await openApp(employee);
@@ -9,6 +9,5 @@ test("data deletion", async ({ openApp, employee }) => {
   await getText(page, "What is deleted").waitFor();
   await captureScreen(page, "delete-data");
 
-  await getButton(page, "Delete my data").click();
-  await captureScreen(page, "delete-data-prompt");
+  await pressAndCapture(page, "Delete my data", "delete-data-prompt");
 });

@@ -1,6 +1,6 @@
 import { callApi, createPost } from "../support/api";
 import { test } from "../support/fixtures";
-import { getButton, getText, openPost } from "../support/locators";
+import { getButton, getText, openTab } from "../support/locators";
 import { createRoom, ROOM_NAME } from "../support/rooms";
 import { captureScreen, pressAndCapture } from "../support/screenshots";
 import { openPath } from "./screens";
@@ -30,23 +30,38 @@ test("nothing to confirm and no shared files", async ({ openApp, manager, employ
   await captureScreen(page, "room-files-empty");
 });
 
-test("a removed post and an archived store", async ({
-  openApp,
-  hqAdmin,
-  store,
-  manager,
-  employee,
-}) => {
-  const post = await createPost(manager, store);
-  const page = await openApp(employee);
-  await openPost(page, post.title);
-  await getButton(page, "Post options").waitFor();
-  await callApi(manager, "DELETE", `/posts/${post.id}`);
-  await getButton(page, "Post options").waitFor({ state: "hidden" });
-  await captureScreen(page, "post-removed");
+test("a store without tags or deactivated members", async ({ openApp, manager }) => {
+  const page = await openApp(manager);
+  await openPath(page, ["Me", "Admin", "Tags"]);
+  await captureScreen(page, "admin-tags-empty");
 
-  await callApi(hqAdmin, "PATCH", `/groups/${store.id}`, { archived: true });
-  await page.goto("/");
-  await getText(page, "Your store is archived").waitFor();
-  await captureScreen(page, "home-archived");
+  await getButton(page, "Back").click();
+  await getButton(page, /^Members/).click();
+  await page.getByRole("radio", { name: "Deactivated" }).click();
+  await captureScreen(page, "admin-members-empty");
+
+  await page.getByRole("searchbox").fill("Zoe");
+  await getText(page, "No results").waitFor();
+  await captureScreen(page, "admin-members-no-results");
+});
+
+test("no unread notices, mentions or colleagues", async ({ openApp, hqAdmin }) => {
+  const page = await openApp(hqAdmin);
+  await openTab(page, "Notifications");
+  await page.getByRole("radio", { name: "Unread" }).click();
+  await captureScreen(page, "notifications-unread-empty");
+  await page.getByRole("radio", { name: "Mentions" }).click();
+  await captureScreen(page, "notifications-mentions-empty");
+
+  await openPath(page, ["Talk", "New room"]);
+  await pressAndCapture(page, "Create", "new-room-empty");
+});
+
+test("a tag without posts", async ({ openApp, store, employee }) => {
+  const post = await createPost(employee, store, { tagNames: ["Safety"] });
+  const page = await openApp(employee);
+  await openPath(page, ["Tags", "Safety"]);
+  await callApi(employee, "DELETE", `/posts/${post.id}`);
+  await getText(page, "No posts with this tag").waitFor();
+  await captureScreen(page, "tag-feed-empty");
 });

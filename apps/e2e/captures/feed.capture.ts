@@ -1,6 +1,7 @@
+import { createPost } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 const POST_TITLE = "New allergen sheet starts Monday";
 
@@ -9,8 +10,7 @@ test("an employee's feed", async ({ openApp }) => {
   await getText(page, POST_TITLE).waitFor();
   await captureScreen(page, "home");
 
-  await getButton(page, /^To confirm/).click();
-  await captureScreen(page, "to-confirm");
+  await pressAndCapture(page, /^To confirm/, "to-confirm");
 
   await openPost(page, POST_TITLE);
   await captureScreen(page, "post-employee");
@@ -18,8 +18,7 @@ test("an employee's feed", async ({ openApp }) => {
 
 test("the group switcher", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
-  await getButton(page, "Harbor Street, switch group").click();
-  await captureScreen(page, "group-switcher");
+  await pressAndCapture(page, "Harbor Street, switch group", "group-switcher");
 });
 
 test("a manager's post", async ({ openApp }) => {
@@ -30,11 +29,9 @@ test("a manager's post", async ({ openApp }) => {
   await openPost(page, POST_TITLE);
   await captureScreen(page, "post-manager");
 
-  await getButton(page, "Post options").click();
-  await captureScreen(page, "post-menu");
+  await pressAndCapture(page, "Post options", "post-menu");
 
-  await getButton(page, "Delete post").click();
-  await captureScreen(page, "post-delete");
+  await pressAndCapture(page, "Delete post", "post-delete");
 });
 
 test("the editor", async ({ openApp }) => {
@@ -45,19 +42,44 @@ test("the editor", async ({ openApp }) => {
     "The hazelnut syrup now contains milk. Please read the new sheet.",
   );
   await getButton(page, "Add tag").click();
-  await captureScreen(page, "editor-tags");
+  await captureScreen(page, "editor-tags", getButton(page, "Safety"));
 
   await getButton(page, "Safety").click();
   await page.getByRole("switch").click();
-  await getButton(page, /^Confirm by/).click();
-  await captureScreen(page, "editor-due-time");
+  await pressAndCapture(page, /^Confirm by/, "editor-due-time");
 
   await getButton(page, "Done").click();
-  await captureScreen(page, "editor");
+  await captureScreen(page, "editor", getButton(page, /^Confirm by/));
 });
 
 test("an empty feed", async ({ openApp, employee }) => {
   const page = await openApp(employee);
   await getText(page, /^No posts yet/).waitFor();
   await captureScreen(page, "home-empty");
+});
+
+test("an incomplete post", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await getText(page, /^No posts yet/).waitFor();
+  await getButton(page, "Write a post").click();
+  await pressAndCapture(page, "Post", "editor-errors");
+});
+
+test("a post that everyone has confirmed", async ({ openApp, store, manager, employee }) => {
+  const post = await createPost(manager, store, { requiresConfirm: true });
+  const employeePage = await openApp(employee);
+  await openPost(employeePage, post.title);
+  await getButton(employeePage, "I confirmed").click();
+  await getText(employeePage, /^Confirmed today/).waitFor();
+  await captureScreen(employeePage, "post-confirmed");
+
+  const managerPage = await openApp(manager);
+  await openPost(managerPage, post.title);
+  await captureScreen(managerPage, "post-complete");
+
+  await getButton(managerPage, "Post options").click();
+  await getButton(managerPage, "Delete post").click();
+  await getButton(managerPage, "Delete for everyone").click();
+  await getText(managerPage, "Post deleted").waitFor();
+  await captureScreen(managerPage, "toast");
 });

@@ -42,15 +42,12 @@ test("a manager's post", async ({ openApp }) => {
   await captureScreen(page, "longest/home-manager");
 
   await openPath(page, ["Home", "Follow up", LONGEST_NAMES.post]);
-  await page.getByRole("tab", { name: /^Pending/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "longest/confirmations");
-  await getField(page, "Your comment").scrollIntoViewIfNeeded();
-  await captureScreen(page, "longest/comments");
+  await captureScreen(page, "longest/confirmations", page.getByLabel("Pending members"));
+  await captureScreen(page, "longest/comments", getField(page, "Your comment"));
 
   await getButton(page, "Post options").click();
   await pressAndCapture(page, "Edit post", "longest/editor");
-  await getButton(page, /^Confirm by/).scrollIntoViewIfNeeded();
-  await captureScreen(page, "longest/editor-fields");
+  await captureScreen(page, "longest/editor-fields", getButton(page, /^Confirm by/));
 });
 
 test("a prompt", async ({ openApp }) => {

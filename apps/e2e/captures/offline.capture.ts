@@ -4,7 +4,7 @@ import { buildPdf, buildPhoto, pickFiles } from "../support/files";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 import { goOffline, goOnline } from "../support/network";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 const POST_TITLE = "New allergen sheet starts Monday";
 
@@ -17,25 +17,20 @@ test("working offline", async ({ openApp }) => {
   await goOffline(page);
   await captureScreen(page, "editor-offline");
 
-  await getButton(page, "Post").click();
-  await captureScreen(page, "home-offline");
+  await pressAndCapture(page, "Post", "home-offline");
 
   await openPost(page, POST_TITLE);
-  await getButton(page, "I confirmed").click();
-  await captureScreen(page, "post-offline");
+  await pressAndCapture(page, "I confirmed", "post-offline");
 
   await getButton(page, "Back").click();
-  await getButton(page, /^Outbox/).click();
-  await captureScreen(page, "outbox");
+  await pressAndCapture(page, /^Outbox/, "outbox");
 
-  await getButton(page, "Edit").click();
-  await captureScreen(page, "outbox-edit-post");
+  await pressAndCapture(page, "Edit", "outbox-edit-post");
 
   await getButton(page, "Close").click();
   await getButton(page, "Back").click();
   await openTab(page, "Me");
-  await getButton(page, "Sign out").click();
-  await captureScreen(page, "sign-out-unsent");
+  await pressAndCapture(page, "Sign out", "sign-out-unsent");
 });
 
 test("a refused comment", async ({ openApp, store, manager, employee }) => {
@@ -52,20 +47,16 @@ test("a refused comment", async ({ openApp, store, manager, employee }) => {
   await getText(page, /^Couldn't send/).waitFor({ state: "hidden" });
   await captureScreen(page, "outbox-failed");
 
-  await getButton(page, "Edit").click();
-  await captureScreen(page, "outbox-edit");
+  await pressAndCapture(page, "Edit", "outbox-edit");
 
   await getButton(page, "Close").click();
-  await getButton(page, "Discard").click();
-  await captureScreen(page, "outbox-discard");
+  await pressAndCapture(page, "Discard", "outbox-discard");
 
-  await getButton(page, "Discard comment").click();
-  await captureScreen(page, "outbox-empty");
+  await pressAndCapture(page, "Discard comment", "outbox-empty");
 });
 
 test("discarding a draft", async ({ openApp, employee }) => {
   const page = await openApp(employee);
   await fillPost(page, "We're low on oat milk", "Two cartons left.");
-  await getButton(page, "Discard draft").click();
-  await captureScreen(page, "editor-discard-draft");
+  await pressAndCapture(page, "Discard draft", "editor-discard-draft");
 });

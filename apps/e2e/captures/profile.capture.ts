@@ -1,7 +1,7 @@
 import { callApi } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getText, openTab } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 test("the team and a profile", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
@@ -9,8 +9,13 @@ test("the team and a profile", async ({ openApp }) => {
   await getText(page, "Managers").waitFor();
   await captureScreen(page, "team");
 
-  await getButton(page, /Lucía Vega/).click();
-  await captureScreen(page, "profile-sheet");
+  await pressAndCapture(page, /Lucía Vega/, "profile-sheet");
+});
+
+test("the user's own profile", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await getButton(page, /^Team/).click();
+  await pressAndCapture(page, /Ren Sato/, "profile-sheet-own");
 });
 
 test("the Me tab", async ({ openApp }) => {
@@ -18,15 +23,12 @@ test("the Me tab", async ({ openApp }) => {
   await openTab(page, "Me");
   await captureScreen(page, "me");
 
-  await getButton(page, /^Appearance/).click();
-  await captureScreen(page, "me-appearance");
+  await pressAndCapture(page, /^Appearance/, "me-appearance");
 
   await page.getByRole("radio", { name: "System" }).click();
-  await getButton(page, "Edit profile").click();
-  await captureScreen(page, "edit-profile");
+  await pressAndCapture(page, "Edit profile", "edit-profile");
 
-  await getButton(page, /photo$/).click();
-  await captureScreen(page, "edit-profile-photo");
+  await pressAndCapture(page, /photo$/, "edit-profile-photo");
 });
 
 test("private time, with a long name", async ({ openApp, employee }) => {
@@ -37,6 +39,5 @@ test("private time, with a long name", async ({ openApp, employee }) => {
   await openTab(page, "Private time");
   await captureScreen(page, "private-time-presets");
 
-  await getButton(page, /^Tomorrow morning/).click();
-  await captureScreen(page, "me-private-time");
+  await pressAndCapture(page, /^Tomorrow morning/, "me-private-time");
 });

@@ -80,3 +80,22 @@ test("a chosen end of private time", async ({ openApp, employee }) => {
   await openTab(page, "Private time");
   await pressAndCapture(page, "Choose a date and time", "private-time-picker");
 });
+
+test("a change of role", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("grace"));
+  await openPath(page, ["Me", "Admin", "Members", "Aiko Hayashi", "Role"]);
+  await page.getByRole("radio", { name: /^Manager/ }).click();
+  await captureScreen(page, "admin-change-role");
+});
+
+test("withdrawing a help request", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("omar"));
+  await openPath(page, ["Me", "Join a help store", ".*Waiting for approval"]);
+  await pressAndCapture(page, "Withdraw request", "help-withdraw");
+});
+
+test("signing out", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await openTab(page, "Me");
+  await pressAndCapture(page, "Sign out", "sign-out");
+});

@@ -1,14 +1,13 @@
 import { test } from "../support/fixtures";
 import { getButton, getText, openTab } from "../support/locators";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 test("tags", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
   await openTab(page, "Tags");
   await captureScreen(page, "tags");
 
-  await getButton(page, /^Handover/).click();
-  await captureScreen(page, "tag-feed");
+  await pressAndCapture(page, /^Handover/, "tag-feed");
 });
 
 test("a group without tags", async ({ openApp, employee }) => {
@@ -19,15 +18,13 @@ test("a group without tags", async ({ openApp, employee }) => {
 
 test("search", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
-  await getButton(page, "Search posts and files").click();
-  await captureScreen(page, "search");
+  await pressAndCapture(page, "Search posts and files", "search");
 
   await page.getByRole("searchbox").fill("sheet");
   await page.getByRole("article").first().waitFor();
   await captureScreen(page, "search-results");
 
-  await getButton(page, "Tag").click();
-  await captureScreen(page, "search-tag-filter");
+  await pressAndCapture(page, "Tag", "search-tag-filter");
 
   await getButton(page, /^Handover/).click();
   await getText(page, "No results").waitFor();

@@ -1,7 +1,7 @@
 import { readSignInCode } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText } from "../support/locators";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, pressAndCapture } from "../support/screenshots";
 
 test("sign-in", async ({ openApp }) => {
   const email = "ida@example.com";
@@ -22,6 +22,5 @@ test("sign-in", async ({ openApp }) => {
 test("an invite code and empty fields", async ({ openApp }) => {
   const page = await openApp();
   await getButton(page, "I have an invite code").click();
-  await getButton(page, "Send me a code").click();
-  await captureScreen(page, "sign-in-invite");
+  await pressAndCapture(page, "Send me a code", "sign-in-invite");
 });

@@ -48,12 +48,10 @@ for (const screen of DEMO_SCREENS) {
     await openScreen(page, screen);
 
     if (screen.endpoint) {
-      await getSkeleton(page).scrollIntoViewIfNeeded();
-      await captureVariants(page, `states/${screen.name}-loading`);
+      await captureVariants(page, `states/${screen.name}-loading`, getSkeleton(page));
 
       failRequests();
-      await getButton(page, "Retry").scrollIntoViewIfNeeded();
-      await captureVariants(page, `states/${screen.name}-error`);
+      await captureVariants(page, `states/${screen.name}-error`, getButton(page, "Retry"));
 
       await page.unrouteAll();
       await getButton(page, "Retry").click();

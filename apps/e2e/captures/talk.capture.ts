@@ -4,22 +4,20 @@ import { test } from "../support/fixtures";
 import { getButton, getField, getText, openTab } from "../support/locators";
 import { goOffline } from "../support/network";
 import { createMessages, openRoom, pressAndHold, sendText } from "../support/rooms";
-import { captureScreen, signInAsDemoUser } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 test("an employee's rooms", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("ren"));
   await openRoom(page, "Lucía Vega");
   await getField(page, "Your message").fill("Could you show me the");
-  await getButton(page, "Back").click();
-  await captureScreen(page, "talk");
+  await pressAndCapture(page, "Back", "talk");
 
   await openRoom(page);
   await captureScreen(page, "room");
 
   await pressAndHold(getText(page, "I'll bring the crates at 7."));
   await captureScreen(page, "message-menu");
-  await getButton(page, "Delete").click();
-  await captureScreen(page, "message-delete");
+  await pressAndCapture(page, "Delete", "message-delete");
   await getButton(page, "Cancel").click();
 
   await pressAndHold(getText(page, "The mugs go in last, please."));
@@ -48,8 +46,7 @@ test("finding people", async ({ openApp }) => {
 test("a creator's room details", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("maya"));
   await openRoom(page);
-  await getButton(page, "Room details").click();
-  await captureScreen(page, "room-details");
+  await pressAndCapture(page, "Room details", "room-details");
 
   for (const [buttonName, screenName, closeName] of [
     ["Photos and files", "room-files", "Back"],
@@ -58,8 +55,7 @@ test("a creator's room details", async ({ openApp }) => {
     ["Remove Tom Becker", "room-remove-member", "Cancel"],
     ["Leave room", "room-leave", "Cancel"],
   ]) {
-    await getButton(page, buttonName).click();
-    await captureScreen(page, screenName);
+    await pressAndCapture(page, buttonName, screenName);
     await getButton(page, closeName).click();
   }
 });
@@ -80,10 +76,8 @@ test("empty, long, failed and offline", async ({ openApp, hqAdmin, store, employ
   await createMember(hqAdmin, store, "manager", "Maya Okafor");
   const room = await callApi(employee, "POST", "/rooms", { memberIds: [manager.id] });
   await page.goto("/");
-  await getButton(page, "Manager, Message").click();
-  await captureScreen(page, "choose-manager");
-  await getButton(page, /^Maximiliane/).click();
-  await captureScreen(page, "room-empty");
+  await pressAndCapture(page, "Manager, Message", "choose-manager");
+  await pressAndCapture(page, /^Maximiliane/, "room-empty");
 
   await createMessages(manager, room.id, "明日は棚卸です。".repeat(4), "x".repeat(80));
   await sendText(page, "Do we need the card reader too?");

@@ -1,6 +1,6 @@
 import { resolve } from "node:path";
 
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { type Account, signInAs } from "./api";
 import { expect } from "./fixtures";
@@ -48,12 +48,16 @@ export function getSkeleton(page: Page) {
   return page.getByRole("progressbar", { name: "Loading", exact: true }).first();
 }
 
-/** Saves the current screen in each of `VARIANTS`, then restores the first. */
-export async function captureVariants(page: Page, name: string) {
+/** Saves the screen in each of `VARIANTS`, scrolled to `target`, then restores the first variant. */
+export async function captureVariants(page: Page, name: string, target?: Locator) {
   await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await waitUntilIdle(page);
+    if (target) {
+      await target.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
+      await waitUntilIdle(page);
+    }
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.colorScheme}-${variant.viewport.width}/${name}.png`,
       style: ".status-bar { display: none }",
@@ -67,9 +71,9 @@ export async function waitUntilLoaded(page: Page) {
   await getSkeleton(page).waitFor({ state: "hidden" });
 }
 
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, target?: Locator) {
   await waitUntilLoaded(page);
-  await captureVariants(page, name);
+  await captureVariants(page, name, target);
 }
 
 export async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
