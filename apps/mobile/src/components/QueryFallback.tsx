@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
 import LockIcon from "lucide-react-native/icons/lock";
 
@@ -11,13 +12,29 @@ export interface QueryStatus {
   refetch: () => unknown;
 }
 
+interface QueryFallbackProps {
+  query: QueryStatus;
+  /** Leaves content that the user may not see. Defaults to closing the screen. */
+  onClose?: () => void;
+}
+
 /** What a screen shows while `query` has no data: skeleton rows, or the error with Retry. */
-export function QueryFallback({ query }: { query: QueryStatus }) {
+export function QueryFallback({ query, onClose }: QueryFallbackProps) {
+  const navigation = useNavigation();
   if (!query.error || query.isFetching) return <SkeletonRows />;
 
   const message = getErrorMessage(query.error);
   if (isNotFoundError(query.error) || isForbiddenError(query.error)) {
-    return <EmptyView icon={LockIcon} tone="slate" title="Not available" message={message} />;
+    const onPress = onClose ?? (navigation.canGoBack() ? navigation.goBack : undefined);
+    return (
+      <EmptyView
+        icon={LockIcon}
+        tone="slate"
+        title="Not available"
+        message={message}
+        action={onPress && { label: "Go back", onPress }}
+      />
+    );
   }
   return (
     <EmptyView

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../theme/useTheme";
 import { Button } from "./Button";
@@ -34,6 +35,7 @@ export function QueryList<Item extends { id: string }>({
   ...listProps
 }: QueryListProps<Item>) {
   const { colors } = useTheme();
+  const footerHeight = FLOATING_BUTTON_CLEARANCE + useSafeAreaInsets().bottom;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList(): Promise<void> {
@@ -68,12 +70,14 @@ export function QueryList<Item extends { id: string }>({
       contentContainerStyle={styles.content}
       ListEmptyComponent={emptyView}
       ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
-          {query.isFetchNextPageError && (
-            <Button label="Load more" variant="secondary" size="small" onPress={loadNextPage} />
-          )}
-        </View>
+        items.length === 0 && !query.hasNextPage ? null : (
+          <View style={[styles.footer, { height: footerHeight }]}>
+            {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
+            {query.isFetchNextPageError && (
+              <Button label="Load more" variant="secondary" size="small" onPress={loadNextPage} />
+            )}
+          </View>
+        )
       }
       {...listProps}
     />
@@ -82,5 +86,5 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  footer: { height: FLOATING_BUTTON_CLEARANCE, alignItems: "center", justifyContent: "center" },
+  footer: { alignItems: "center", justifyContent: "center" },
 });

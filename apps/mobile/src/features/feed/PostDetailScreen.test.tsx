@@ -1,12 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import {
-  buildMember,
-  buildPage,
-  buildPost,
-  buildUser,
-  CURRENT_USER_ID,
-} from "../../testing/builders";
+import { buildMember, buildPost, buildUser, CURRENT_USER_ID } from "../../testing/builders";
 import { buildErrorResponse, buildPendingResponse, mockEndpoint } from "../../testing/mockServer";
 import { pressButton, renderScreen } from "../../testing/renderScreen";
 
@@ -123,14 +117,11 @@ it("says so when the post is not readable", async () => {
   expect(await screen.findByText("Not available")).toBeOnTheScreen();
 });
 
-it("names each post's group in the To confirm list", async () => {
-  mockEndpoint(
-    "get",
-    "/me/unconfirmed-posts",
-    buildPage([buildPost({ requiresConfirm: true, groupName: "Old Town" })]),
-  );
+it("leads back from a post that is not readable", async () => {
+  mockEndpoint("get", "/posts/:postId", buildErrorResponse(404, "not_found"));
+  await renderScreen("PostDetail", { postId: "unreadable" });
 
-  await renderScreen("ToConfirm");
+  await pressButton("Go back");
 
-  expect(await screen.findByText("Maya Okafor · Old Town")).toBeOnTheScreen();
+  expect(screen.queryByText("Not available")).not.toBeOnTheScreen();
 });

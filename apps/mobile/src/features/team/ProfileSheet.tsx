@@ -35,7 +35,7 @@ function ProfileContent({ subject, onClose }: { subject: ProfileSubject; onClose
   const profile = profileQuery.currentData;
   const user = profile ?? ("role" in subject ? subject : undefined);
   const isActive = profile?.isActive ?? true;
-  if (!user) return <QueryFallback query={profileQuery} />;
+  if (!user) return <QueryFallback query={profileQuery} onClose={onClose} />;
 
   return (
     <View style={styles.content}>

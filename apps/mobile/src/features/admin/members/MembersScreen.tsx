@@ -41,6 +41,10 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
     searchText,
   });
   const members = usePageItems(membersQuery);
+  const inviteAction = {
+    label: "Invite",
+    onPress: () => navigation.navigate("NewInvite", { store }),
+  };
 
   function renderEmptyView(): ReactElement {
     if (searchText) return <NoResultsView searchText={searchText} onClear={clearSearch} />;
@@ -59,6 +63,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
         icon={UsersRoundIcon}
         title="Nobody here yet"
         message="People appear here once they've joined with an invite code."
+        action={inviteAction}
       />
     );
   }
@@ -97,13 +102,8 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
         )}
         emptyView={renderEmptyView()}
       />
-      {members && (
-        <FloatingButton
-          icon={UserRoundPlusIcon}
-          label="Invite"
-          showsLabel
-          onPress={() => navigation.navigate("NewInvite", { store })}
-        />
+      {!!members?.length && (
+        <FloatingButton icon={UserRoundPlusIcon} showsLabel {...inviteAction} />
       )}
     </Screen>
   );
