@@ -9,8 +9,8 @@ it.each([
   ["2027-01-08T23:59", "yesterday"],
   ["2027-01-10T00:00", "tomorrow"],
   ["2027-01-06T09:00", "Wednesday"],
-  ["2027-01-02T09:00", "2 Jan"],
-  ["2026-12-24T09:00", "24 Dec 2026"],
+  ["2027-01-02T09:00", "2\u00a0Jan"],
+  ["2026-12-24T09:00", "24\u00a0Dec 2026"],
 ])("formats the day of %s as %s", (date, expectedText) => {
   expect(formatDay(date)).toBe(expectedText);
 });

@@ -22,7 +22,8 @@ export function formatDay(date: DateInput): string {
   if (Math.abs(dayOffset) < DAYS_PER_WEEK) {
     return ADJACENT_DAY_NAMES[dayOffset] ?? format(date, "EEEE");
   }
-  return format(date, isThisYear(date) ? "d MMM" : "d MMM yyyy");
+  // The no-break space keeps the day and the month on one line.
+  return format(date, isThisYear(date) ? "d\u00a0MMM" : "d\u00a0MMM yyyy");
 }
 
 /** "today, 17:00". For use inside a sentence. */
