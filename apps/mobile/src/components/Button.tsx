@@ -68,7 +68,17 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
-  regular: { minHeight: 50, paddingHorizontal: spacing.xl, borderRadius: radius.control },
-  small: { minHeight: 36, paddingHorizontal: spacing.md + 2, borderRadius: radius.avatar },
+  regular: {
+    minHeight: 50,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radius.control,
+  },
+  small: {
+    minHeight: 36,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md + 2,
+    borderRadius: radius.avatar,
+  },
   label: { flexShrink: 1 },
 });

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
   text: { flexShrink: 1 },

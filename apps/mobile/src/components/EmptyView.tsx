@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import type { ToneName } from "../theme/themes";
@@ -25,7 +25,12 @@ export function EmptyView({ icon, tone = "primarySolid", title, message, action 
   const isNarrow = useIsNarrowScreen();
 
   return (
-    <View style={styles.container}>
+    // Large text or an open keyboard can leave too little height for the action.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View aria-hidden style={[styles.picture, isNarrow && styles.smallPicture]}>
         <View style={[styles.card, styles.backCard]} />
         <View style={[styles.card, styles.frontCard]}>
@@ -53,7 +58,7 @@ export function EmptyView({ icon, tone = "primarySolid", title, message, action 
           <Button {...action} />
         </View>
       )}
-    </View>
+    </ScrollView>
   );
 }
 

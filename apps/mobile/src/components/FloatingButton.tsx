@@ -4,7 +4,7 @@ import { useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
-import { spacing } from "../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -31,7 +31,7 @@ export function FloatingButton({ icon, label, showsLabel = false, onPress }: Flo
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, { marginBottom }]}>
       <Icon icon={icon} size={22} color="onPrimary" />
       {showsLabel && (
-        <Text weight="semibold" color="onPrimary">
+        <Text weight="semibold" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {label}
         </Text>
       )}

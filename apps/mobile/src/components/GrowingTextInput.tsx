@@ -13,7 +13,7 @@ export interface GrowingTextInputProps extends Omit<TextInputProps, "style" | "m
   style?: StyleProp<ViewStyle>;
 }
 
-/** A multiline input that takes its height from an invisible copy of `value`. */
+/** A multiline input that takes its height from an invisible copy of its text. */
 export function GrowingTextInput({
   variant = "bodyLarge",
   value,
@@ -34,6 +34,7 @@ export function GrowingTextInput({
       }
     >
       <Text aria-hidden variant={variant} textBreakStrategy="simple" style={styles.sizer}>
+        {value === "" && props.placeholder}
         {isScrollable ? value : highlightedValue}{" "}
       </Text>
       <TextInput

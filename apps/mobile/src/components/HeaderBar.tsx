@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CompactTextProvider } from "../theme/CompactTextProvider";
 import { createStyles } from "../theme/createStyles";
 import { MIN_TOUCH_SIZE, spacing } from "../theme/tokens";
 
@@ -17,8 +18,10 @@ export function HeaderBar({ children, below }: HeaderBarProps) {
 
   return (
     <View style={[styles.bar, { paddingTop }]}>
-      <View style={styles.row}>{children}</View>
-      {below && <View style={styles.below}>{below}</View>}
+      <CompactTextProvider>
+        <View style={styles.row}>{children}</View>
+        {below && <View style={styles.below}>{below}</View>}
+      </CompactTextProvider>
     </View>
   );
 }

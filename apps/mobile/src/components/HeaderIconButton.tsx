@@ -1,17 +1,7 @@
 import type { ComponentProps } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "./IconButton";
 
-/** An icon button whose glyph, not its touch area, lines up with the header's margin. */
 export function HeaderIconButton(props: Omit<ComponentProps<typeof IconButton>, "color">) {
-  return (
-    <View style={styles.container}>
-      <IconButton {...props} color="onHeader" />
-    </View>
-  );
+  return <IconButton {...props} color="onHeader" isFlush />;
 }
-
-const styles = StyleSheet.create({
-  container: { marginHorizontal: -10 },
-});

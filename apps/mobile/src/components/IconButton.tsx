@@ -10,15 +10,17 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Aligns the glyph, not the touch area, with the margin of the row. */
+  isFlush?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, color, isFlush = false }: IconButtonProps) {
   return (
     <PaperIconButton
       icon={() => <Icon icon={icon} size={22} color={color} />}
       accessibilityLabel={label}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isFlush && styles.flushButton]}
     />
   );
 }
@@ -30,4 +32,5 @@ const styles = StyleSheet.create({
     margin: 0,
     borderRadius: radius.control,
   },
+  flushButton: { marginHorizontal: -10 },
 });

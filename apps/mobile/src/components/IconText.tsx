@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { type ColorName, spacing } from "../theme/tokens";
 import { Icon } from "./Icon";
@@ -15,7 +15,7 @@ interface IconTextProps {
 export function IconText({ icon, text, color = "onSurfaceMuted" }: IconTextProps) {
   return (
     <View style={styles.row}>
-      <Icon icon={icon} size={14} color={color} />
+      <Icon icon={icon} size={14 * PixelRatio.getFontScale()} color={color} />
       <Text variant="caption" color={color} style={styles.text}>
         {text}
       </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type AccessibilityProps, StyleSheet, View } from "react-native";
+import { type AccessibilityProps, PixelRatio, StyleSheet, View } from "react-native";
 
 import { type ColorName, spacing } from "../theme/tokens";
 import { Text, type TextProps } from "./Text";
@@ -12,6 +12,8 @@ export interface ListRowProps extends AccessibilityProps {
   subtitle?: string;
   subtitleColor?: ColorName;
   leading?: ReactNode;
+  /** A value or label beside the texts. It moves below them when they need the width. */
+  accessory?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -24,23 +26,29 @@ export function ListRow({
   subtitle,
   subtitleColor = "onSurfaceMuted",
   leading,
+  accessory,
   trailing,
   ...containerProps
 }: ListRowProps) {
+  // Two lines of enlarged text would hold only a few words.
+  const maxLineCount = PixelRatio.getFontScale() > 1 ? undefined : 2;
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
     <Container {...containerProps} style={styles.row}>
       {leading}
-      <View style={styles.texts}>
-        <Text weight={titleWeight} color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="bodySmall" color={subtitleColor} numberOfLines={2}>
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text weight={titleWeight} color={titleColor} numberOfLines={maxLineCount}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="bodySmall" color={subtitleColor} numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {accessory}
       </View>
       {trailing}
     </Container>
@@ -56,5 +64,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + 2,
   },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -41,13 +41,15 @@ export function MenuRow({
       titleColor={color}
       titleWeight="medium"
       leading={<Icon icon={icon} color={color} />}
+      accessory={
+        !!value && (
+          <Text variant="bodySmall" color="onSurfaceMuted">
+            {value}
+          </Text>
+        )
+      }
       trailing={
         <>
-          {!!value && (
-            <Text variant="bodySmall" color="onSurfaceMuted">
-              {value}
-            </Text>
-          )}
           <CountBadge count={badgeCount} tone="warningSolid" />
           {isSelected && <Icon icon={CheckIcon} color="primary" />}
           {trailingIcon && <Icon icon={trailingIcon} size={18} color="onSurfaceMuted" />}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { type ColorName, radius, spacing } from "../theme/tokens";
+import { useHasLargeText } from "../theme/useHasLargeText";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -19,9 +20,10 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const flexDirection = useHasLargeText() ? "column" : "row";
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, { flexDirection }]}>
       {segments.map(({ value, label, icon, selectedColor = "onSurface" }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? selectedColor : "onSurfaceMuted";
@@ -32,7 +34,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             hitSlop={spacing.xs}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              flexDirection === "row" && styles.rowSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             {icon && <Icon icon={icon} size={16} color={color} />}
             <Text weight="semibold" color={color} align="center" style={styles.label}>
@@ -47,20 +53,20 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyles(({ colors, dark }) => ({
   track: {
-    flexDirection: "row",
     padding: 3,
     borderRadius: radius.control,
     backgroundColor: dark ? colors.background : colors.surfaceVariant,
   },
   segment: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs + 2,
     minHeight: 36,
+    paddingVertical: spacing.xs,
     borderRadius: radius.avatar,
   },
+  rowSegment: { flex: 1 },
   selectedSegment: {
     borderWidth: 1,
     borderColor: colors.outline,

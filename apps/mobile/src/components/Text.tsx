@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode } from "react";
 import type { TextProps as NativeTextProps } from "react-native";
 import { Text as PaperText } from "react-native-paper";
 
+import { useMaxFontScale } from "../theme/CompactTextProvider";
 import { type ColorName, fontFamilies, typography } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -22,10 +23,12 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const fontFamily = weight ? fontFamilies[weight] : typography[variant].fontFamily;
 
   return (
     <PaperText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[typography[variant], { fontFamily, color: colors[color], textAlign: align }, style]}
     />

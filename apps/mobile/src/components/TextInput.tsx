@@ -1,10 +1,11 @@
-import type { Ref } from "react";
+import { type Ref } from "react";
 import {
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
 
+import { useMaxFontScale } from "../theme/CompactTextProvider";
 import { typography } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -16,6 +17,7 @@ export interface TextInputProps extends NativeTextInputProps {
 /** A borderless input in the theme's type and colors. */
 export function TextInput({ variant = "bodyLarge", style, ...props }: TextInputProps) {
   const { colors, dark } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const { lineHeight, ...font } = typography[variant];
 
   return (
@@ -23,6 +25,7 @@ export function TextInput({ variant = "bodyLarge", style, ...props }: TextInputP
       placeholderTextColor={colors.onSurfaceMuted}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? "dark" : "light"}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       // iOS misplaces the text of a single-line input that has a line height.
       style={[

@@ -82,7 +82,7 @@ export const radius = { chip: 6, avatar: 10, control: 12, card: 14, sheet: 20, p
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** The text scale limit inside controls that cannot grow, such as badges and the tab bar. */
+/** The text scale limit where text cannot wrap or scroll, such as in a header. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 // Each weight is its own family, because Android does not select a loaded font by `fontWeight`.

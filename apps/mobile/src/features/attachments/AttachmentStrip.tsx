@@ -39,6 +39,7 @@ export function AttachmentStrip({ files, onRemove, onAdd }: AttachmentStripProps
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.strip}
     >
       {files.map((file) => (
@@ -104,7 +105,9 @@ function DocumentSummary({ file }: { file: DraftFile }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { gap: spacing.sm },
+  // Extends over the screen's margins, so that tiles scroll out at its edges.
+  scrollView: { marginHorizontal: -spacing.lg },
+  strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   tile: {
     minWidth: TILE_SIZE,
     height: TILE_SIZE,

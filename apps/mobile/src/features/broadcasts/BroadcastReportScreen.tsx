@@ -26,7 +26,7 @@ export function BroadcastReportScreen({ route }: StaticScreenProps<{ broadcastId
 
   if (!report) {
     return (
-      <Screen header={<ScreenHeader title="Broadcast" />}>
+      <Screen background="background" header={<ScreenHeader title="Broadcast" />}>
         <QueryFallback query={query} />
       </Screen>
     );

@@ -83,6 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexWrap: "wrap",
     alignItems: "baseline",
     columnGap: spacing.xs + 2,
+    marginRight: spacing.sm,
   },
   name: { flexShrink: 1 },
 }));

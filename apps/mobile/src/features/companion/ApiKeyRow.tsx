@@ -28,6 +28,7 @@ export function ApiKeyRow({ apiKey }: { apiKey: ApiKeyResponse }) {
             icon={TrashIcon}
             label={`Revoke ${apiKey.name}`}
             color="error"
+            isFlush
             onPress={() => setIsSheetOpen(true)}
           />
         }

@@ -1,5 +1,5 @@
 import CalendarIcon from "lucide-react-native/icons/calendar";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { SurveyCategory, SurveySummary } from "../../api/schema";
 import { Card } from "../../components/Card";
@@ -8,6 +8,8 @@ import { Text } from "../../components/Text";
 import { radius, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { formatScore } from "./formatScore";
+
+const MIN_HIGHLIGHT_WIDTH = 90;
 
 /** The survey period, with the highest and lowest category unless all scores are equal. */
 export function SurveyOverviewCard({ summary }: { summary: SurveySummary }) {
@@ -45,8 +47,9 @@ interface ScoreHighlightProps {
 
 function ScoreHighlight({ label, category, color }: ScoreHighlightProps) {
   const backgroundColor = useTheme().tones[color].background;
+  const flexBasis = MIN_HIGHLIGHT_WIDTH * PixelRatio.getFontScale();
   return (
-    <View accessible role="summary" style={[styles.highlight, { backgroundColor }]}>
+    <View accessible role="summary" style={[styles.highlight, { backgroundColor, flexBasis }]}>
       <Text variant="caption" color={color}>
         {label}
       </Text>
@@ -64,6 +67,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md + 2, padding: spacing.lg },
   period: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   periodTexts: { flex: 1 },
-  highlights: { flexDirection: "row", gap: spacing.sm },
-  highlight: { flex: 1, padding: spacing.md, borderRadius: radius.control },
+  highlights: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  highlight: { flexGrow: 1, flexShrink: 1, padding: spacing.md, borderRadius: radius.control },
 });

@@ -1,6 +1,6 @@
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import type { PropsWithChildren } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { ConfirmationProgress } from "../../api/schema";
 import { Card } from "../../components/Card";
@@ -10,6 +10,8 @@ import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
 import { describeProgress, getConfirmedPercent } from "../posts/confirmationRules";
 import { DueTime } from "../posts/DueTime";
+
+const MIN_TEXT_WIDTH = 112;
 
 interface ProgressCardProps extends PropsWithChildren {
   progress: ConfirmationProgress;
@@ -25,7 +27,7 @@ export function ProgressCard({ progress, dueAt, children }: ProgressCardProps) {
     <Card>
       <View style={styles.content}>
         <ProgressRing percent={percent} label="Confirmation rate" />
-        <View style={styles.lines}>
+        <View style={[styles.lines, { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() }]}>
           <Text variant="title">{describeProgress(progress)}</Text>
           {isComplete && (
             <IconText icon={CircleCheckIcon} text="This reached everyone" color="primary" />
@@ -39,6 +41,12 @@ export function ProgressCard({ progress, dueAt, children }: ProgressCardProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.lg },
-  lines: { flex: 1, gap: spacing.xs },
+  content: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  lines: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { Icon } from "../../components/Icon";
 import { SwitchRow } from "../../components/SwitchRow";
 import { formatTime } from "../../lib/dates";
 import { formatPersonCount } from "../../lib/text";
+import { CompactTextProvider } from "../../theme/CompactTextProvider";
 import { spacing } from "../../theme/tokens";
 
 interface RemindAllButtonProps {
@@ -27,13 +28,15 @@ export function RemindAllButton({ audience, isSending, onRemind }: RemindAllButt
     <View>
       {privateCount > 0 && (
         <View style={styles.switchRow}>
-          <SwitchRow
-            title={`Skip ${formatPersonCount(privateCount)} on private time`}
-            titleWeight="regular"
-            leading={<Icon icon={MoonIcon} size={18} color="privateTime" />}
-            value={skipPrivateTime}
-            onValueChange={setSkipPrivateTime}
-          />
+          <CompactTextProvider>
+            <SwitchRow
+              title={`Skip ${formatPersonCount(privateCount)} on private time`}
+              titleWeight="regular"
+              leading={<Icon icon={MoonIcon} size={18} color="privateTime" />}
+              value={skipPrivateTime}
+              onValueChange={setSkipPrivateTime}
+            />
+          </CompactTextProvider>
         </View>
       )}
       <Button

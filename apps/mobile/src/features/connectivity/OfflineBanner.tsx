@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Text } from "../../components/Text";
-import { spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { selectIsOnline } from "./connectivitySlice";
 
@@ -15,7 +15,12 @@ export function OfflineBanner({ text = "Offline – showing saved posts" }: { te
   return (
     <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: background }]}>
       <CloudOffIcon size={15} color={foreground} />
-      <Text variant="bodySmall" weight="medium" style={[styles.text, { color: foreground }]}>
+      <Text
+        variant="bodySmall"
+        weight="medium"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.text, { color: foreground }]}
+      >
         {text}
       </Text>
     </View>

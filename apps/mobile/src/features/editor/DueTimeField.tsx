@@ -12,11 +12,13 @@ import { Text } from "../../components/Text";
 import { DateTimeSheet } from "../../device/DateTimeSheet";
 import { formatDayAndTime } from "../../lib/dates";
 import { capitalizeText } from "../../lib/text";
+import { useHasLargeText } from "../../theme/useHasLargeText";
 import type { PostFormValues } from "./postForm";
 
 export function DueTimeField() {
   const { field } = useController<PostFormValues, "confirmDueAt">({ name: "confirmDueAt" });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const dueAt = field.value;
 
   function removeDueTime(): void {
@@ -28,15 +30,13 @@ export function DueTimeField() {
     <>
       <ListRow
         title="Confirm by"
-        leading={<IconTile icon={ClockIcon} tone="slate" size={36} />}
-        trailing={
-          <>
-            <Text color="onSurfaceVariant">
-              {dueAt ? capitalizeText(formatDayAndTime(dueAt)) : "Any time"}
-            </Text>
-            <RowChevron />
-          </>
+        leading={!hasLargeText && <IconTile icon={ClockIcon} tone="slate" size={36} />}
+        accessory={
+          <Text color="onSurfaceVariant">
+            {dueAt ? capitalizeText(formatDayAndTime(dueAt)) : "Any time"}
+          </Text>
         }
+        trailing={<RowChevron />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -5,6 +5,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { createStyles } from "../../theme/createStyles";
 import { type ColorName, radius, spacing } from "../../theme/tokens";
+import { useHasLargeText } from "../../theme/useHasLargeText";
 import { useIsNarrowScreen } from "../../theme/useIsNarrowScreen";
 
 interface ShortcutCardProps {
@@ -19,12 +20,13 @@ interface ShortcutCardProps {
 export function ShortcutCard({ icon, title, detail, highlightColor, onPress }: ShortcutCardProps) {
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
-      style={[styles.card, isNarrow && styles.narrowCard]}
+      style={[styles.card, isNarrow && styles.narrowCard, hasLargeText && styles.largeTextCard]}
     >
       <Icon icon={icon} color={highlightColor ?? "onSurface"} />
       <Text variant={isNarrow ? "caption" : "label"} weight="semibold" style={styles.title}>
@@ -47,6 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   narrowCard: { minWidth: 0, alignItems: "center", paddingLeft: 3, paddingRight: 3 },
+  largeTextCard: { paddingLeft: spacing.md, paddingRight: spacing.md },
   title: { marginTop: spacing.xs + 2, letterSpacing: -0.2 },
   detail: { letterSpacing: -0.2 },
 }));

@@ -16,8 +16,9 @@ import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../device/appServices";
 import { formatDay } from "../../lib/dates";
 import { formatCount } from "../../lib/text";
+import { CompactTextProvider } from "../../theme/CompactTextProvider";
 import { createStyles } from "../../theme/createStyles";
-import { radius, spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, radius, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { groupSelected } from "./currentGroupSlice";
@@ -68,7 +69,13 @@ export function GroupSwitcher({ onClose, children }: PropsWithChildren<{ onClose
       {isOpen && !dark && <StatusBar style="dark" />}
       <View style={styles.organization}>
         <Logo size={36} />
-        <Text role="heading" variant="headline" numberOfLines={2} style={styles.organizationName}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.organizationName}
+        >
           {user?.orgName}
         </Text>
       </View>
@@ -86,18 +93,20 @@ export function GroupSwitcher({ onClose, children }: PropsWithChildren<{ onClose
         {children}
       </ScrollView>
       <View style={styles.footer}>
-        <MenuRow
-          icon={HandshakeIcon}
-          title="Join a help store"
-          trailingIcon={null}
-          onPress={() => openScreen("JoinHelpStore")}
-        />
-        <MenuRow
-          icon={PlusIcon}
-          title="New free group"
-          trailingIcon={null}
-          onPress={() => openScreen("NewFreeGroup")}
-        />
+        <CompactTextProvider>
+          <MenuRow
+            icon={HandshakeIcon}
+            title="Join a help store"
+            trailingIcon={null}
+            onPress={() => openScreen("JoinHelpStore")}
+          />
+          <MenuRow
+            icon={PlusIcon}
+            title="New free group"
+            trailingIcon={null}
+            onPress={() => openScreen("NewFreeGroup")}
+          />
+        </CompactTextProvider>
       </View>
     </View>
   );

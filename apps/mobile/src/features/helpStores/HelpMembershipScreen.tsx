@@ -3,7 +3,6 @@ import HandshakeIcon from "lucide-react-native/icons/handshake";
 import HourglassIcon from "lucide-react-native/icons/hourglass";
 import LogOutIcon from "lucide-react-native/icons/log-out";
 import { type ReactElement, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 
 import type { HelpMembership } from "../../api/schema";
 import { BottomBar } from "../../components/BottomBar";
@@ -70,24 +69,23 @@ function OpenMembership({ membership }: { membership: HelpMembership }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        {isPending ? (
-          <EmptyView
-            icon={HourglassIcon}
-            tone="orange"
-            title={`Waiting for ${membership.groupName}`}
-            message={`You asked to help until ${lastDay}. We'll tell you as soon as a manager answers.`}
-            action={{ label: "Done", onPress: navigation.goBack }}
-          />
-        ) : (
-          <EmptyView
-            icon={HandshakeIcon}
-            title={`You're helping at ${membership.groupName}`}
-            message={`You can read and post there until ${lastDay}.`}
-            action={{ label: "Open the store", onPress: () => openGroup(membership.groupId) }}
-          />
-        )}
-      </ScrollView>
+      {isPending ? (
+        <EmptyView
+          icon={HourglassIcon}
+          tone="orange"
+          title={`Waiting for ${membership.groupName}`}
+          message={`You asked to help until ${lastDay}. We'll tell you as soon as a manager answers.`}
+          action={{ label: "Done", onPress: navigation.goBack }}
+        />
+      ) : (
+        <EmptyView
+          icon={HandshakeIcon}
+          title={`You're helping at ${membership.groupName}`}
+          message={`You can read and post there until ${lastDay}.`}
+          action={{ label: "Open the store", onPress: () => openGroup(membership.groupId) }}
+        />
+      )}
+
       <BottomBar>
         <Button
           label={isPending ? "Withdraw request" : "Stop helping"}
@@ -108,7 +106,3 @@ function OpenMembership({ membership }: { membership: HelpMembership }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

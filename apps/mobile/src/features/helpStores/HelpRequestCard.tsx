@@ -1,3 +1,4 @@
+import StoreIcon from "lucide-react-native/icons/store";
 import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +7,7 @@ import type { HelpMembership } from "../../api/schema";
 import { Button } from "../../components/Button";
 import { ButtonPair } from "../../components/ButtonPair";
 import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { MutationPrompt } from "../../components/MutationPrompt";
 import { showToast } from "../../components/toast";
@@ -34,8 +36,13 @@ export function HelpRequestCard({ request }: { request: HelpMembership }) {
       <Card>
         <ListRow
           title={user.displayName}
-          subtitle={`Asks to help at ${groupName}\nFrom ${request.homeStoreName}`}
+          subtitle={`From ${request.homeStoreName}`}
           leading={<UserAvatar user={user} size={40} />}
+        />
+        <ListRow
+          title={`Asks to help at ${groupName}`}
+          titleWeight="medium"
+          leading={<Icon icon={StoreIcon} />}
         />
         <LastDayRow expiresAt={expiresAt} onChange={setChosenExpiresAt} />
         <View style={styles.buttons}>

@@ -5,7 +5,7 @@ import { Text } from "../../components/Text";
 import { TileRow } from "../../components/TileRow";
 import { formatShortTimestamp } from "../../lib/dates";
 import { createStyles } from "../../theme/createStyles";
-import { radius, spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, radius, spacing } from "../../theme/tokens";
 import { getDefaultHeadline, NOTICE_ICONS } from "./noticeTypes";
 import { presentSource } from "./sources/presentSource";
 
@@ -26,7 +26,7 @@ export function NoticeRow({ notice, onPress }: { notice: NoticeResponse; onPress
       subtitle={detail}
       trailing={
         <View style={styles.marks}>
-          <Text variant="caption" color="onSurfaceMuted">
+          <Text variant="caption" color="onSurfaceMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatShortTimestamp(notice.createdAt)}
           </Text>
           {!notice.read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}

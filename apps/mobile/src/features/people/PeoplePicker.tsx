@@ -10,6 +10,7 @@ import { QueryList } from "../../components/QueryList";
 import { RoundCheck } from "../../components/RoundCheck";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { Text } from "../../components/Text";
+import { CompactTextProvider } from "../../theme/CompactTextProvider";
 import { spacing } from "../../theme/tokens";
 import { UserRow } from "../users/UserRow";
 import { type PeopleFilter, useSearchPeopleInfiniteQuery } from "./peopleApi";
@@ -56,7 +57,7 @@ export function PeoplePicker({
           Already in
         </Text>
       );
-      return <UserRow user={person} subtitle={subtitle} trailing={memberLabel} />;
+      return <UserRow user={person} subtitle={subtitle} accessory={memberLabel} />;
     }
 
     const isSelected = selectedPeople.some(({ id }) => id === person.id);
@@ -76,7 +77,7 @@ export function PeoplePicker({
     <>
       <View style={styles.header}>
         <SelectedPeopleField {...inputProps} people={selectedPeople} onRemove={removePerson} />
-        {note}
+        <CompactTextProvider>{note}</CompactTextProvider>
       </View>
       <QueryList
         key={searchText}

@@ -72,5 +72,11 @@ export const PostRow = memo(function PostRow({ searchText, ...props }: PostRowPr
 
 const useStyles = createStyles(({ colors }) => ({
   row: { padding: spacing.lg, borderBottomWidth: 1, borderColor: colors.outline },
-  marks: { flexDirection: "row", gap: spacing.md, marginLeft: "auto" },
+  marks: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    columnGap: spacing.md,
+    marginLeft: "auto",
+  },
 }));

@@ -20,6 +20,12 @@ export function ProgressLine({ progress }: { progress: ConfirmationProgress }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  bar: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  bar: { flexGrow: 1, flexBasis: 64 },
 });

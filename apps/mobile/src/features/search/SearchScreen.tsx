@@ -5,7 +5,6 @@ import { useState } from "react";
 import { EmptyView } from "../../components/EmptyView";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScrollContent } from "../../components/ScrollContent";
 import { SearchField } from "../../components/SearchField";
 import { useSearchField } from "../../components/useSearchField";
 import { OfflineBanner } from "../connectivity/OfflineBanner";
@@ -40,13 +39,11 @@ export function SearchScreen({ route }: StaticScreenProps<{ groupId: string }>) 
       {searchText || Object.values(filters).some(Boolean) ? (
         <SearchResults filter={{ groupId, searchText, ...filters }} onClear={resetSearch} />
       ) : (
-        <ScrollContent keyboardDismissMode="on-drag">
-          <EmptyView
-            icon={SearchIcon}
-            title="Find an earlier post"
-            message="Type any part of its title, its text or the name of a file."
-          />
-        </ScrollContent>
+        <EmptyView
+          icon={SearchIcon}
+          title="Find an earlier post"
+          message="Type any part of its title, its text or the name of a file."
+        />
       )}
     </Screen>
   );

@@ -20,7 +20,7 @@ export function TeamMemberRow({ member }: { member: GroupMember }) {
     <UserRow
       user={member}
       subtitle={subtitles[member.membershipKind]}
-      trailing={isHelper && <Label text="Helper" tone="orange" icon={HandshakeIcon} />}
+      accessory={isHelper && <Label text="Helper" tone="orange" icon={HandshakeIcon} />}
       onPress={() => dispatch(profileOpened(member))}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import ShareIcon from "lucide-react-native/icons/share";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { InviteResponse } from "../../../api/schema";
 import { Button } from "../../../components/Button";
@@ -16,6 +16,8 @@ import { ROLE_NAMES } from "../../users/userTexts";
 import { shareMessage } from "../shareMessage";
 import { buildInviteMessage, describeUsesLeft } from "./inviteTexts";
 
+const MIN_SUMMARY_WIDTH = 140;
+
 export function InviteRow({ invite }: { invite: InviteResponse }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
@@ -24,26 +26,16 @@ export function InviteRow({ invite }: { invite: InviteResponse }) {
     <View style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
-        style={styles.summary}
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * PixelRatio.getFontScale() }]}
       >
         {!isNarrow && <IconTile icon={QrCodeIcon} tone="primary" size={44} />}
         <View style={styles.texts}>
           <Text variant="title" style={styles.code}>
             {formatCode(invite.code)}
           </Text>
-          <View style={styles.details}>
-            <Text
-              variant="bodySmall"
-              color="onSurfaceMuted"
-              numberOfLines={1}
-              style={styles.groupName}
-            >
-              {invite.groupName} ·
-            </Text>
-            <Text variant="bodySmall" color="onSurfaceMuted">
-              {describeUsesLeft(invite)}
-            </Text>
-          </View>
+          <Text variant="bodySmall" color="onSurfaceMuted" numberOfLines={2}>
+            {describeUsesLeft(invite)} · {invite.groupName}
+          </Text>
           {invite.role !== "employee" && (
             <Label text={ROLE_NAMES[invite.role]} tone="primary" size="small" />
           )}
@@ -72,13 +64,11 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
   },
   texts: { flex: 1, alignItems: "flex-start", gap: spacing.xxs },
   code: { letterSpacing: 1 },
-  details: { alignSelf: "stretch", flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-  groupName: { flexShrink: 1 },
 });

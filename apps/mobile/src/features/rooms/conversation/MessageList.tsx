@@ -9,7 +9,6 @@ import type { MessageResponse } from "../../../api/schema";
 import { Button } from "../../../components/Button";
 import { EmptyView } from "../../../components/EmptyView";
 import { FloatingButton } from "../../../components/FloatingButton";
-import { ScrollContent } from "../../../components/ScrollContent";
 import { spacing } from "../../../theme/tokens";
 import { selectCurrentUserId } from "../../auth/authSlice";
 import { useQueueItems } from "../../sendQueue/useQueueItems";
@@ -46,13 +45,11 @@ export function MessageList({
 
   if (items.length === 0) {
     return (
-      <ScrollContent>
-        <EmptyView
-          icon={MessageIcon}
-          title="Say hello"
-          message="Only the people in this room can see what you write here."
-        />
-      </ScrollContent>
+      <EmptyView
+        icon={MessageIcon}
+        title="Say hello"
+        message="Only the people in this room can see what you write here."
+      />
     );
   }
 

@@ -10,7 +10,8 @@ import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatShortTimestamp } from "../../../lib/dates";
 import { useRerenderOnDateChange } from "../../../lib/useRerenderOnDateChange";
-import { spacing } from "../../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
+import { useHasLargeText } from "../../../theme/useHasLargeText";
 import { getRoomTitle } from "../roomTexts";
 import { RoomTile } from "../RoomTile";
 import { useRoomPreview } from "./useRoomPreview";
@@ -18,6 +19,7 @@ import { useRoomPreview } from "./useRoomPreview";
 export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
   useRerenderOnDateChange();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { warning = "", text } = useRoomPreview(room);
   const { lastMessageAt, unreadCount, muted } = room;
   const title = getRoomTitle(room);
@@ -38,14 +40,18 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
             <Text
               variant="bodyLarge"
               weight={isUnread ? "bold" : "medium"}
-              numberOfLines={1}
+              numberOfLines={hasLargeText ? 2 : 1}
               style={styles.title}
             >
               {title}
             </Text>
             {muted && <Icon icon={BellOffIcon} size={14} color="onSurfaceMuted" />}
           </View>
-          <Text variant="caption" color={isUnread ? "primary" : "onSurfaceMuted"}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color={isUnread ? "primary" : "onSurfaceMuted"}
+          >
             {time}
           </Text>
         </View>
