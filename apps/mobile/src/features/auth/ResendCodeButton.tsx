@@ -1,3 +1,5 @@
+import { addSeconds } from "date-fns/addSeconds";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -22,7 +24,13 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
 
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setInterval(() => setRemainingSeconds((seconds) => seconds - 1), 1000);
+    // Compares clock times, because timers stop while the user is in the mail app.
+    const endTime = addSeconds(new Date(), RESEND_DELAY_SECONDS);
+    const timer = setInterval(
+      () =>
+        setRemainingSeconds(differenceInSeconds(endTime, new Date(), { roundingMethod: "round" })),
+      1000,
+    );
     return () => clearInterval(timer);
   }, [isWaiting]);
 
