@@ -26,9 +26,9 @@ import { TagFeedScreen } from "../features/search/TagFeedScreen";
 import { ProfileSheet } from "../features/team/ProfileSheet";
 import { TeamScreen } from "../features/team/TeamScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
+import { buildRouterOverrides } from "./buildRouterOverrides";
 import { FORM_SCREENS } from "./formScreens";
 import { GroupDrawer } from "./GroupDrawer";
-import { prependMainRoute } from "./prependMainRoute";
 
 const useIsSignedIn = () => useSelector(selectIsSignedIn);
 const useIsSignedOut = () => !useIsSignedIn();
@@ -44,10 +44,7 @@ export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   // A link that arrives while signed out opens after sign-in.
   UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
-  UNSTABLE_router: (router) => ({
-    getRehydratedState: (state, options) =>
-      router.getRehydratedState(state.stale === false ? state : prependMainRoute(state), options),
-  }),
+  UNSTABLE_router: buildRouterOverrides,
   groups: {
     SignedOut: {
       if: useIsSignedOut,

@@ -60,8 +60,7 @@ function EditPostForm({ post }: { post: PostResponse }) {
     const { error } = await updatePost({ postId: post.id, ...changes });
     if (error) return;
     void dispatch(deleteLocalFiles(files));
-    // The user may have left during a slow upload.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   });
 
   return (

@@ -13,8 +13,7 @@ export function DeletePostSheet({ post, onClose }: { post: PostResponse; onClose
 
   function closeScreen(): void {
     showToast("success", post.broadcastId ? "Deleted from every store" : "Post deleted");
-    // The user may have left during a slow request.
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
   return (
     <MutationPrompt
