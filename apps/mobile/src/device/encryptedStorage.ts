@@ -23,7 +23,7 @@ export function createEncryptedStorage(keyStorage: KeyStorage): StateStorage {
     return pendingKey;
   }
 
-  // Encryption time depends on size, so an unordered write could overtake a newer one.
+  // Encryption time depends on size, so an older write could otherwise finish after a newer one.
   function scheduleWrite(write: () => Promise<void>): Promise<void> {
     lastWrite = lastWrite.then(write, write);
     return lastWrite;

@@ -59,11 +59,16 @@ it("does not reuse an interrupted download", async () => {
   expect((await downloadFile()).textSync()).toBe("content of /1");
 });
 
-it("clears downloads and cached images", async () => {
+it("clears downloads", async () => {
   const file = await downloadFile();
 
   await nativeDownloadCache.clearFiles();
 
   expect(file.exists).toBe(false);
+});
+
+it("clears cached images", async () => {
+  await nativeDownloadCache.clearFiles();
+
   expect(clearDiskCache).toHaveBeenCalled();
 });

@@ -33,11 +33,15 @@ it("creates no form part for a missing file", async () => {
   expect(await storage.createFormPart("missing", "application/pdf")).toBeNull();
 });
 
-it("deletes only the given files and ignores missing ones", async () => {
+it("deletes only the given files", async () => {
   await savePickedFile("first");
   await savePickedFile("second");
 
-  await storage.deleteFiles(["first", "missing"]);
+  await storage.deleteFiles(["first"]);
 
   expect(await storage.listLocalIds()).toEqual(["second"]);
+});
+
+it("ignores the deletion of a missing file", async () => {
+  await expect(storage.deleteFiles(["missing"])).resolves.toBeUndefined();
 });

@@ -1,7 +1,7 @@
 import type { CachePolicies } from "../features/offlineCache/cachePolicy";
 import type { FeedFilter } from "../features/posts/postsApi";
 
-/** The queries that are available offline and drawn before their response, by endpoint name. */
+/** The queries that are available offline and rendered before their response, by endpoint name. */
 export const CACHED_ENDPOINTS: CachePolicies = {
   getCurrentUser: { priority: "account" },
   getUnreadNoticeCount: { priority: "account" },

@@ -32,7 +32,7 @@ interface AppSetup {
   store: AppStore;
   services: AppServices;
   persistor: Persistor;
-  /** Loads the persisted state and the session. The first screen is drawn afterwards. */
+  /** Loads the persisted state and the session. The first screen renders afterwards. */
   restoreState: () => Promise<void>;
 }
 

@@ -14,7 +14,7 @@ interface SliceReducer<Path, State> {
 
 const hasTokens = isAnyOf(sessionRestored, tokensReceived);
 
-/** Persists a setting of the phone. Each slice has its own key, so a bad read loses no other. */
+/** Persists a setting of the phone. Each slice has its own key, and is read independently. */
 export function persistSlice<Path extends string, State extends object>(
   storage: StateStorage,
   { reducerPath, reducer }: SliceReducer<Path, State>,

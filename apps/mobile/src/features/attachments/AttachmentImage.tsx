@@ -4,8 +4,9 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useAppDispatch, useAppServices } from "../../device/appServices";
+import { selectAuthorization } from "../auth/authSlice";
 import { selectIsOnline } from "../connectivity/connectivitySlice";
-import { refreshTokenIfExpired, selectAuthorization } from "./downloadThunks";
+import { refreshTokenIfExpired } from "./downloadThunks";
 
 const PATH_SUFFIXES = { thumbnail: "/thumbnail", original: "" };
 

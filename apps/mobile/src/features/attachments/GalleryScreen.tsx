@@ -35,7 +35,7 @@ export function GalleryScreen({ route }: GalleryScreenProps) {
   const { presentFile } = useRemoteFile("shareFile");
   const currentImage = images[index];
 
-  function moveBy(offset: number): void {
+  function shiftIndex(offset: number): void {
     galleryRef.current?.setIndex((index + offset + images.length) % images.length);
   }
 
@@ -70,12 +70,16 @@ export function GalleryScreen({ route }: GalleryScreenProps) {
           <HeaderIconButton
             icon={ChevronLeftIcon}
             label="Previous photo"
-            onPress={() => moveBy(-1)}
+            onPress={() => shiftIndex(-1)}
           />
           <Text aria-live="polite" variant="label" color="onHeader">
             {index + 1} of {images.length}
           </Text>
-          <HeaderIconButton icon={ChevronRightIcon} label="Next photo" onPress={() => moveBy(1)} />
+          <HeaderIconButton
+            icon={ChevronRightIcon}
+            label="Next photo"
+            onPress={() => shiftIndex(1)}
+          />
         </View>
       )}
     </View>

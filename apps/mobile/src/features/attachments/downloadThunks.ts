@@ -4,9 +4,9 @@ import type { AttachmentResponse } from "../../api/schema";
 import { showToast } from "../../components/toast";
 import type { AppThunk } from "../../device/appServices";
 import type { FileViewer } from "../../device/FileServices";
-import { selectTokens } from "../auth/authSlice";
+import { selectAuthorization } from "../auth/authSlice";
 
-/** A file behind the access token. */
+/** A file whose download requires the access token. */
 export interface RemoteFile {
   /** Relative to the server's address. */
   path: string;
@@ -18,10 +18,6 @@ export interface RemoteFile {
 
 export function buildRemoteFile({ id, fileName, mime }: AttachmentResponse): RemoteFile {
   return { path: `/attachments/${id}`, fileName, mime, cacheKey: id };
-}
-
-export function selectAuthorization(state: RootState): string {
-  return `Bearer ${selectTokens(state)?.accessToken}`;
 }
 
 /**

@@ -8,14 +8,6 @@ import type { AttachmentKind } from "../../api/schema";
 import type { PickedFile } from "../../device/FileServices";
 import type { ToneName } from "../../theme/themes";
 
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
-
-const SIZE_LIMITS = {
-  image: { noun: "photo", megabytes: 10 },
-  document: { noun: "document", megabytes: 20 },
-};
-
 interface FileType {
   kind: AttachmentKind;
   label: string;
@@ -70,8 +62,8 @@ const FILE_TYPES: FileType[] = [
 
 type NamedFile = Pick<PickedFile, "fileName" | "mime">;
 
-/** A picker may report a generic MIME type or a name without an extension, so either will do. */
-function findFileType({ fileName, mime }: NamedFile): FileType | undefined {
+/** A picker may report a generic MIME type or a name without an extension, so one match suffices. */
+export function findFileType({ fileName, mime }: NamedFile): FileType | undefined {
   return FILE_TYPES.find(
     ({ namePattern, mimePattern }) => namePattern.test(fileName.trim()) || mimePattern.test(mime),
   );
@@ -82,21 +74,4 @@ export function getFileType(file: NamedFile): FileType {
   const fileType = findFileType(file);
   if (!fileType) throw new Error(`FILE_TYPES has no entry for the MIME type "${file.mime}"`);
   return fileType;
-}
-
-/** Returns why `file` cannot be attached, or null. The server checks again, by content. */
-export function validateFile(file: PickedFile): string | null {
-  const fileType = findFileType(file);
-  if (!fileType) return "File type not supported";
-  if (file.sizeBytes === 0) return "This file is empty.";
-
-  const { noun, megabytes } = SIZE_LIMITS[fileType.kind];
-  if (file.sizeBytes <= megabytes * MEGABYTE) return null;
-  return `This ${noun} is too large (${formatFileSize(file.sizeBytes)}). The limit is ${megabytes} MB.`;
-}
-
-/** Rounds up, so that a file over a limit never reads as the limit itself. */
-export function formatFileSize(sizeBytes: number): string {
-  if (sizeBytes <= 999 * KILOBYTE) return `${Math.ceil(sizeBytes / KILOBYTE)} KB`;
-  return `${Math.ceil((sizeBytes * 10) / MEGABYTE) / 10} MB`;
 }

@@ -2,8 +2,8 @@ import { showToast } from "../../components/toast";
 import type { AppThunk } from "../../device/appServices";
 import type { PickedFile } from "../../device/FileServices";
 import { formatCount } from "../../lib/text";
-import { validateFile } from "./fileTypes";
 import { type LocalFile, saveLocalFile } from "./localFiles";
+import { validateFile } from "./validateFile";
 
 /** Stores up to `maxCount` valid files of `files`. A toast describes the first excluded one. */
 export function storePickedFiles(

@@ -6,7 +6,7 @@ import { type DraftFile, getFileKey, isLocalFile, type LocalFile } from "./local
 import { selectUpload, uploadChanged } from "./uploadsSlice";
 
 const BASE_TIMEOUT_MS = 30_000;
-const SLOWEST_BYTES_PER_MS = 20;
+const MIN_UPLOAD_BYTES_PER_MS = 20;
 
 // A 4xx status marks a failure that a retry cannot fix.
 const MISSING_FILE_ERROR: ApiError = {
@@ -37,7 +37,7 @@ export function uploadFile(file: LocalFile): AppThunk<Promise<AttachmentResponse
         method: "POST",
         url: "/attachments",
         data,
-        timeout: BASE_TIMEOUT_MS + Math.ceil(file.sizeBytes / SLOWEST_BYTES_PER_MS),
+        timeout: BASE_TIMEOUT_MS + Math.ceil(file.sizeBytes / MIN_UPLOAD_BYTES_PER_MS),
         onUploadProgress: reportProgress,
       });
       dispatch(uploadChanged({ localId, status: "uploaded", attachment }));
@@ -60,8 +60,9 @@ export function uploadFiles(files: DraftFile[]): AppThunk<Promise<string[]>> {
       const attachment = isLocalFile(currentFile)
         ? await dispatch(uploadFile(currentFile))
         : currentFile;
-      if (selectCurrentUserId(getState()) !== userId)
-        throw new Error("Session ended during upload");
+      if (selectCurrentUserId(getState()) !== userId) {
+        throw new Error(`The session of userId "${userId}" ended during an upload`);
+      }
       attachmentIds.push(attachment.id);
     }
     return attachmentIds;

@@ -27,8 +27,9 @@ export function CodeScreen({ route }: CodeScreenProps) {
 
     const { data: tokens, error } = await verifyCode({ email, code });
     if (tokens) return dispatch(saveTokens(tokens));
-    if (error.code === "invite_required")
+    if (error.code === "invite_required") {
       return navigation.navigate("Join", { email, code, inviteCode });
+    }
     setErrorMessage(getErrorMessage(error));
   }
 

@@ -34,10 +34,16 @@ export const authSlice = createSlice({
     selectIsSessionRestored: (state) => state.isRestored,
     selectIsSignedIn: (state) => state.tokens !== null,
     selectTokens: (state) => state.tokens,
+    selectAuthorization: (state) => `Bearer ${state.tokens?.accessToken}`,
     selectCurrentUserId: (state) => state.tokens?.userId,
   },
 });
 
 export const { sessionRestored, tokensReceived } = authSlice.actions;
-export const { selectIsSessionRestored, selectIsSignedIn, selectTokens, selectCurrentUserId } =
-  authSlice.selectors;
+export const {
+  selectIsSessionRestored,
+  selectIsSignedIn,
+  selectTokens,
+  selectAuthorization,
+  selectCurrentUserId,
+} = authSlice.selectors;

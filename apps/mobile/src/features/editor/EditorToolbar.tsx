@@ -25,6 +25,6 @@ export function EditorToolbar({ onMention }: { onMention: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  // The touch areas of the buttons take the place of the bar's padding.
+  // The touch areas of the buttons replace the bar's padding.
   buttons: { flexDirection: "row", gap: spacing.xs, margin: -spacing.sm },
 });

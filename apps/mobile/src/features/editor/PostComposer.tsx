@@ -40,7 +40,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
   });
   const { data: groups = [] } = useListGroupsQuery();
   const group = groups.find(({ id }) => id === groupId);
-  const isManager = canRequireConfirmation(broadcastTarget, group);
+  const showsConfirmationFields = canRequireConfirmation(broadcastTarget, group);
   const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
   // Null while the store picker is closed.
   const [pickerStores, setPickerStores] = useState<ChosenStore[] | null>(null);
@@ -61,17 +61,18 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
   });
   const openSendSheet = form.handleSubmit(() => setIsSendSheetOpen(true));
 
-  function restartStoreChoice(): void {
+  function resetStoreSelection(): void {
     setIsSendSheetOpen(false);
     setPickerStores([]);
   }
 
-  function applyStoreChoice(stores: ChosenStore[]): void {
+  function applyStoreSelection(stores: ChosenStore[]): void {
     if (stores.length > 0) form.setValue("broadcastTarget", stores, { shouldDirty: true });
     setPickerStores(null);
   }
 
-  if (pickerStores) return <StorePicker initialStores={pickerStores} onClose={applyStoreChoice} />;
+  if (pickerStores)
+    return <StorePicker initialStores={pickerStores} onClose={applyStoreSelection} />;
 
   return (
     <FormProvider {...form}>
@@ -100,8 +101,8 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
         />
         <EditorFields form={form}>
           <Card>
-            {isManager && <RequireConfirmationField />}
-            {isManager && requiresConfirm && <DueTimeField />}
+            {showsConfirmationFields && <RequireConfirmationField />}
+            {showsConfirmationFields && requiresConfirm && <DueTimeField />}
           </Card>
           {children}
         </EditorFields>
@@ -110,7 +111,7 @@ export function PostComposer({ form, clientId, onSubmit, children, ...titles }: 
             target={broadcastTarget}
             requiresConfirm={requiresConfirm}
             onSend={submitForm}
-            onChooseStores={restartStoreChoice}
+            onChooseStores={resetStoreSelection}
             onClose={() => setIsSendSheetOpen(false)}
           />
         )}

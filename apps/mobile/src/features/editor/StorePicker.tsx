@@ -13,7 +13,7 @@ interface StorePickerProps {
   onClose: (stores: ChosenStore[]) => void;
 }
 
-/** Takes the place of the editor while the stores of a broadcast are chosen. */
+/** Replaces the editor while the user selects the stores of a broadcast. */
 export function StorePicker({ initialStores, onClose }: StorePickerProps) {
   const [stores, setStores] = useState(initialStores);
   const closePicker = () => onClose(stores);

@@ -21,35 +21,38 @@ export function TagsField() {
   const { field } = useController<PostFormValues, "tagNames">({ name: "tagNames" });
   const groupTags = useTargetTags(groupId, broadcastTarget);
   const [isPicking, setIsPicking] = useState(() => getValues("typedTagName") !== "");
-  const chosenNames = field.value;
-  const isChosen = (name: string) => chosenNames.some((chosenName) => isSameText(chosenName, name));
+  const selectedNames = field.value;
+  const isSelected = (name: string) =>
+    selectedNames.some((selectedName) => isSameText(selectedName, name));
 
   function addTag(name: string): void {
-    if (!isChosen(name)) field.onChange([...chosenNames, name]);
+    if (!isSelected(name)) field.onChange([...selectedNames, name]);
     setValue("typedTagName", "", { shouldDirty: true, shouldValidate: true });
     setIsPicking(false);
   }
 
   return (
     <View style={styles.field}>
-      <SectionTitle title="Tags" detail={`${chosenNames.length} of ${MAX_TAG_COUNT}`} />
+      <SectionTitle title="Tags" detail={`${selectedNames.length} of ${MAX_TAG_COUNT}`} />
       <ChipRow>
-        {chosenNames.map((name) => (
+        {selectedNames.map((name) => (
           <Chip
             key={name}
             text={name}
             aria-label={`Remove tag ${name}`}
             tone={groupTags.find((tag) => isSameText(tag.name, name))?.color ?? "primary"}
             trailingIcon={XIcon}
-            onPress={() => field.onChange(chosenNames.filter((chosenName) => chosenName !== name))}
+            onPress={() =>
+              field.onChange(selectedNames.filter((selectedName) => selectedName !== name))
+            }
           />
         ))}
-        {!isPicking && chosenNames.length < MAX_TAG_COUNT && (
+        {!isPicking && selectedNames.length < MAX_TAG_COUNT && (
           <Chip text="Add tag" leadingIcon={PlusIcon} onPress={() => setIsPicking(true)} />
         )}
       </ChipRow>
       {isPicking && (
-        <TagPicker tags={groupTags.filter((tag) => !isChosen(tag.name))} onPick={addTag} />
+        <TagPicker tags={groupTags.filter((tag) => !isSelected(tag.name))} onPick={addTag} />
       )}
     </View>
   );

@@ -25,7 +25,7 @@ export const EMPTY_POST: Omit<PostFormValues, "groupId"> = {
   confirmDueAt: null,
 };
 
-/** Whether `values` are worth keeping as a draft. */
+/** Whether `values` hold any text, tag or file. */
 export function hasContent({ title, body, tagNames, files }: PostFormValues): boolean {
   return [title.trim(), body.trim(), tagNames, files].some((value) => value.length > 0);
 }

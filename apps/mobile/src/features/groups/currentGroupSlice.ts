@@ -15,8 +15,8 @@ export const currentGroupSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(sessionEnded, () => initialState);
   },
-  selectors: { selectChosenGroupId: (state) => state.groupId },
+  selectors: { selectCurrentGroupId: (state) => state.groupId },
 });
 
 export const { groupSelected } = currentGroupSlice.actions;
-export const { selectChosenGroupId } = currentGroupSlice.selectors;
+export const { selectCurrentGroupId } = currentGroupSlice.selectors;

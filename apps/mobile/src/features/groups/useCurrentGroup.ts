@@ -1,12 +1,12 @@
 import { useSelector } from "react-redux";
 
 import type { JoinedGroup } from "../../api/schema";
-import { selectChosenGroupId } from "./currentGroupSlice";
+import { selectCurrentGroupId } from "./currentGroupSlice";
 import { useListGroupsQuery } from "./groupsApi";
 
-/** Returns the group chosen in the switcher, or the home store once that one is out of reach. */
+/** Returns the group selected in the switcher, or the home store if the user has left that one. */
 export function useCurrentGroup(): JoinedGroup | undefined {
-  const chosenGroupId = useSelector(selectChosenGroupId);
+  const currentGroupId = useSelector(selectCurrentGroupId);
   const { data: groups } = useListGroupsQuery();
-  return groups?.find((group) => group.id === chosenGroupId) ?? groups?.[0];
+  return groups?.find((group) => group.id === currentGroupId) ?? groups?.[0];
 }

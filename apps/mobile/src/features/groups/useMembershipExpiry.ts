@@ -23,9 +23,11 @@ export function useMembershipExpiry(): void {
 
     const timer = setInterval(() => {
       if (!expiryTimes.some((time) => isPast(time))) return;
-      if (isOnline)
+      if (isOnline) {
         dispatch(baseApi.util.invalidateTags(["Groups", "GroupCounts", "UnconfirmedPosts"]));
-      else dispatch(removeExpiredGroups());
+      } else {
+        dispatch(removeExpiredGroups());
+      }
     }, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, groups, isOnline]);

@@ -29,8 +29,8 @@ export function useMentionInput(
   /** Types an `@` at the cursor, for a toolbar button. */
   function startMention(): void {
     if (query?.searchText === "") return moveCursor(cursorIndex);
-    const sign = WORD_CHARACTER.test(value.text.charAt(cursorIndex - 1)) ? " @" : "@";
-    const prefix = value.text.slice(0, cursorIndex) + sign;
+    const triggerText = WORD_CHARACTER.test(value.text.charAt(cursorIndex - 1)) ? " @" : "@";
+    const prefix = value.text.slice(0, cursorIndex) + triggerText;
     onChange(replaceText(value, prefix + value.text.slice(cursorIndex)));
     moveCursor(prefix.length);
   }

@@ -34,12 +34,12 @@ it("keeps the first pages of a list that is too large", () => {
 });
 
 it("removes a group's lists, its posts in other lists and the queries about those posts", () => {
-  const [lostPost, keptPost] = [buildPost({ groupId: "lost" }), buildPost()];
+  const [removedPost, keptPost] = [buildPost({ groupId: "removed" }), buildPost()];
   const entries = [
-    buildEntry('listTags({"groupId":"lost"})', []),
-    buildEntry(`listComments({"postId":"${lostPost.id}"})`, []),
-    buildEntry("listUnconfirmedPosts(undefined)", [lostPost, keptPost]),
+    buildEntry('listTags({"groupId":"removed"})', []),
+    buildEntry(`listComments({"postId":"${removedPost.id}"})`, []),
+    buildEntry("listUnconfirmedPosts(undefined)", [removedPost, keptPost]),
   ];
 
-  expect(removeRecords(entries, ["lost"])).toMatchObject([{ data: [keptPost] }]);
+  expect(removeRecords(entries, ["removed"])).toMatchObject([{ data: [keptPost] }]);
 });

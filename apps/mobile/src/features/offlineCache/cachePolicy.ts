@@ -6,9 +6,9 @@ export type CachePriority = (typeof CACHE_PRIORITIES)[number];
 export interface CachePolicy {
   /** A function receives the query's argument. */
   priority: CachePriority | ((queryArgument: never) => CachePriority);
-  /** A record that leaves this list is out of reach, so all data under its id leaves the cache. */
+  /** A record that leaves this list is inaccessible, so all data under its id leaves the cache. */
   definesAccess?: boolean;
-  /** The list endpoints whose items can stand in for this endpoint's response. */
+  /** The list endpoints whose items can substitute for this endpoint's response. */
   listedBy?: string[];
 }
 

@@ -10,14 +10,14 @@ export function findCachedData(
   { listedBy = [] }: CachePolicy,
 ): unknown {
   // A list on screen may hold more pages than the cache has space for.
-  const liveEntries = Object.entries(state.api.queries).map(([liveKey, query]) => ({
-    key: liveKey,
+  const queryEntries = Object.entries(state.api.queries).map(([queryKey, query]) => ({
+    key: queryKey,
     endpointName: query?.endpointName ?? "",
     data: query?.data,
     fetchedAt: query?.fulfilledTimeStamp ?? 0,
   }));
 
-  return [...liveEntries, ...selectCacheEntries(state)]
+  return [...queryEntries, ...selectCacheEntries(state)]
     .filter((entry) => entry.key === key || listedBy.includes(entry.endpointName))
     .sort((first, second) => second.fetchedAt - first.fetchedAt)
     .map((entry) =>

@@ -30,7 +30,7 @@ beforeEach(() => {
   device = buildDeviceServices();
 });
 
-it("draws Home from the cache before any response", async () => {
+it("renders Home from the cache before any response", async () => {
   await (await openFeed()).closeApp();
   mockEndpoint("get", "/*", buildPendingResponse);
 
@@ -60,7 +60,7 @@ it("opens offline a post that was only seen in a feed", async () => {
   expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
 });
 
-it("erases the posts of a group that the user has lost", async () => {
+it("erases the posts of a group that the user has left", async () => {
   const { emitServerEvent, closeApp } = await openFeed();
   mockEndpoint("get", "/groups", buildPage([buildGroup()]));
 

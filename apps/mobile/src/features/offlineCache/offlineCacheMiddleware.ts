@@ -20,8 +20,8 @@ interface CachedQuery {
 /** Copies query results into the cache, and fills a query from it until its response arrives. */
 export function createOfflineCacheMiddleware(policies: CachePolicies): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
-  // A response can arrive after its group or room was lost, and must not return to the cache.
-  const lostIds = new Set<string>();
+  // A response can arrive after access to its group or room has ended, and must not be cached.
+  const inaccessibleIds = new Set<string>();
 
   listener.startListening({
     predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
@@ -42,7 +42,7 @@ export function createOfflineCacheMiddleware(policies: CachePolicies): Middlewar
         if (isNotFoundError(result.error)) {
           dispatch(cacheEntriesChanged(removeEntry(selectCacheEntries(getState()), key)));
         } else if (result.fulfilledTimeStamp) {
-          dispatch(saveResult(query, result.data, result.fulfilledTimeStamp, lostIds));
+          dispatch(saveResult(query, result.data, result.fulfilledTimeStamp, inaccessibleIds));
         } else if (hasNewStatus && result.status === QueryStatus.rejected) {
           dispatch(fillFromCache(query, Infinity));
         } else if (hasNewStatus && result.data === undefined) {
@@ -59,20 +59,20 @@ function saveResult(
   query: CachedQuery,
   data: unknown,
   fetchedAt: number,
-  lostIds: Set<string>,
+  inaccessibleIds: Set<string>,
 ): AppThunk {
   return (dispatch, getState) => {
     const { key, endpointName, argument, policy } = query;
     let entries = selectCacheEntries(getState());
     const previousData = entries.find((entry) => entry.key === key)?.data;
-    if (data === previousData || [...lostIds].some((id) => isQueryAbout(key, id))) return;
+    if (data === previousData || [...inaccessibleIds].some((id) => isQueryAbout(key, id))) return;
 
     if (policy.definesAccess) {
       const ids = getRecordIds(data);
       const missingIds = getRecordIds(previousData).filter((id) => !ids.includes(id));
       if (missingIds.length > 0) entries = removeRecords(entries, missingIds);
-      for (const id of missingIds) lostIds.add(id);
-      for (const id of ids) lostIds.delete(id);
+      for (const id of missingIds) inaccessibleIds.add(id);
+      for (const id of ids) inaccessibleIds.delete(id);
     }
 
     // A policy is looked up by endpoint name, so its argument type is unknown here.

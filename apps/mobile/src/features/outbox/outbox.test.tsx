@@ -40,9 +40,12 @@ describe("a post written offline", () => {
     await writePost("Low on lids");
   });
 
-  it("waits in the feed and on the Outbox card", async () => {
+  it("is listed in the feed", async () => {
     expect(await screen.findByText("Will post when you're back online")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Outbox, 1 waiting" })).toBeOnTheScreen();
+  });
+
+  it("is counted on the Outbox card", async () => {
+    expect(await screen.findByRole("button", { name: "Outbox, 1 waiting" })).toBeOnTheScreen();
   });
 
   it("is sent after a restart", async () => {

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useAppDispatch } from "../../device/appServices";
+import { useIsAppActive } from "../../lib/useIsAppActive";
 import { selectIsOnline } from "../connectivity/connectivitySlice";
 import { registerForPush } from "./pushThunks";
 
@@ -10,13 +10,9 @@ import { registerForPush } from "./pushThunks";
 export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const isOnline = useSelector(selectIsOnline);
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (!isOnline) return;
-    void dispatch(registerForPush());
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") void dispatch(registerForPush());
-    });
-    return () => subscription.remove();
-  }, [dispatch, isOnline]);
+    if (isOnline && isAppActive) void dispatch(registerForPush());
+  }, [dispatch, isOnline, isAppActive]);
 }

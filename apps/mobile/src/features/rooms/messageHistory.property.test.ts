@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { buildMessage } from "../../testing/rooms";
-import { applyEntry, getSyncedNumber, listMessages } from "./messageHistory";
+import { applyEntry, getSyncedSequenceNumber, listMessages } from "./messageHistory";
 
 const LOG = [
   buildMessage(1),
@@ -16,7 +16,8 @@ it("matches the log after a sync, whichever events were lost, repeated or reorde
     const history = { pages: [{ items: [], lastSequenceNumber: 0 }] };
 
     for (const entry of events) applyEntry(history, { ...entry });
-    for (const entry of LOG.slice(getSyncedNumber(history))) applyEntry(history, { ...entry });
+    for (const entry of LOG.slice(getSyncedSequenceNumber(history)))
+      applyEntry(history, { ...entry });
 
     const texts = listMessages(history).map((message) => message.text);
     expect(texts).toEqual(["Message 1", null, "Message 4", "Message 5"]);

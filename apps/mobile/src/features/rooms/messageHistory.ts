@@ -15,7 +15,7 @@ export function reversePage(page: MessagePage): MessagePage {
 }
 
 /** The sequence number up to which `history` has no gap. */
-export function getSyncedNumber(history: MessageHistory): number {
+export function getSyncedSequenceNumber(history: MessageHistory): number {
   return history.pages[0].lastSequenceNumber;
 }
 

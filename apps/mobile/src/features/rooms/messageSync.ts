@@ -3,31 +3,34 @@ import type { AppThunk } from "../../device/appServices";
 import { selectCurrentUserId } from "../auth/authSlice";
 import { discardItem } from "../sendQueue/queueThunks";
 import { selectQueueItem } from "../sendQueue/sendQueueSlice";
-import { applyEntry, getSyncedNumber } from "./messageHistory";
+import { applyEntry, getSyncedSequenceNumber } from "./messageHistory";
 import { messagesApi, updateHistory } from "./messagesApi";
 
 const { getMessageHistory, listMissedEntries } = messagesApi.endpoints;
 const FETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 
 /**
- * Brings the history of `roomId` up to `targetNumber`, from its last contiguous number. After a
- * failed request it gives up, and the next event or fetch of the room calls it again.
+ * Fetches the entries of `roomId` between its last contiguous one and `targetSequenceNumber`. It
+ * does not retry a failed request: the next event or fetch of the room calls it again.
  */
-export function syncMessages(roomId: string, targetNumber: number): AppThunk<Promise<void>> {
+export function syncMessages(
+  roomId: string,
+  targetSequenceNumber: number,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(messagesApi.util.getRunningQueryThunk("getMessageHistory", roomId));
     const historyQuery = getMessageHistory.select(roomId)(getState());
     if (!historyQuery.isSuccess) return dispatch(reloadHistory(roomId));
 
-    const since = getSyncedNumber(historyQuery.data);
-    if (since >= targetNumber) return;
+    const since = getSyncedSequenceNumber(historyQuery.data);
+    if (since >= targetSequenceNumber) return;
     const { data } = await dispatch(listMissedEntries.initiate({ roomId, since }, FETCH_OPTIONS));
     if (!data?.items[0]) return;
     // The log is gapless, unless the user was removed from the room and then added again.
     if (data.items[0].sequenceNumber !== since + 1) return dispatch(reloadHistory(roomId));
 
     dispatch(storeEntries(roomId, data.items));
-    await dispatch(syncMessages(roomId, targetNumber));
+    await dispatch(syncMessages(roomId, targetSequenceNumber));
   };
 }
 

@@ -37,10 +37,10 @@ function updateRoomSummary(entry: MessageResponse): AppThunk<Promise<void>> {
     // The response of a running request would overwrite the update.
     await dispatch(roomsApi.util.getRunningQueryThunk("listRooms", undefined));
     const rooms = roomsApi.endpoints.listRooms.select()(getState()).data;
-    const lastNumber = rooms?.find((room) => room.id === entry.roomId)?.lastSequenceNumber;
-    if (lastNumber !== undefined && lastNumber >= entry.sequenceNumber) return;
+    const lastSequenceNumber = rooms?.find((room) => room.id === entry.roomId)?.lastSequenceNumber;
+    if (lastSequenceNumber !== undefined && lastSequenceNumber >= entry.sequenceNumber) return;
 
-    if (lastNumber !== entry.sequenceNumber - 1 || entry.kind === "tombstone") {
+    if (lastSequenceNumber !== entry.sequenceNumber - 1 || entry.kind === "tombstone") {
       dispatch(roomsApi.util.invalidateTags(["RoomList"]));
       return;
     }

@@ -25,7 +25,7 @@ export interface NewQueueItem<Kind extends QueueItemKind = QueueItemKind> {
   payload: QueuePayloads[Kind];
 }
 
-/** "delayed" is between two attempts. "editing" keeps an item back while an editor shows it. */
+/** "delayed" is between two attempts. "editing" blocks sending while an editor shows the item. */
 export type QueueItemStatus = "waiting" | "sending" | "delayed" | "editing" | "failed";
 
 export interface QueueItem<Kind extends QueueItemKind = QueueItemKind> extends NewQueueItem<Kind> {

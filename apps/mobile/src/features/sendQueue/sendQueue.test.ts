@@ -38,7 +38,7 @@ it("queues a repeated id once", () => {
   expect(getItems()).toHaveLength(1);
 });
 
-it("holds back only the items of a busy target", () => {
+it("blocks only the items of a busy target", () => {
   queueItem("1");
   queueItem("2");
   queueItem("3", { targetId: "b" });
@@ -53,13 +53,20 @@ it("sends a confirmation while a comment on its post is unanswered", () => {
   expect(getSentIds()).toEqual(["1", "2"]);
 });
 
-it("fails an item with the message of a 4xx, and sends the next", async () => {
+it("fails an item with the message of a 4xx", async () => {
+  queueItem("1");
+
+  await failAttempts(1, 403);
+
+  expect(getItems()[0]).toMatchObject({ status: "failed", errorMessage: "Status 403" });
+});
+
+it("sends the next item of a target after a 4xx", async () => {
   queueItem("1");
   queueItem("2");
 
   await failAttempts(1, 403);
 
-  expect(getItems()[0]).toMatchObject({ status: "failed", errorMessage: "Status 403" });
   expect(getSentIds()).toEqual(["1", "2"]);
 });
 

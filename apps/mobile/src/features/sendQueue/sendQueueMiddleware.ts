@@ -10,7 +10,7 @@ import { selectIsSignedIn } from "../auth/authSlice";
 import { selectIsOnline } from "../connectivity/connectivitySlice";
 import type { QueueItem, Sender } from "./queueItem";
 import { deliverItem } from "./queueThunks";
-import { getRetryDelayMs, isDeferral, isRefusal } from "./retryPolicy";
+import { getRetryDelayMs, isUncountedError, isPermanentError } from "./retryPolicy";
 import {
   attemptStarted,
   delayElapsed,
@@ -72,10 +72,10 @@ async function handleFailure(
   const item = selectQueueItem(getState(), id);
   if (!item) return;
 
-  const isCounted = selectIsOnline(getState()) && !isDeferral(error);
+  const isCounted = selectIsOnline(getState()) && !isUncountedError(error);
   const failureCount = item.failureCount + (isCounted ? 1 : 0);
-  if (isRefusal(error) || failureCount >= maxFailureCount) {
-    const mayBeDelivered = item.mayBeDelivered && !isRefusal(error);
+  if (isPermanentError(error) || failureCount >= maxFailureCount) {
+    const mayBeDelivered = item.mayBeDelivered && !isPermanentError(error);
     dispatch(itemFailed({ id, errorMessage: error.message, mayBeDelivered }));
     return;
   }

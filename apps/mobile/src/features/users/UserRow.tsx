@@ -11,7 +11,7 @@ interface UserRowProps extends Omit<ListRowProps, "title" | "leading"> {
 /** A person in a list. Private time replaces `subtitle`, which defaults to their role. */
 export function UserRow({ user, subtitle = ROLE_NAMES[user.role], ...rowProps }: UserRowProps) {
   const isPrivate = user.status === "private";
-  // A button inside a pressable row would be out of a screen reader's reach.
+  // A button inside a pressable row would not be focusable by a screen reader.
   const Avatar = rowProps.onPress ? UserAvatar : UserAvatarButton;
   return (
     <ListRow

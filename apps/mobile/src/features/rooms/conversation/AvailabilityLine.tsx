@@ -15,15 +15,17 @@ import { joinFirstNames } from "../roomTexts";
 export function AvailabilityLine({ members }: { members: RoomMemberResponse[] }) {
   const styles = useStyles();
   const currentUserId = useSelector(selectCurrentUserId);
-  const others = members.filter((member) => member.id !== currentUserId);
-  const privateMembers = others.filter(({ isActive, status }) => isActive && status === "private");
+  const otherMembers = members.filter((member) => member.id !== currentUserId);
+  const privateMembers = otherMembers.filter(
+    ({ isActive, status }) => isActive && status === "private",
+  );
 
-  if (others.length === 1 && !others[0]?.isActive) {
+  if (otherMembers.length === 1 && !otherMembers[0]?.isActive) {
     return (
       <View style={styles.line}>
         <IconText
           icon={UserRoundXIcon}
-          text={`${joinFirstNames(others)} is no longer on the team`}
+          text={`${joinFirstNames(otherMembers)} is no longer on the team`}
         />
       </View>
     );

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import type { RoomResponse } from "../../../api/schema";
 import { useAppDispatch } from "../../../device/appServices";
 import { useIsAppActive } from "../../../lib/useIsAppActive";
-import { getSyncedNumber, type MessageHistory } from "../messageHistory";
+import { getSyncedSequenceNumber, type MessageHistory } from "../messageHistory";
 import { moveReadMarker } from "../roomCache";
 import { useMarkRoomReadMutation } from "../roomsApi";
 
@@ -14,12 +14,12 @@ export function useReadMarker(room: RoomResponse, history: MessageHistory | unde
   const [markRoomRead, { isLoading }] = useMarkRoomReadMutation();
   const isAppActive = useIsAppActive();
   const isVisible = useIsFocused() && isAppActive;
-  const sequenceNumber = history ? getSyncedNumber(history) : 0;
-  const isDue = isVisible && !isLoading && sequenceNumber > room.readSequenceNumber;
+  const sequenceNumber = history ? getSyncedSequenceNumber(history) : 0;
+  const shouldMarkRead = isVisible && !isLoading && sequenceNumber > room.readSequenceNumber;
 
   useEffect(() => {
-    if (!isDue) return;
+    if (!shouldMarkRead) return;
     dispatch(moveReadMarker(room.id, sequenceNumber));
     void markRoomRead({ roomId: room.id, sequenceNumber });
-  }, [dispatch, markRoomRead, isDue, room.id, sequenceNumber]);
+  }, [dispatch, markRoomRead, shouldMarkRead, room.id, sequenceNumber]);
 }

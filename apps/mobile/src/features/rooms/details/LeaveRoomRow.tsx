@@ -13,8 +13,10 @@ export function LeaveRoomRow({ room }: { room: RoomResponse }) {
   const [removeMember] = useRemoveRoomMemberMutation();
   if (!userId) return null;
 
-  const hasSuccessor = room.createdBy === userId && room.memberIds.length > 1;
-  const succession = hasSuccessor ? " The longest-standing member takes over from you." : "";
+  const transfersOwnership = room.createdBy === userId && room.memberIds.length > 1;
+  const ownershipNote = transfersOwnership
+    ? " The longest-standing member takes over from you."
+    : "";
   return (
     <PromptRow
       icon={LogOutIcon}
@@ -22,7 +24,7 @@ export function LeaveRoomRow({ room }: { room: RoomResponse }) {
       prompt={{
         tone: "error",
         title: "Leave this room?",
-        message: `You lose its messages and files, even if you're added again.${succession}`,
+        message: `You lose its messages and files, even if you're added again.${ownershipNote}`,
         acceptLabel: "Leave",
         sendMutation: () => removeMember({ roomId: room.id, userId }),
         onSuccess: () => navigation.popToTop(),

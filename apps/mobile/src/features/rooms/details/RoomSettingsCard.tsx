@@ -21,14 +21,14 @@ export function RoomSettingsCard({ room }: { room: RoomResponse }) {
   const [muteRoom] = useMuteRoomMutation();
   const roomId = room.id;
 
-  function showMuted(muted: boolean): void {
+  function setCachedMuted(muted: boolean): void {
     dispatch(updateRoom(roomId, (cachedRoom) => Object.assign(cachedRoom, { muted })));
   }
 
   async function setMuted(muted: boolean): Promise<void> {
-    showMuted(muted);
+    setCachedMuted(muted);
     const { error } = await muteRoom({ roomId, muted });
-    if (error) showMuted(!muted);
+    if (error) setCachedMuted(!muted);
   }
 
   return (

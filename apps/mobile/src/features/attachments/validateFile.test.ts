@@ -1,5 +1,5 @@
 import { buildPickedFile } from "../../testing/testFileServices";
-import { formatFileSize, validateFile } from "./fileTypes";
+import { validateFile } from "./validateFile";
 
 const MEGABYTE = 1_048_576;
 
@@ -27,12 +27,4 @@ it.each([
   ["menu.pdf.zip", "application/zip"],
 ])("refuses %s", (fileName, mime) => {
   expect(validateFile(buildPickedFile({ fileName, mime }))).toBe("File type not supported");
-});
-
-it.each([
-  [12, "1 KB"],
-  [286 * 1024, "286 KB"],
-  [MEGABYTE - 1, "1 MB"],
-])("formats %i bytes as %s", (sizeBytes, expectedText) => {
-  expect(formatFileSize(sizeBytes)).toBe(expectedText);
 });
