@@ -1,4 +1,3 @@
-from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
@@ -6,9 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from kairan.core.clock import get_current_time
 from kairan.core.database import db, enable_autocommit
-from kairan.core.engines import PING_AFTER_IDLE_SECONDS
 
 
 def terminate_connection(backend_process_id, connection):
@@ -47,12 +44,11 @@ def test_database_outage_or_exhausted_pool_answers_503(client, monkeypatch, erro
     assert (response.status_code, response.json["code"]) == (503, "unavailable")
 
 
-def test_stale_idle_connection_is_replaced(app, client, time_machine):
+def test_stale_pooled_connection_is_replaced(app, client):
     with app.app_context():
         enable_autocommit()
         backend_process_id = db.session.scalar(select(func.pg_backend_pid()))
     terminate_connection(backend_process_id, db.session.connection())
-    time_machine.move_to(get_current_time() + timedelta(seconds=PING_AFTER_IDLE_SECONDS))
 
     response = client.get("/health")
 
