@@ -1,5 +1,7 @@
 """Authentication of HTTP requests and sockets by access token."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 import flask
@@ -13,6 +15,7 @@ from kairan.auth.tokens import UnauthorizedError, decode_session_id
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db, enable_autocommit
 from kairan.core.error_handlers import convert_exception
+from kairan.core.errors import UnavailableError
 from kairan.core.routing import is_public
 from kairan.events.server import socketio
 from kairan.users.models import AuthSession, User
@@ -29,8 +32,9 @@ SET_SOCKET_ID = (
     .execution_options(dml_strategy="core_only")
 )
 
-# After a restart every app reconnects at once, and refetches its data when it is accepted. One
-# handshake at a time paces those refetches by the worker's load, so other requests stay fast.
+# Shorter than the 45 seconds after which Engine.IO closes a socket whose handler is blocked.
+HANDSHAKE_QUEUE_TIMEOUT_SECONDS = 40
+
 handshake_semaphore = Semaphore(1)
 
 
@@ -58,11 +62,26 @@ def handle_connect(handshake: object = None) -> None:
     """Accept a socket whose handshake is `{"token": <access token>}`."""
     token = handshake.get("token") if isinstance(handshake, dict) else None
     try:
-        with handshake_semaphore:
+        with acquire_handshake_slot():
             register_socket(decode_session_id(str(token), "access"))
     except Exception as error:
         response = convert_exception(error).response
         raise SocketRefusedError(response.message, response.model_dump()) from None
+
+
+@contextmanager
+def acquire_handshake_slot() -> Iterator[None]:
+    """Admit one handshake at a time.
+
+    After a restart every app reconnects at once, and refetches its data when it is accepted. The
+    queue advances more slowly the busier the worker is, so that other requests stay fast.
+    """
+    if not handshake_semaphore.acquire(timeout=HANDSHAKE_QUEUE_TIMEOUT_SECONDS):
+        raise UnavailableError
+    try:
+        yield
+    finally:
+        handshake_semaphore.release()
 
 
 def register_socket(session_id: UUID) -> None:

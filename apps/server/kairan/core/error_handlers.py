@@ -7,7 +7,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
-from kairan.core.errors import ApiError, TooManyRequestsError
+from kairan.core.errors import ApiError, TooManyRequestsError, UnavailableError
 from kairan.core.rate_limits import limiter
 from kairan.core.text import format_minutes
 
@@ -33,8 +33,7 @@ def convert_exception(error: Exception) -> ApiError:
         case OperationalError() | PoolTimeoutError():
             cause = error.__cause__ or error
             logger.error("Database operation failed with %s", type(cause).__name__)
-            message = "Kairan is briefly unavailable. Try again in a moment."
-            return ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", message)
+            return UnavailableError()
         case _:
             logger.error("Unhandled exception", exc_info=error)
             message = "Something went wrong on our side. Try again in a moment."

@@ -46,6 +46,14 @@ class TooManyRequestsError(ApiError):
         self.headers["Retry-After"] = str(math.ceil(retry_after_seconds))
 
 
+class UnavailableError(ApiError):
+    """The database is unreachable or the worker is overloaded. The same request can be repeated."""
+
+    def __init__(self) -> None:
+        message = "Kairan is briefly unavailable. Try again in a moment."
+        super().__init__(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", message)
+
+
 class InvalidFieldError(ApiError):
     """The value of `field`, named in camelCase, is not acceptable."""
 

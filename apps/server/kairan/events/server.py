@@ -1,7 +1,9 @@
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask_socketio import SocketIO
+
+SHUTDOWN_POLL_SECONDS = 1
 
 socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
     async_mode="gevent",
@@ -21,3 +23,15 @@ def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
         return wsgi_app(environ, start_response)
 
     return handle_request
+
+
+def close_sockets_at_shutdown(is_running: Callable[[], bool]) -> None:
+    """Wait until `is_running` returns false, then close every socket so that its app reconnects.
+
+    gunicorn would otherwise wait out its graceful timeout, and then log an error for each socket.
+    """
+    while is_running():
+        socketio.sleep(SHUTDOWN_POLL_SECONDS)
+    engine = socketio.server.eio  # type: ignore[attr-defined]  # The stubs lack `server`.
+    for socket in list(engine.sockets.values()):
+        socket.close(wait=False, abort=True)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from kairan.auth import authentication
 from tests.support.clients import (
     RecordingSocket,
     build_auth_headers,
@@ -109,6 +110,21 @@ def test_sign_out_keeps_other_devices_signed_in(client, employee, tokens):
 @pytest.mark.parametrize("token", [None, "not-a-token", 42])
 def test_socket_without_a_valid_token_is_refused(token):
     assert not RecordingSocket(token).is_connected()
+
+
+def test_handshake_that_waits_too_long_for_its_turn_is_refused(tokens, monkeypatch):
+    monkeypatch.setattr(authentication, "HANDSHAKE_QUEUE_TIMEOUT_SECONDS", 0)
+
+    with authentication.acquire_handshake_slot():
+        socket = RecordingSocket(tokens.access_token)
+
+    assert not socket.is_connected()
+
+
+def test_refused_handshake_admits_the_next_one(tokens):
+    RecordingSocket("invalid")
+
+    assert RecordingSocket(tokens.access_token).is_connected()
 
 
 def test_refresh_token_is_not_stored(tokens):

@@ -39,3 +39,14 @@ def test_failed_task_is_logged_without_the_value_that_it_refused(cluster):
 
     assert entry["exceptions"][0]["type"] == "sqlalchemy.exc.DataError"
     assert "payroll" not in cluster.celery.log_path.read_text()
+
+
+def test_stopping_with_an_open_socket_logs_no_error(cluster, device):
+    log_offset = len(cluster.gunicorn.log_path.read_text())
+
+    with cluster.gunicorn.stop_temporarily():
+        shutdown_log = cluster.gunicorn.log_path.read_text()[log_offset:]
+    wait_until(device.connect_socket, "a socket on the restarted server")
+
+    assert "Worker exiting" in shutdown_log
+    assert "ERROR" not in shutdown_log
