@@ -46,18 +46,18 @@ export function MembersCard<Member extends UserSummary>({
       <UserRow
         user={member}
         subtitle={describeMember(member)}
+        accessory={member.id === ownerId && <Label text="Owner" tone="primary" />}
         trailing={
-          <>
-            {member.id === ownerId && <Label text="Owner" tone="primary" />}
-            {canRemoveMembers && member.id !== currentUserId && (
-              <IconButton
-                icon={UserRoundMinusIcon}
-                label={`Remove ${member.displayName}`}
-                color="onSurfaceMuted"
-                onPress={() => setMemberToRemove(member)}
-              />
-            )}
-          </>
+          canRemoveMembers &&
+          member.id !== currentUserId && (
+            <IconButton
+              icon={UserRoundMinusIcon}
+              label={`Remove ${member.displayName}`}
+              color="onSurfaceMuted"
+              isFlush
+              onPress={() => setMemberToRemove(member)}
+            />
+          )
         }
       />
     );
