@@ -2,7 +2,7 @@ import * as Clipboard from "expo-clipboard";
 
 import { showToast } from "./toast";
 
-export async function copyText(text: string): Promise<void> {
+export async function copyText(text: string, successMessage = "Text copied"): Promise<void> {
   await Clipboard.setStringAsync(text);
-  showToast("success", "Text copied");
+  showToast("success", successMessage);
 }

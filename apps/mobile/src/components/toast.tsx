@@ -51,6 +51,9 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: "92%",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    // Sets it off from a header with a search field, which reaches below `HEADER_CLEARANCE`.
+    borderWidth: 1,
+    borderColor: colors.onSurfaceMuted,
     borderRadius: radius.control,
     backgroundColor: colors.onSurface,
   },

@@ -32,7 +32,12 @@ export function CodePanel({ code, caption, message, children }: CodePanelProps) 
         </Text>
       </View>
       <ButtonPair>
-        <Button label="Copy" icon={CopyIcon} variant="secondary" onPress={() => copyText(code)} />
+        <Button
+          label="Copy"
+          icon={CopyIcon}
+          variant="secondary"
+          onPress={() => copyText(code, "Code copied")}
+        />
         <Button
           label="Share"
           icon={ShareIcon}

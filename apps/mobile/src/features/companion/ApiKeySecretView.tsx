@@ -31,7 +31,7 @@ export function ApiKeySecretView({ secret }: { secret: string }) {
         </Text>
       </ScrollContent>
       <BottomBar>
-        <Button label="Copy key" icon={CopyIcon} onPress={() => copyText(secret)} />
+        <Button label="Copy key" icon={CopyIcon} onPress={() => copyText(secret, "Key copied")} />
         <Button label="Done" variant="secondary" onPress={navigation.goBack} />
       </BottomBar>
     </>

@@ -7,8 +7,10 @@ import XIcon from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { ActionSheet } from "../../components/ActionSheet";
 import { Chip } from "../../components/Chip";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
+import { Sheet } from "../../components/Sheet";
 import { formatCount } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import type { FeedFilter } from "../posts/postsApi";
@@ -61,6 +63,11 @@ function TagFilterChip({ groupId, filters, onChange }: SearchFilterChipsProps) {
   const selectedTag = tags.find((tag) => tag.id === filters.tagId);
 
   if (tags.length === 0) return null;
+  function selectTag(tagId: string): void {
+    setIsSheetOpen(false);
+    onChange({ ...filters, tagId });
+  }
+
   if (selectedTag) {
     return (
       <Chip
@@ -76,16 +83,17 @@ function TagFilterChip({ groupId, filters, onChange }: SearchFilterChipsProps) {
     <>
       <Chip text="Tag" trailingIcon={ChevronDownIcon} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
-        <ActionSheet
-          title="Only posts tagged"
-          actions={tags.map((tag) => ({
-            icon: TagIcon,
-            title: tag.name,
-            value: formatCount(tag.postCount, "post"),
-            onPress: () => onChange({ ...filters, tagId: tag.id }),
-          }))}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <Sheet title="Only posts tagged" onClose={() => setIsSheetOpen(false)}>
+          {tags.map((tag) => (
+            <ListRow
+              key={tag.id}
+              title={tag.name}
+              subtitle={formatCount(tag.postCount, "post")}
+              leading={<IconTile icon={TagIcon} tone={tag.color} />}
+              onPress={() => selectTag(tag.id)}
+            />
+          ))}
+        </Sheet>
       )}
     </>
   );

@@ -16,6 +16,8 @@ import { getRoomTitle } from "../roomTexts";
 import { RoomTile } from "../RoomTile";
 import { useRoomPreview } from "./useRoomPreview";
 
+export const ROOM_TILE_SIZE = 48;
+
 export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
   useRerenderOnDateChange();
   const navigation = useNavigation();
@@ -33,7 +35,7 @@ export const RoomRow = memo(function RoomRow({ room }: { room: RoomResponse }) {
       onPress={() => navigation.navigate("Room", { roomId: room.id })}
       style={styles.row}
     >
-      <RoomTile room={room} size={48} />
+      <RoomTile room={room} size={ROOM_TILE_SIZE} />
       <View style={styles.texts}>
         <View style={styles.line}>
           <View style={[styles.line, styles.fill]}>

@@ -17,7 +17,7 @@ import { OfflineBanner } from "../../connectivity/OfflineBanner";
 import { useNameSearch } from "../../people/useNameSearch";
 import { UserRow } from "../../users/UserRow";
 import { useDirectRoom } from "../useDirectRoom";
-import { RoomRow } from "./RoomRow";
+import { ROOM_TILE_SIZE, RoomRow } from "./RoomRow";
 import { useRoomSearch } from "./useRoomSearch";
 
 export function TalkScreen() {
@@ -33,6 +33,7 @@ export function TalkScreen() {
         {person === people[0] && <ListSectionTitle title="People" />}
         <UserRow
           user={person}
+          avatarSize={ROOM_TILE_SIZE}
           subtitle={person.homeStoreName}
           aria-label={`Message ${person.displayName}`}
           onPress={() => openDirectRoom(person.id)}
