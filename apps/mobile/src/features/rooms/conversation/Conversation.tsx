@@ -14,8 +14,8 @@ export function Conversation({ room }: { room: RoomResponse }) {
   const historyQuery = useGetMessageHistoryQuery(room.id);
   const history = historyQuery.currentData;
   const listRef = useRef<FlatList>(null);
-  // The divider stays where it was on opening, while the read marker moves on.
-  const [initialReadNumber] = useState(room.readSequenceNumber);
+  // The divider keeps its initial position while the read marker advances.
+  const [initialReadSequenceNumber] = useState(room.readSequenceNumber);
   const [menuMessage, setMenuMessage] = useState<MessageResponse | null>(null);
   const { replyTo, setReplyTo } = useReplyTarget(room.id, history);
   useReadMarker(room, history);
@@ -28,7 +28,7 @@ export function Conversation({ room }: { room: RoomResponse }) {
             listRef={listRef}
             roomId={room.id}
             history={history}
-            readNumber={initialReadNumber}
+            readSequenceNumber={initialReadSequenceNumber}
             onOpenMenu={setMenuMessage}
           />
         ) : (

@@ -22,7 +22,7 @@ interface MessageListProps {
   listRef: RefObject<FlatList | null>;
   roomId: string;
   history: MessageHistory;
-  readNumber: number;
+  readSequenceNumber: number;
   onOpenMenu: (message: MessageResponse) => void;
 }
 
@@ -31,15 +31,15 @@ export function MessageList({
   listRef,
   roomId,
   history,
-  readNumber,
+  readSequenceNumber,
   onOpenMenu,
 }: MessageListProps) {
   const currentUserId = useSelector(selectCurrentUserId);
   const queueItems = useQueueItems("message", roomId);
   const items = useMemo(() => {
     const messages = listMessages(history);
-    return buildTimeline({ messages, queueItems, currentUserId, readNumber }).reverse();
-  }, [history, queueItems, currentUserId, readNumber]);
+    return buildTimeline({ messages, queueItems, currentUserId, readSequenceNumber }).reverse();
+  }, [history, queueItems, currentUserId, readSequenceNumber]);
   const { hasOlderMessages, hasFailed, loadOlderMessages } = useOlderMessages(roomId, history);
   const { listProps, isFarFromLatest, scrollToLatest } = useTimelineScrolling(listRef, items);
 

@@ -2,8 +2,13 @@ import { buildCurrentUser, CURRENT_USER_ID } from "../../../testing/builders";
 import { buildMessage } from "../../../testing/rooms";
 import { buildTimeline } from "./timeline";
 
-function buildItems(messages, readNumber = Infinity) {
-  return buildTimeline({ messages, queueItems: [], currentUserId: CURRENT_USER_ID, readNumber });
+function buildItems(messages, readSequenceNumber = Infinity) {
+  return buildTimeline({
+    messages,
+    queueItems: [],
+    currentUserId: CURRENT_USER_ID,
+    readSequenceNumber,
+  });
 }
 
 const getTypes = (items) => items.map((item) => item.type);

@@ -21,7 +21,7 @@ interface TimelineSource {
   queueItems: QueueItem<"message">[];
   currentUserId: string | undefined;
   /** The sequence number after which messages are new to the user. */
-  readNumber: number;
+  readSequenceNumber: number;
 }
 
 type RowOrigin = Pick<MessageResponse, "sentAt"> & { senderId: string | undefined };
@@ -33,12 +33,12 @@ function isGroupStart(row: RowOrigin, previousRow: RowOrigin | undefined): boole
 
 /** Lists the rows of a room from top to bottom. Their order never depends on a phone's clock. */
 export function buildTimeline(source: TimelineSource): TimelineItem[] {
-  const { messages, queueItems, currentUserId, readNumber } = source;
-  const liveMessages = messages.filter(({ kind, deleted }) => kind === "user" && !deleted);
-  const lastOwnMessage = liveMessages.findLast(({ senderId }) => senderId === currentUserId);
-  const newMessages = liveMessages.filter((message) => message.sequenceNumber > readNumber);
-  const hasAnswered = newMessages.some(({ senderId }) => senderId === currentUserId);
-  const firstUnreadMessage = hasAnswered ? undefined : newMessages[0];
+  const { messages, queueItems, currentUserId, readSequenceNumber } = source;
+  const userMessages = messages.filter(({ kind, deleted }) => kind === "user" && !deleted);
+  const lastOwnMessage = userMessages.findLast(({ senderId }) => senderId === currentUserId);
+  const newMessages = userMessages.filter((message) => message.sequenceNumber > readSequenceNumber);
+  const hasOwnNewMessage = newMessages.some(({ senderId }) => senderId === currentUserId);
+  const firstUnreadMessage = hasOwnNewMessage ? undefined : newMessages[0];
 
   const items: TimelineItem[] = [];
   let previousRow: RowOrigin | undefined;
