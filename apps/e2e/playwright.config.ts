@@ -12,7 +12,7 @@ const chromiumPath = findChromiumPath();
 
 export default defineConfig({
   projects: [
-    { name: "acceptance", testDir: "tests" },
+    { name: "acceptance", testDir: "tests", use: { timezoneId: "Asia/Tokyo" } },
     {
       name: "screenshots",
       testDir: "captures",

@@ -80,3 +80,7 @@ export function createPost(author: Account, store: GroupResponse, fields?: objec
     ...fields,
   });
 }
+
+export function createComment(author: Account, postId: string, text: string) {
+  return callApi(author, "POST", `/posts/${postId}/comments`, { clientId: randomUUID(), text });
+}

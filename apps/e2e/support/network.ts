@@ -3,21 +3,24 @@ import type { Page } from "@playwright/test";
 import { API_URL } from "./environment";
 import { getText } from "./locators";
 
-// The app throttles its writes of the cache.
-const PERSISTENCE_TIME_MS = 2_000;
+async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  await page.waitForFunction((isOffline) => navigator.onLine !== isOffline, isOffline);
+  // NetInfo listens only for this event, which the emulation does not always fire.
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event("change")));
+}
 
 export async function goOffline(page: Page) {
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await getText(page, /^Offline – /).waitFor();
 }
 
 export function goOnline(page: Page) {
-  return page.context().setOffline(false);
+  return setOffline(page, false);
 }
 
 /** The preview loads its own files over the network, so only the API stays blocked meanwhile. */
 export async function restartOffline(page: Page) {
-  await page.waitForTimeout(PERSISTENCE_TIME_MS);
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await goOnline(page);
   await page.reload();

@@ -50,6 +50,11 @@ export async function sendText(page: Page, text: string) {
   await getButton(page, "Send message").click();
 }
 
-export function pressAndHold(locator: Locator) {
-  return locator.click({ delay: 800 });
+/** Holds a message until its menu opens. */
+export async function pressAndHold(message: Locator) {
+  const page = message.page();
+  await message.hover();
+  await page.mouse.down();
+  await page.getByRole("dialog").waitFor();
+  await page.mouse.up();
 }

@@ -1,25 +1,21 @@
 import type { Page } from "@playwright/test";
 
 import { openAdmin } from "../support/admin";
-import { callApi, createStore, generateEmail, readSignInCode } from "../support/api";
+import { callApi, createStore } from "../support/api";
 import { expect, test } from "../support/fixtures";
 import { getButton, getField, getText } from "../support/locators";
-
-async function signUp(page: Page, name: string, inviteCode?: string) {
-  const email = generateEmail();
-  await getField(page, "E-mail address").fill(email);
-  await getButton(page, "Send me a code").click();
-  await getText(page, "Check your e-mail").waitFor();
-  await getField(page, "6-digit code").fill(await readSignInCode(email));
-  await getField(page, "Your name").fill(name);
-  if (inviteCode) await getField(page, "Invite code").fill(inviteCode);
-  await getButton(page, "Join").click();
-}
+import { signUp } from "../support/signIn";
 
 async function submitInvite(page: Page) {
   await getButton(page, "Create invite").click();
   await page.getByRole("img", { name: "QR code of the invite" }).waitFor();
   return getText(page, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
+}
+
+async function openStore(page: Page, name: RegExp) {
+  await openAdmin(page);
+  await getButton(page, /^Stores/).click();
+  await getButton(page, name).click();
 }
 
 async function openMember(page: Page, name: RegExp) {
@@ -28,7 +24,7 @@ async function openMember(page: Page, name: RegExp) {
   await getButton(page, name).click();
 }
 
-test("from create-organization to a store with its manager and an employee", async ({
+test("a new organization gets a store, its manager and an employee by invites", async ({
   openApp,
 }) => {
   const { output } = await callApi(null, "POST", "/dev/commands/create-organization", {
@@ -90,22 +86,30 @@ test("a deactivated member is signed out at once", async ({ openApp, manager, em
   await expect(getButton(employeePage, "Send me a code")).toBeVisible();
 });
 
-test("an archived store leaves its members' app and returns when restored", async ({
-  openApp,
-  hqAdmin,
-  employee,
-}) => {
+test("an archived store leaves its members' open app", async ({ openApp, hqAdmin, employee }) => {
   const employeePage = await openApp(employee);
   const adminPage = await openApp(hqAdmin);
-  await openAdmin(adminPage);
-  await getButton(adminPage, /^Stores/).click();
+  await openStore(adminPage, /^Harbor Street/);
 
-  await getButton(adminPage, /^Harbor Street/).click();
   await getButton(adminPage, "Archive store").click();
   await getButton(adminPage, "Archive").click();
-  await expect(getText(employeePage, "Your store is archived")).toBeVisible();
 
-  await getButton(adminPage, /^Harbor Street Archived/).click();
+  await expect(getText(employeePage, "Your store is archived")).toBeVisible();
+});
+
+test("a restored store returns to its members' open app", async ({
+  openApp,
+  hqAdmin,
+  store,
+  employee,
+}) => {
+  await callApi(hqAdmin, "PATCH", `/groups/${store.id}`, { archived: true });
+  const employeePage = await openApp(employee);
+  await getText(employeePage, "Your store is archived").waitFor();
+  const adminPage = await openApp(hqAdmin);
+  await openStore(adminPage, /^Harbor Street Archived/);
+
   await getButton(adminPage, "Restore").click();
+
   await expect(getButton(employeePage, "Harbor Street, switch group")).toBeVisible();
 });

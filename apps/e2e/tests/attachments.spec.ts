@@ -1,22 +1,29 @@
-import { readFileSync } from "node:fs";
-
 import type { Page } from "@playwright/test";
 
-import { buildPdf, buildPhoto, pickFiles } from "../support/files";
+import { fillPost } from "../support/editor";
+import { API_URL } from "../support/environment";
+import { buildPdf, buildPhoto, downloadFile, pickFiles, type TestFile } from "../support/files";
 import { expect, test } from "../support/fixtures";
-import { getButton, getField, getText, openPost } from "../support/locators";
+import { getButton, getText, openPost } from "../support/locators";
 
 const TITLE = "Shelf plan";
 const PHOTO_WIDTH = 1200;
 
-async function publishFiles(page: Page, ...files: ReturnType<typeof buildPdf>[]) {
-  await getButton(page, "Write a post").first().click();
-  await getField(page, "Title").fill(TITLE);
-  await getField(page, "Post text").fill("Please copy this layout.");
+async function publishFiles(page: Page, ...files: TestFile[]) {
+  await fillPost(page, TITLE, "Please copy this layout.");
   await pickFiles(page, "Choose a document", ...files);
   await getText(page, `${files.length} of 10`).waitFor();
+  const response = page.waitForResponse(`${API_URL}/posts`);
   await getButton(page, "Post").click();
+  await response;
   await getText(page, "All sent").waitFor();
+}
+
+/** Publishes two photos and opens the first. */
+async function openGallery(page: Page) {
+  await publishFiles(page, buildPhoto("left.png"), buildPhoto("right.png"));
+  await getButton(page, "Photo 1 of 2").click();
+  await getText(page, "1 of 2").waitFor();
 }
 
 test("check 11: a 30 MB image shows a size error and nothing uploads", async ({
@@ -46,22 +53,13 @@ test("two documents with one Japanese name each open their own bytes", async ({
   await openPost(page, TITLE);
 
   for (const [index, { name, buffer }] of documents.entries()) {
-    const pendingDownload = page.waitForEvent("download");
-    await getButton(page, /^勤務表/)
-      .nth(index)
-      .click();
-    const download = await pendingDownload;
-
-    expect(download.suggestedFilename()).toBe(name);
-    expect(readFileSync(await download.path())).toEqual(buffer);
+    expect(await downloadFile(getButton(page, /^勤務表/).nth(index))).toEqual({ name, buffer });
   }
 });
 
-test("a reader swipes and zooms in the gallery", async ({ openApp, manager, employee }) => {
-  await publishFiles(await openApp(manager), buildPhoto("left.png"), buildPhoto("right.png"));
+test("a swipe in the gallery shows the next photo at full size", async ({ openApp, employee }) => {
   const page = await openApp(employee);
-  await getButton(page, "Photo 1 of 2").click();
-  await getText(page, "1 of 2").waitFor();
+  await openGallery(page);
 
   await page.mouse.move(360, 420);
   await page.mouse.down();
@@ -71,14 +69,27 @@ test("a reader swipes and zooms in the gallery", async ({ openApp, manager, empl
   const photo = page.getByRole("img", { name: "right.png" });
   await expect(getText(page, "2 of 2")).toBeVisible();
   await expect(photo.locator("img").last()).toHaveJSProperty("naturalWidth", PHOTO_WIDTH);
+});
 
+test("the gallery's button shows the next photo", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await openGallery(page);
+
+  await getButton(page, "Next photo").click();
+
+  await expect(getText(page, "2 of 2")).toBeVisible();
+});
+
+test("a double tap in the gallery zooms in", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  await openGallery(page);
+  const photo = page.getByRole("img", { name: "left.png" });
+  await expect(photo.locator("img").last()).toHaveJSProperty("naturalWidth", PHOTO_WIDTH);
+
+  // The gallery's gesture layer covers the photo.
   await photo.dblclick({ force: true });
 
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
-
-  await getButton(page, "Previous photo").click();
-
-  await expect(getText(page, "1 of 2")).toBeVisible();
 });
 
 test("an author replaces the file of a post", async ({ openApp, manager }) => {

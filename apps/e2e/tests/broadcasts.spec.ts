@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
 
 import { type Account, callApi, createMember, createStore } from "../support/api";
-import { buildPhoto, pickFiles } from "../support/files";
+import { buildPhoto, downloadFile, pickFiles } from "../support/files";
 import { expect, test } from "../support/fixtures";
 import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 
@@ -47,7 +46,11 @@ test("check 6: a photo broadcast and its notice reach 3 stores", async ({ openAp
   }
 });
 
-test("a confirmation moves the report without a reload", async ({ openApp, hqAdmin, employee }) => {
+test("a confirmation updates the report without a reload", async ({
+  openApp,
+  hqAdmin,
+  employee,
+}) => {
   await createBroadcast(hqAdmin);
   const hqPage = await openApp(hqAdmin);
   await getButton(hqPage, "Broadcasts, 1 open").click();
@@ -82,9 +85,8 @@ test("the report exports every person", async ({ openApp, hqAdmin, store }) => {
   const page = await openApp(hqAdmin);
   await getButton(page, /^Broadcasts/).click();
   await getButton(page, /^Winter drinks/).click();
-  const download = page.waitForEvent("download");
 
-  await getButton(page, "Export confirmations").click();
+  const { buffer } = await downloadFile(getButton(page, "Export confirmations"));
 
-  expect(readFileSync(await (await download).path(), "utf8")).toContain("Hana Mori");
+  expect(buffer.toString()).toContain("Hana Mori");
 });

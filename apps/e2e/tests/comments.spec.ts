@@ -1,12 +1,10 @@
-import { randomUUID } from "node:crypto";
-
-import { callApi, createPost } from "../support/api";
+import { callApi, createComment, createPost } from "../support/api";
 import { expect, test } from "../support/fixtures";
 import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 
 const QUESTION = "Does this affect the sugar-free one?";
 
-test("a question under a post notifies the manager, whose notice opens at it", async ({
+test("a comment's notice opens a long post at the comment", async ({
   openApp,
   store,
   manager,
@@ -27,7 +25,7 @@ test("a question under a post notifies the manager, whose notice opens at it", a
   await expect(getText(managerPage, QUESTION)).toBeInViewport();
 });
 
-test("a comment appears and disappears without a reload", async ({
+test("a deleted comment disappears without a reload", async ({
   openApp,
   store,
   manager,
@@ -37,12 +35,11 @@ test("a comment appears and disappears without a reload", async ({
   const page = await openApp(manager);
   await openPost(page, post.title);
   await getField(page, "Your comment").waitFor();
-
-  const request = { clientId: randomUUID(), text: QUESTION };
-  const comment = await callApi(employee, "POST", `/posts/${post.id}/comments`, request);
-  await expect(getText(page, QUESTION)).toBeVisible();
+  const comment = await createComment(employee, post.id, QUESTION);
+  await getText(page, QUESTION).waitFor();
 
   await callApi(employee, "DELETE", `/comments/${comment.id}`);
+
   await expect(getText(page, QUESTION)).toBeHidden();
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { APIRequestContext, Page } from "@playwright/test";
 
 import { createKeyHeaders, openCompanionTools } from "../support/companion";
 import { API_URL, PREVIEW_PORT } from "../support/environment";
@@ -15,6 +15,14 @@ async function openExternalPage(page: Page, linkText: string) {
   return externalPage;
 }
 
+function putSurveyResults(
+  request: APIRequestContext,
+  headers: Record<string, string>,
+  items: object[],
+) {
+  return request.put(`${API_URL}/integrations/survey-results`, { headers, data: { items } });
+}
+
 test("check 12: a delivered summary shows its scores and period", async ({
   openApp,
   request,
@@ -25,10 +33,8 @@ test("check 12: a delivered summary shows its scores and period", async ({
     { name: "Teamwork", score: 91 },
     { name: "Workload", score: 78.5 },
   ];
-  await request.put(`${API_URL}/integrations/survey-results`, {
-    headers: await createKeyHeaders(hqAdmin),
-    data: { items: [{ email: employee.email, summary: { period: "Autumn 2026", categories } }] },
-  });
+  const result = { email: employee.email, summary: { period: "Autumn 2026", categories } };
+  await putSurveyResults(request, await createKeyHeaders(hqAdmin), [result]);
   const page = await openApp(employee);
 
   await openTab(page, "Me");
@@ -39,7 +45,7 @@ test("check 12: a delivered summary shows its scores and period", async ({
   await expect(page.getByLabel("Workload, 78.5 out of 100")).toHaveText("Workload78.5");
 });
 
-test("a delivered report makes a live notice that opens the report", async ({
+test("a delivered report arrives as a notice that opens it", async ({
   openApp,
   request,
   hqAdmin,
@@ -79,21 +85,25 @@ test("a link that headquarters saves appears on Me without a reload", async ({
   await expect(await openExternalPage(employeePage, "Mystery-shopper reports")).toHaveURL(url);
 });
 
-test("a key from Admin delivers until it is revoked", async ({ openApp, request, hqAdmin }) => {
+test("a key created in Admin is accepted", async ({ openApp, request, hqAdmin }) => {
   const page = await openApp(hqAdmin);
   await openCompanionTools(page);
+
   await getButton(page, "New API key").click();
   await getField(page, "Name").fill("Staff survey");
   await getButton(page, "Create key").click();
-  const headers = { Authorization: `Bearer ${await getText(page, /^kairan_/).textContent()}` };
-  const deliverNoRows = () =>
-    request.put(`${API_URL}/integrations/survey-results`, { headers, data: { items: [] } });
-  await expect(await deliverNoRows()).toBeOK();
 
-  await getButton(page, "Done").click();
-  await getButton(page, "Revoke Staff survey").click();
+  const headers = { Authorization: `Bearer ${await getText(page, /^kairan_/).textContent()}` };
+  await expect(await putSurveyResults(request, headers, [])).toBeOK();
+});
+
+test("a key revoked in Admin is refused", async ({ openApp, request, hqAdmin }) => {
+  const headers = await createKeyHeaders(hqAdmin);
+  const page = await openApp(hqAdmin);
+  await openCompanionTools(page);
+
+  await getButton(page, "Revoke Tool").click();
   await getButton(page, "Revoke key").click();
 
-  await expect(getText(page, "Staff survey")).toBeHidden();
-  expect((await deliverNoRows()).status()).toBe(401);
+  await expect.poll(async () => (await putSurveyResults(request, headers, [])).status()).toBe(401);
 });

@@ -28,7 +28,7 @@ test("check 2: a post that requires confirmation is pinned, and its tags count i
   await expect(getButton(employeePage, "Safety, 1 post")).toBeVisible();
 });
 
-test("check 3: a confirmation moves the manager's rate without a reload", async ({
+test("check 3: a confirmation updates the manager's rate without a reload", async ({
   openApp,
   store,
   manager,

@@ -1,15 +1,9 @@
-import { readFile } from "node:fs/promises";
-
-import { createMember, createPost } from "../support/api";
+import { callApi, createMember, createPost } from "../support/api";
+import { downloadFile } from "../support/files";
 import { expect, test } from "../support/fixtures";
 import { getButton, getText, openPost, openTab } from "../support/locators";
 
-test("a reminder opens the post, and confirming clears it from Follow up", async ({
-  openApp,
-  store,
-  manager,
-  employee,
-}) => {
+test("a reminder's notice opens the post", async ({ openApp, store, manager, employee }) => {
   const post = await createPost(manager, store, { requiresConfirm: true });
   const employeePage = await openApp(employee);
   await openTab(employeePage, "Notifications");
@@ -18,13 +12,26 @@ test("a reminder opens the post, and confirming clears it from Follow up", async
   await openPost(managerPage, post.title);
 
   await getButton(managerPage, "Remind 1 person").click();
-  await expect(getText(managerPage, /^Last reminder at/)).toBeVisible();
-  await getButton(managerPage, "Back").click();
-  await expect(getText(managerPage, "Waiting on 1 person")).toBeVisible();
+  await getText(managerPage, /^Last reminder/).waitFor();
   await getButton(employeePage, /^Maya Okafor sent you a reminder/).click();
-  await getButton(employeePage, "I confirmed").click();
 
-  await expect(getText(managerPage, "Everyone is up to date")).toBeVisible();
+  await expect(getButton(employeePage, "I confirmed")).toBeVisible();
+});
+
+test("the last confirmation removes a post from Follow up", async ({
+  openApp,
+  store,
+  manager,
+  employee,
+}) => {
+  const post = await createPost(manager, store, { requiresConfirm: true });
+  const page = await openApp(manager);
+  await getButton(page, "Follow up, 1 post").click();
+  await getText(page, "Waiting on 1 person").waitFor();
+
+  await callApi(employee, "POST", `/posts/${post.id}/confirm`, {});
+
+  await expect(getText(page, "Everyone is up to date")).toBeVisible();
 });
 
 test("a manager exports the confirmations", async ({ openApp, hqAdmin, store, manager }) => {
@@ -33,10 +40,8 @@ test("a manager exports the confirmations", async ({ openApp, hqAdmin, store, ma
   const page = await openApp(manager);
   await openPost(page, post.title);
   await getButton(page, "Post options").click();
-  const downloadEvent = page.waitForEvent("download");
 
-  await getButton(page, /^Export confirmations/).click();
+  const { buffer } = await downloadFile(getButton(page, /^Export confirmations/));
 
-  const content = await readFile(await (await downloadEvent).path(), "utf8");
-  expect(content).toMatch(/^\uFEFF"Group".*"佐藤 蓮","Harbor Street","Pending"/s);
+  expect(buffer.toString()).toMatch(/^\uFEFF"Group".*"佐藤 蓮","Harbor Street","Pending"/s);
 });

@@ -5,9 +5,11 @@ import { type Account, callApi, createMember, createPost, createStore } from "..
 import { test as baseTest, expect } from "../support/fixtures";
 import { getButton, getField, getText, openTab } from "../support/locators";
 import { goOffline } from "../support/network";
+import { DAY_MS } from "../support/time";
 
+// The server's clock is real, so a test of its expiry waits this long.
 const SHORT_MEMBERSHIP_MS = 10_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
+const PENDING_STORE_ROW = "Harbor Street Waiting for approval";
 const HELP_STORE_ROW = /^Harbor Street Until/;
 
 /** `helperPage` belongs to an employee of Old Town, who has just asked to help at `store`. */
@@ -24,8 +26,12 @@ const test = baseTest.extend<{ helperPage: Page }>({
   },
 });
 
+async function listHelpMemberships(manager: Account) {
+  return (await callApi(manager, "GET", "/help-memberships")).items;
+}
+
 async function approveRequest(manager: Account, durationMs: number) {
-  const [request] = (await callApi(manager, "GET", "/help-memberships")).items;
+  const [request] = await listHelpMemberships(manager);
   const expiresAt = new Date(Date.now() + durationMs);
   await callApi(manager, "POST", `/help-memberships/${request.id}/approve`, { expiresAt });
 }
@@ -42,7 +48,7 @@ test("check 8: a help store appears in the switcher once its manager approves", 
   manager,
 }) => {
   await returnToSwitcher(helperPage);
-  await expect(getButton(helperPage, "Harbor Street Waiting for approval")).toBeVisible();
+  await expect(getButton(helperPage, PENDING_STORE_ROW)).toBeVisible();
 
   const managerPage = await openApp(manager);
   await openTab(managerPage, "Notifications");
@@ -65,6 +71,30 @@ test("check 8: the help store disappears after expiresAt, with no worker running
     timeout: 3 * SHORT_MEMBERSHIP_MS,
   });
   await expect(getButton(helperPage, /^Old Town 1 member/)).toBeVisible();
+});
+
+test("a helper withdraws a request", async ({ helperPage, manager }) => {
+  await getButton(helperPage, "Withdraw request").click();
+  await getButton(helperPage, "Withdraw").click();
+
+  await expect.poll(() => listHelpMemberships(manager)).toEqual([]);
+});
+
+test("a declined request leaves the helper's switcher", async ({
+  openApp,
+  helperPage,
+  manager,
+}) => {
+  await returnToSwitcher(helperPage);
+  await getButton(helperPage, PENDING_STORE_ROW).waitFor();
+  const managerPage = await openApp(manager);
+  await openAdmin(managerPage);
+  await getButton(managerPage, /^Help approvals/).click();
+
+  await getButton(managerPage, "Decline").click();
+  await getButton(managerPage, "Decline request").click();
+
+  await expect(getButton(helperPage, PENDING_STORE_ROW)).toBeHidden();
 });
 
 test("a help store and its posts expire while the phone is offline", async ({

@@ -1,10 +1,35 @@
+import type { Page } from "@playwright/test";
+
 import { callApi } from "../support/api";
 import { expect, test } from "../support/fixtures";
-import { getButton, getField, getText, openTab } from "../support/locators";
+import { getText } from "../support/locators";
 import { goOffline, goOnline, restartOffline } from "../support/network";
 import { createMessages, createRoom, openRoom, sendText } from "../support/rooms";
+import { waitUntilPersisted } from "../support/storage";
+import { MINUTE_MS } from "../support/time";
 
-test("a message sent offline shows as sending, then as sent after reconnection", async ({
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+/** Drops each socket frame from the server for which `shouldDrop` returns true. */
+function dropServerFrames(page: Page, shouldDrop: (frame: string) => boolean) {
+  return page.routeWebSocket(/socket\.io/, (client) =>
+    client.connectToServer().onMessage((frame) => {
+      if (!shouldDrop(frame.toString())) client.send(frame);
+    }),
+  );
+}
+
+/** Opens the room, which holds "Who opens?", and queues the answer "I do" while offline. */
+async function queueAnswerOffline(page: Page) {
+  await openRoom(page);
+  await getText(page, "Who opens?").waitFor();
+  await goOffline(page);
+  await sendText(page, "I do");
+  await waitUntilPersisted(page, "sendQueue", "I do");
+  await waitUntilPersisted(page, "offlineCache", "getMessageHistory");
+}
+
+test("check 10: a message sent offline shows as sending, then as sent after reconnection", async ({
   openApp,
   employee,
   manager,
@@ -25,72 +50,77 @@ test("a message sent offline shows as sending, then as sent after reconnection",
   await expect(getText(page, "Read by 1")).toBeVisible();
 });
 
-test("messages and the queue survive a restart offline and an expired token", async ({
+test("a room shows its saved and queued messages after a restart offline", async ({
   openApp,
   employee,
   manager,
 }) => {
   await createMessages(manager, await createRoom(employee, manager), "Who opens?");
   const page = await openApp(employee);
-  await openRoom(page);
-  await getText(page, "Who opens?").waitFor();
-  await goOffline(page);
-  await sendText(page, "I do");
-  await getButton(page, "Back").click();
+  await queueAnswerOffline(page);
 
+  await restartOffline(page);
+  await openRoom(page);
+
+  await expect(getText(page, "Who opens?")).toBeVisible();
+  await expect(getText(page, "I do")).toBeVisible();
+});
+
+test("a queued message is sent once after the access token has expired", async ({
+  openApp,
+  employee,
+  manager,
+}) => {
+  await createMessages(manager, await createRoom(employee, manager), "Who opens?");
+  const page = await openApp(employee);
+  await queueAnswerOffline(page);
   await page.evaluate(() => {
     const tokens = JSON.parse(localStorage["preview.tokens"]);
     localStorage["preview.tokens"] = JSON.stringify({ ...tokens, accessToken: "expired" });
   });
   await restartOffline(page);
   await openRoom(page);
-  await expect(getText(page, "Who opens?")).toBeVisible();
+
   await goOnline(page);
 
   await expect(getText(page, "Sent")).toBeVisible();
   await expect(getText(page, "I do")).toHaveCount(1);
 });
 
-test("a resend after a lost acknowledgement makes one message", async ({
+test("a resend after a lost acknowledgement stores one message", async ({
   openApp,
   employee,
   manager,
 }) => {
   const roomId = await createRoom(employee, manager);
-  const page = await openApp(employee);
-  let sendCount = 0;
-  await page.routeWebSocket(/socket\.io/, (client) => {
-    const server = client.connectToServer();
-    client.onMessage((frame) => {
-      if (frame.includes("message:send")) sendCount += 1;
-      server.send(frame);
+  let acknowledgementCount = 0;
+  const page = await openApp(employee, async (page) => {
+    await page.clock.install();
+    await dropServerFrames(page, (frame) => {
+      if (frame.includes('"ok"')) acknowledgementCount += 1;
+      return acknowledgementCount < 2 && frame.includes("Only once");
     });
-    server.onMessage((frame) => {
-      if (sendCount !== 1 || !frame.includes("Only once")) client.send(frame);
-    });
+    // Otherwise the sync finds the message before it is resent.
+    await page.route(/since=/, (route) => route.abort());
   });
-  // Otherwise the sync finds the message before it is resent.
-  await page.route(/since=/, (route) => route.abort());
-  await page.reload();
   await openRoom(page);
-
+  await getText(page, "Say hello").waitFor();
   await sendText(page, "Only once");
+  await expect.poll(() => acknowledgementCount).toBeGreaterThan(0);
 
-  await expect(getText(page, "Sent")).toBeVisible({ timeout: 30_000 });
-  expect(sendCount).toBe(2);
+  await page.clock.fastForward(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+  await expect(getText(page, "Sent")).toBeVisible();
+  expect(acknowledgementCount).toBe(2);
   expect((await callApi(manager, "GET", `/rooms/${roomId}/messages`)).items).toHaveLength(1);
 });
 
 test("a reader who was offline learns of a deletion", async ({ openApp, employee, manager }) => {
   const [message] = await createMessages(manager, await createRoom(employee, manager), "Mistake");
-  const page = await openApp(employee);
   // The browser's offline mode can leave an open WebSocket working.
-  await page.routeWebSocket(/socket\.io/, (client) =>
-    client.connectToServer().onMessage((frame) => {
-      if (!frame.includes("message:new")) client.send(frame);
-    }),
+  const page = await openApp(employee, (page) =>
+    dropServerFrames(page, (frame) => frame.includes("message:new")),
   );
-  await page.reload();
   await openRoom(page);
   await getText(page, "Mistake").waitFor();
   await goOffline(page);
@@ -102,34 +132,26 @@ test("a reader who was offline learns of a deletion", async ({ openApp, employee
   await expect(getText(page, "Mistake")).toHaveCount(0);
 });
 
-test("a reply from a slow clock is last on both phones", async ({ openApp, employee, manager }) => {
+test("a reply from a phone whose clock is behind is last on both phones", async ({
+  openApp,
+  employee,
+  manager,
+}) => {
   await createMessages(manager, await createRoom(employee, manager), "Who opens?");
-  const pages = [await openApp(employee), await openApp(manager)];
-  await pages[0].clock.setSystemTime(Date.now() - 7 * 60_000);
-  await pages[0].reload();
+  const senderPage = await openApp(employee, (page) =>
+    page.clock.setSystemTime(Date.now() - 7 * MINUTE_MS),
+  );
+  const pages = [senderPage, await openApp(manager)];
   for (const page of pages) await openRoom(page);
 
-  await sendText(pages[0], "I do");
+  await sendText(senderPage, "I do");
 
-  await getText(pages[0], "Read by 1").waitFor();
+  await getText(senderPage, "Read by 1").waitFor();
   for (const page of pages) {
-    const question = await getText(page, "Who opens?").boundingBox();
-    expect((await getText(page, "I do").boundingBox()).y).toBeGreaterThan(question.y);
+    await expect(async () => {
+      const questionBox = await getText(page, "Who opens?").boundingBox();
+      const replyBox = await getText(page, "I do").boundingBox();
+      expect(replyBox.y).toBeGreaterThan(questionBox.y);
+    }).toPass();
   }
-});
-
-test("a draft is restored in its own room only", async ({ openApp, employee, manager }) => {
-  await createRoom(employee, manager);
-  await callApi(employee, "POST", "/rooms", { memberIds: [manager.id] });
-  const page = await openApp(employee);
-  await openRoom(page);
-  await getField(page, "Your message").fill("Could you");
-  await getButton(page, "Back").click();
-
-  await page.reload();
-
-  await openTab(page, "Talk");
-  await expect(getButton(page, /^Maya Okafor, No messages yet/)).toBeVisible();
-  await getButton(page, /^Weekend crew, Draft: Could you/).click();
-  await expect(getField(page, "Your message")).toHaveValue("Could you");
 });

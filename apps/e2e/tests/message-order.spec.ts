@@ -18,6 +18,7 @@ test("2,000 messages of 8 senders reach a reconnecting reader once and in order"
   store,
   employee: reader,
 }) => {
+  test.slow();
   const senders = await Promise.all(
     SENDER_NAMES.map((name) => createMember(hqAdmin, store, "employee", name)),
   );

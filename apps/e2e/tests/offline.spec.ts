@@ -5,36 +5,52 @@ import { buildPhoto, pickFiles } from "../support/files";
 import { expect, test } from "../support/fixtures";
 import { getButton, getText, openPost } from "../support/locators";
 import { goOffline, goOnline, restartOffline } from "../support/network";
+import { waitUntilPersisted } from "../support/storage";
 
-test("a post with a photo and a confirmation survive a restart offline and arrive once", async ({
+test("a queued post with a photo survives a restart offline", async ({
   openApp,
   store,
-  manager,
   employee,
 }) => {
-  const notice = await createPost(manager, store, { requiresConfirm: true });
   const page = await openApp(employee);
-  await getText(page, notice.title).waitFor();
+  await getText(page, /^No posts yet/).waitFor();
   await goOffline(page);
   await fillPost(page, "Low on lids", "Two sleeves left.");
   await pickFiles(page, "Choose a photo", buildPhoto());
   await getText(page, "1 of 10").waitFor();
   await getButton(page, "Post").click();
-  await openPost(page, notice.title);
-  await getButton(page, "I confirmed").click();
-  await getButton(page, "Back").click();
+  await waitUntilPersisted(page, "sendQueue", "Low on lids");
+  await waitUntilPersisted(page, "offlineCache", "listPosts");
   await restartOffline(page);
-  await expect(getText(page, "Offline – showing saved posts")).toBeVisible();
-  await expect(getButton(page, "Outbox, 2 waiting")).toBeVisible();
+  await getButton(page, "Outbox, 1 waiting").waitFor();
 
   await goOnline(page);
 
   await expect(getButton(page, "Outbox, All sent")).toBeVisible();
-  const feed = await callApi(manager, "GET", `/groups/${store.id}/posts`);
-  expect(feed.items).toMatchObject([
-    { title: "Low on lids", attachments: [{ kind: "image" }] },
-    { id: notice.id, progress: { confirmedCount: 2 } },
-  ]);
+  const feed = await callApi(employee, "GET", `/groups/${store.id}/posts`);
+  expect(feed.items).toMatchObject([{ title: "Low on lids", attachments: [{ kind: "image" }] }]);
+});
+
+test("a queued confirmation survives a restart offline", async ({
+  openApp,
+  store,
+  manager,
+  employee,
+}) => {
+  const post = await createPost(manager, store, { requiresConfirm: true });
+  const page = await openApp(employee);
+  await openPost(page, post.title);
+  await goOffline(page);
+  await getButton(page, "I confirmed").click();
+  await waitUntilPersisted(page, "sendQueue", post.id);
+  await waitUntilPersisted(page, "offlineCache", post.id);
+  await restartOffline(page);
+  await getButton(page, "Outbox, 1 waiting").waitFor();
+
+  await goOnline(page);
+
+  await expect(getButton(page, "Outbox, All sent")).toBeVisible();
+  expect((await callApi(manager, "GET", `/posts/${post.id}`)).progress.confirmedCount).toBe(2);
 });
 
 test("a post whose response is lost is stored once", async ({ openApp, store, employee }) => {

@@ -1,6 +1,6 @@
 import { createPost } from "../support/api";
 import { expect, test } from "../support/fixtures";
-import { getButton, getField, getText, openPost } from "../support/locators";
+import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 
 test("an edit reaches a reader with its mark", async ({ openApp, store, manager, employee }) => {
   const post = await createPost(manager, store);
@@ -45,4 +45,17 @@ test("scrolling the feed loads older posts", async ({ openApp, store, employee }
     await page.mouse.wheel(0, 2000);
     await expect(getText(page, "Handover 0")).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test("a new post badges Home until it is seen", async ({ openApp, store, manager, employee }) => {
+  const page = await openApp(employee);
+  const homeTab = page.getByRole("tab", { name: /Home$/ });
+  await openTab(page, "Tags");
+
+  await createPost(manager, store);
+  await expect(homeTab).toHaveAccessibleName(/1 new post/);
+  await homeTab.click();
+
+  await expect(homeTab).toHaveAccessibleName("Home");
+  await expect(getText(page, /^New since/)).toBeVisible();
 });

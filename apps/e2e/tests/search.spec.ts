@@ -37,16 +37,3 @@ test("search from Home marks a match of another width", async ({ openApp, store,
   await expect(page.getByRole("article").getByRole("link")).toHaveText(["Till"]);
   await expect(getText(page, "ＰＯＳレジ")).toBeVisible();
 });
-
-test("a new post badges Home until it is seen", async ({ openApp, store, manager, employee }) => {
-  const page = await openApp(employee);
-  const homeTab = page.getByRole("tab", { name: /Home$/ });
-  await openTab(page, "Tags");
-
-  await createPost(manager, store);
-  await expect(homeTab).toHaveAccessibleName(/1 new post/);
-  await homeTab.click();
-
-  await expect(homeTab).toHaveAccessibleName("Home");
-  await expect(getText(page, /^New since/)).toBeVisible();
-});

@@ -1,6 +1,7 @@
-import { createInviteCode, generateEmail, readSignInCode } from "../support/api";
+import { createInviteCode } from "../support/api";
 import { expect, test } from "../support/fixtures";
-import { getButton, getField, getText, openTab } from "../support/locators";
+import { getButton, getText, openTab } from "../support/locators";
+import { signUp } from "../support/signIn";
 
 test("check 1: a new user with an invite code reaches the store's empty feed", async ({
   openApp,
@@ -8,16 +9,9 @@ test("check 1: a new user with an invite code reaches the store's empty feed", a
   store,
 }) => {
   const inviteCode = await createInviteCode(hqAdmin, store, "employee");
-  const email = generateEmail();
   const page = await openApp();
 
-  await getField(page, "E-mail address").fill(email);
-  await getButton(page, "Send me a code").click();
-  await getText(page, "Check your e-mail").waitFor();
-  await getField(page, "6-digit code").fill(await readSignInCode(email));
-  await getField(page, "Invite code").fill(inviteCode);
-  await getField(page, "Your name").fill("Hana Mori");
-  await getButton(page, "Join").click();
+  await signUp(page, "Hana Mori", inviteCode);
 
   await expect(getButton(page, "Harbor Street, switch group")).toBeVisible();
   await expect(getText(page, "No posts yet – share the first update")).toBeVisible();
