@@ -21,6 +21,9 @@ const TRANSFORMED_PACKAGES = [
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 
+// A test that renders nothing and calls no native module needs only one preset.
+const PLATFORM_INDEPENDENT_TEST_PATTERN = "<rootDir>/src/(?!device/).*\\.test\\.ts$";
+
 // Not UTC, so that a test fails if the code confuses local time with UTC.
 process.env.TZ = "Asia/Tokyo";
 
@@ -42,6 +45,8 @@ function buildProject(platform) {
     roots: ["<rootDir>/src"],
     transform: { [SCRIPT_PATTERN]: hermesTransform, "\\.mjs$": hermesTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+    sandboxInjectedGlobals: ["Array", "Math", "Object"],
     fakeTimers: FAKE_TIMERS,
     setupFiles: ["react-native-gesture-handler/jestSetup", "./src/testing/mockNativeModules.ts"],
     setupFilesAfterEnv: ["./src/testing/setUpTests.ts", "./src/testing/failOnConsoleOutput.ts"],
@@ -49,9 +54,12 @@ function buildProject(platform) {
 }
 
 module.exports = {
-  projects: ["ios", "android"].map(buildProject),
+  projects: [
+    buildProject("ios"),
+    { ...buildProject("android"), testPathIgnorePatterns: [PLATFORM_INDEPENDENT_TEST_PATTERN] },
+  ],
   // With a cold cache, the first test of a worker includes compiling the app.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // The default leaves one core idle.
   maxWorkers: "100%",
 };
