@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { signOut } from "../features/auth/sessionThunks";
 import { buildGroup, buildPage, buildPost } from "../testing/builders";
 import { API_URL, buildNetworkError, mockEndpoint } from "../testing/mockServer";
-import { renderApp } from "../testing/renderScreen";
+import { advanceTime, renderApp } from "../testing/renderScreen";
 import { keepDataFresh } from "./keepDataFresh";
 import { watchConnectivity } from "./watchConnectivity";
 
@@ -89,6 +89,33 @@ it("refetches the feed on a return to the foreground", async () => {
   await enterForeground();
 
   expect(await screen.findByText(post.title)).toBeOnTheScreen();
+});
+
+describe("the poll of the unread counts", () => {
+  const POLL_INTERVAL_MS = 60_000;
+
+  it.each([
+    ["/me/group-counts", buildPage([])],
+    ["/notices/unread-count", { unreadCount: 0 }],
+    ["/rooms", buildPage([])],
+  ])("requests %s after a minute", async (path, response) => {
+    await startApp();
+    const requests = mockEndpoint("get", path, response);
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  it("requests nothing in the background", async () => {
+    await startApp();
+    const requests = mockEndpoint("get", "/*");
+    AppState.currentState = "background";
+
+    await advanceTime(2 * POLL_INTERVAL_MS);
+
+    expect(requests).toEqual([]);
+  });
 });
 
 it("closes a help store's feed when its membership expires offline", async () => {

@@ -63,6 +63,18 @@ describe("the Admin menu", () => {
     expect(await screen.findByText("Not available")).toBeOnTheScreen();
   });
 
+  it("leads an HQ admin to every free group", async () => {
+    mockRole("hq_admin");
+    const group = buildGroupDetails({ type: "free", name: "Running club" });
+    const requests = mockEndpoint("get", "/admin/groups", buildPage([group]));
+    await renderScreen("Admin");
+
+    await pressButton(/^Free groups/);
+
+    expect(await screen.findByText("Running club")).toBeOnTheScreen();
+    expect(requests[0].query).toMatchObject({ type: "free" });
+  });
+
   it("leads an HQ admin without stores to create one", async () => {
     mockRole("hq_admin");
     mockEndpoint("get", "/admin/overview", buildAdminOverview({ storeCount: 0 }));
@@ -72,6 +84,18 @@ describe("the Admin menu", () => {
 
     expect(await screen.findByLabelText("Store name")).toBeOnTheScreen();
   });
+});
+
+it("replaces a store's help code after a confirmation", async () => {
+  const store = buildGroupDetails({ helpCode: "H4RB0RST" }, { canAdminister: true });
+  mockEndpoint("get", `/groups/${store.id}`, store);
+  const requests = mockEndpoint("post", `/groups/${store.id}/help-code`);
+  await renderScreen("GroupSettings", { groupId: store.id });
+
+  await pressButton("Replace the code");
+  await pressButton("Replace");
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 describe("a member's account", () => {
@@ -86,6 +110,18 @@ describe("a member's account", () => {
 
     expect(await screen.findByText("tom@shop.example")).toBeOnTheScreen();
     expect(screen.queryAllByRole("button", { name: /Role|Transfer|Deactivate/ })).toEqual([]);
+  });
+
+  it("lets an HQ admin promote an employee", async () => {
+    mockRole("hq_admin");
+    const requests = mockEndpoint("patch", "/members/user-tom", buildMemberAccount());
+    await renderAccount("employee");
+
+    await pressButton(/^Role/);
+    await chooseOption(/^Manager/);
+    await pressButton("Change role");
+
+    await waitFor(() => expect(requests).toMatchObject([{ body: { role: "manager" } }]));
   });
 
   it("asks for a store when an HQ admin is demoted", async () => {
@@ -136,6 +172,17 @@ describe("invites", () => {
       role: "manager",
       usesLeft: 5,
     });
+  });
+
+  it("are revoked after a confirmation", async () => {
+    mockEndpoint("get", "/invites/invite-1", buildInvite());
+    const requests = mockEndpoint("delete", "/invites/invite-1");
+    await renderScreen("InviteDetail", { inviteId: "invite-1" });
+
+    await pressButton("Revoke invite");
+    await pressButton("Revoke");
+
+    await waitFor(() => expect(requests).toHaveLength(1));
   });
 
   it("are shared with the link that fills in the code", async () => {

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTokens } from "../../testing/builders";
 import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
-import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
+import { advanceTime, fillField, pressButton, renderApp } from "../../testing/renderScreen";
 import { buildDeviceServices, InMemoryTokenStorage } from "../../testing/testDeviceServices";
 
 const EMAIL = "ren@shop.example";
@@ -70,6 +70,18 @@ it("keeps the address and asks to retry when the server is unreachable", async (
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
 });
 
+it("sends a new code on request after 30 seconds", async () => {
+  await requestCode();
+  await screen.findByText(/^Send a new code in/);
+  const requests = mockEndpoint("post", "/auth/code");
+  await advanceTime(30_000);
+
+  await pressButton("Send a new code");
+
+  expect(await screen.findByText("A new code is on its way.")).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ body: { email: EMAIL } }]);
+});
+
 it("signs a new user up with an invite code and a name", async () => {
   await openJoinScreen();
   const requests = mockEndpoint("post", "/auth/verify", buildTokens());
@@ -82,6 +94,23 @@ it("signs a new user up with an invite code and a name", async () => {
     inviteCode: "K7QM4XPD",
     displayName: "Ren Sato",
   });
+});
+
+it("keeps an invite code that was typed before the e-mail address", async () => {
+  const requests = mockEndpoint("post", "/auth/verify", buildErrorResponse(403, "invite_required"));
+  await renderApp(buildDeviceServices({ tokenStorage: new InMemoryTokenStorage(null) }));
+  await pressButton("I have an invite code");
+  await fillField("Invite code", "K7QM4XPD");
+  await fillField("E-mail address", EMAIL);
+  await pressButton("Send me a code");
+  await fillField("6-digit code", "048217");
+  await fillField("Your name", "Ren Sato");
+
+  await pressButton("Join");
+
+  await waitFor(() =>
+    expect(requests.at(-1).body).toMatchObject({ inviteCode: "K7QM4XPD", displayName: "Ren Sato" }),
+  );
 });
 
 it("shows why an invite code is refused", async () => {

@@ -56,6 +56,32 @@ it("refuses a title of spaces beside the field", async () => {
   expect(await screen.findByText("Give your post a title.")).toBeOnTheScreen();
 });
 
+it.each([
+  ["Title", 101, "Use at most 100 characters."],
+  ["Post text", 5_001, "Use at most 5,000 characters."],
+])("refuses a %s of %i characters", async (label, length, expectedMessage) => {
+  await renderEditor();
+  await fillField(label, "a".repeat(length));
+
+  await pressButton("Post");
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it("posts to the group that the author chooses", async () => {
+  const club = buildGroup({ id: "group-club", type: "free", name: "Running club" });
+  mockEndpoint("get", "/groups", buildPage([buildGroup(), club]));
+  const requests = mockEndpoint("post", "/posts", buildPost());
+  await renderEditor();
+  await fillPost();
+  await pressButton("Post to: Harbor Street");
+  await pressButton(/^Running club/);
+
+  await pressButton("Post");
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { groupId: club.id } }]));
+});
+
 it("posts a tag that was typed and not picked", async () => {
   const requests = mockEndpoint("post", "/posts", buildPost());
   await renderEditor();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import type { PickedFile } from "../../device/FileServices";
-import { buildAttachment, buildPost } from "../../testing/builders";
+import { buildAttachment, buildPost, HOME_STORE_ID } from "../../testing/builders";
 import { buildErrorResponse, buildPendingResponse, mockEndpoint } from "../../testing/mockServer";
 import { pressButton, renderScreen } from "../../testing/renderScreen";
 import { buildPickedFile } from "../../testing/testFileServices";
@@ -28,6 +28,18 @@ it("saves the kept and the uploaded files in order", async () => {
 
   await waitFor(() => expect(updates).toHaveLength(1));
   expect(updates[0].body).toMatchObject({ attachmentIds: [SAVED_FILE.id, uploadedFile.id] });
+});
+
+it.each([
+  ["Take a photo", "camera"],
+  ["Choose a photo", "library"],
+  ["Choose a document", "documents"],
+])("answers %s with the picker %s", async (buttonName, expectedSource) => {
+  const { services } = await renderScreen("NewPost", { groupId: HOME_STORE_ID });
+
+  await pressButton(buttonName);
+
+  expect(services.device.filePicker.pickFiles).toHaveBeenCalledWith(expectedSource, 10);
 });
 
 it("removes a file", async () => {

@@ -35,6 +35,21 @@ describe("joining a help store", () => {
     expect(await screen.findByText("You're helping at Old Town")).toBeOnTheScreen();
   });
 
+  it("lets a helper leave the store early", async () => {
+    mockEndpoint(
+      "get",
+      "/me/help-memberships",
+      buildPage([buildHelpMembership({ state: "active" })]),
+    );
+    const requests = mockEndpoint("post", "/help-memberships/membership-1/end");
+    await renderScreen("HelpMembership", { membershipId: "membership-1" });
+
+    await pressButton("Stop helping");
+    await pressButton("Leave the store");
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
   it("offers to ask again once the request is closed", async () => {
     await renderScreen("HelpMembership", { membershipId: "membership-1" });
 

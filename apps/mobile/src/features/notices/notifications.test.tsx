@@ -48,6 +48,19 @@ describe("the list", () => {
     expect(requests).toHaveLength(1);
   });
 
+  it.each([
+    ["confirm_request", "Maya Okafor asks you to confirm"],
+    ["mention", "Maya Okafor mentioned you"],
+    ["broadcast", "Headquarters posted an update"],
+  ] as const)("opens the post of a %s notice", async (type, headline) => {
+    mockNotices(buildPostNotice(post, { type }));
+    await openNotifications();
+
+    await userEvent.press(await screen.findByText(headline));
+
+    expect(await screen.findByText(post.body)).toBeOnTheScreen();
+  });
+
   it("shows a new notice when its event arrives", async () => {
     mockNotices();
     const { emitServerEvent } = await openNotifications();

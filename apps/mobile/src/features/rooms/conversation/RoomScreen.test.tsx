@@ -88,6 +88,33 @@ it("sends a mention by its user's id", async () => {
   expect(getRequests()).toMatchObject([{ text: "@Tom Becker", mentionedUserIds: [PARTNER.id] }]);
 });
 
+describe("a reply", () => {
+  async function startReply() {
+    mockRoom([buildMessage(1)]);
+    const room = await renderRoom();
+    await userEvent.longPress(await screen.findByText("Message 1"), { duration: 700 });
+    await pressButton("Reply");
+    return room;
+  }
+
+  it("names the message that it answers", async () => {
+    const { getRequests } = await startReply();
+
+    await sendText("I do");
+
+    expect(getRequests()).toMatchObject([{ replyToId: "message-1" }]);
+  });
+
+  it("is sent as a plain message once it is cancelled", async () => {
+    const { getRequests } = await startReply();
+
+    await pressButton("Cancel reply");
+    await sendText("I do");
+
+    expect(getRequests()[0].replyToId).toBeFalsy();
+  });
+});
+
 it("offers no deletion of another person's message", async () => {
   mockRoom([buildMessage(1)]);
   await renderRoom();
