@@ -1,6 +1,6 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toast, ToastProvider as LibraryToastProvider } from "react-native-toast-notifications";
@@ -21,7 +21,6 @@ export function showToast(type: "success" | "error", message: string): void {
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
@@ -29,17 +28,23 @@ export function ToastProvider({ children }: PropsWithChildren) {
       placement="top"
       duration={4000}
       offsetTop={insets.top + HEADER_CLEARANCE}
-      renderToast={({ type, message }) => (
-        <View role="alert" style={styles.toast}>
-          <Icon icon={type === "error" ? CircleAlertIcon : CircleCheckIcon} color="surface" />
-          <Text weight="medium" color="surface" style={styles.message}>
-            {message}
-          </Text>
-        </View>
-      )}
+      renderToast={({ type, message }) => <ToastView type={type} message={message} />}
     >
       {children}
     </LibraryToastProvider>
+  );
+}
+
+// A component, because the library keeps the `renderToast` of the moment when the toast appeared.
+function ToastView({ type, message }: { type?: string; message: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View accessible role="alert" style={styles.toast}>
+      <Icon icon={type === "error" ? CircleAlertIcon : CircleCheckIcon} color="surface" />
+      <Text weight="medium" color="surface" style={styles.message}>
+        {message}
+      </Text>
+    </View>
   );
 }
 
@@ -48,7 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    maxWidth: "92%",
+    width: "92%",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     // Sets it off from a header with a search field, which reaches below `HEADER_CLEARANCE`.
