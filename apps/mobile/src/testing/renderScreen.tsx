@@ -82,3 +82,7 @@ export async function fillField(label: string, text: string) {
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
+
+export async function chooseOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}

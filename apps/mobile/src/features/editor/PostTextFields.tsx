@@ -43,7 +43,8 @@ export function PostTextFields({ bodyController }: { bodyController: MentionCont
         controller={bodyController}
         aria-label="Post text"
         placeholder="What should the team know?"
-        style={styles.body}
+        // Without its minimum height, an empty field has its error directly beneath the placeholder.
+        style={!body.fieldState.invalid && styles.body}
       />
       <FieldError message={body.fieldState.error?.message} />
       <Text

@@ -22,7 +22,7 @@ const EMPTY_VIEWS = {
   unread: {
     icon: CheckCheckIcon,
     title: "You're all caught up",
-    message: "What you've already read is under All.",
+    message: "You've read every notification.",
   },
   mentions: {
     icon: AtSignIcon,
@@ -31,10 +31,16 @@ const EMPTY_VIEWS = {
   },
 };
 
-export function NoticeList({ filter }: { filter: NoticeFilter }) {
+interface NoticeListProps {
+  filter: NoticeFilter;
+  onClearFilter: () => void;
+}
+
+export function NoticeList({ filter, onClearFilter }: NoticeListProps) {
   const noticesQuery = useListNoticesInfiniteQuery(filter);
   const notices = usePageItems(noticesQuery);
   const openNotice = useOpenNotice();
+  const emptyAction = filter === "all" ? undefined : { label: "Show all", onPress: onClearFilter };
 
   return (
     <QueryList
@@ -52,7 +58,7 @@ export function NoticeList({ filter }: { filter: NoticeFilter }) {
           </>
         );
       }}
-      emptyView={<EmptyView {...EMPTY_VIEWS[filter]} />}
+      emptyView={<EmptyView {...EMPTY_VIEWS[filter]} action={emptyAction} />}
     />
   );
 }

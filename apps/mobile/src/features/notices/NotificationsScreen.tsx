@@ -28,7 +28,11 @@ export function NotificationsScreen() {
           onSelect={setSelectedFilter}
         />
       </View>
-      <NoticeList key={selectedFilter} filter={selectedFilter} />
+      <NoticeList
+        key={selectedFilter}
+        filter={selectedFilter}
+        onClearFilter={() => setSelectedFilter("all")}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,13 @@ import { buildPage, buildPost, CURRENT_USER_ID } from "../../testing/builders";
 import { FakePushService } from "../../testing/FakePushService";
 import { mockEndpoint } from "../../testing/mockServer";
 import { buildNotice, buildPostNotice } from "../../testing/noticeBuilders";
-import { pressButton, renderApp, renderScreen, renderTab } from "../../testing/renderScreen";
+import {
+  chooseOption,
+  pressButton,
+  renderApp,
+  renderScreen,
+  renderTab,
+} from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
 
 const post = buildPost();
@@ -109,10 +115,20 @@ describe("the list", () => {
     const requests = mockNotices();
     await openNotifications();
 
-    await userEvent.press(await screen.findByRole("radio", { name: "Mentions" }));
+    await chooseOption("Mentions");
 
     await screen.findByText("No mentions yet");
     expect(requests.at(-1)?.query).toEqual({ filter: "mentions" });
+  });
+
+  it("leads from an empty filter back to all notices", async () => {
+    mockNotices();
+    await openNotifications();
+    await chooseOption("Unread");
+
+    await pressButton("Show all");
+
+    expect(screen.getByRole("radio", { name: "All" })).toBeChecked();
   });
 
   it("marks all notices as read", async () => {

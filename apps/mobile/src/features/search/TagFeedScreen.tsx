@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import TagIcon from "lucide-react-native/icons/tag";
 
 import { usePageItems } from "../../api/pagination";
@@ -46,6 +46,7 @@ export function TagFeedScreen({ route }: StaticScreenProps<TagFeedParams>) {
 }
 
 function TaggedPosts({ groupId, tagId }: TagFeedParams) {
+  const navigation = useNavigation();
   const postsQuery = useListPostsInfiniteQuery({ groupId, tagId });
   return (
     <QueryList
@@ -57,6 +58,10 @@ function TaggedPosts({ groupId, tagId }: TagFeedParams) {
           icon={TagIcon}
           title="No posts with this tag"
           message="Add the tag when you write a post, and it will show up here."
+          action={{
+            label: "Write a post",
+            onPress: () => navigation.navigate("NewPost", { groupId }),
+          }}
         />
       }
     />

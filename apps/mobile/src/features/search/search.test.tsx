@@ -107,3 +107,11 @@ it("closes a tag's feed when the user loses its group", async () => {
 
   expect(await screen.findByText("Not available")).toBeOnTheScreen();
 });
+
+it("offers to write a post from an empty tag", async () => {
+  await renderScreen("TagFeed", { groupId: HOME_STORE_ID, tagId: tag.id });
+
+  await pressButton("Write a post");
+
+  expect(await screen.findByText("New post")).toBeOnTheScreen();
+});

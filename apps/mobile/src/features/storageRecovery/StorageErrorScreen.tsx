@@ -29,7 +29,7 @@ export function StorageErrorScreen() {
     <SheetProvider>
       <StatusBar style="light" />
       <Screen header={<TabHeader title="Kairan" />}>
-        <ScrollContent>
+        <ScrollContent contentContainerStyle={styles.content}>
           <EmptyView
             icon={HardDriveIcon}
             tone="error"
@@ -51,5 +51,6 @@ export function StorageErrorScreen() {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0 },
   discard: { alignSelf: "center" },
 });

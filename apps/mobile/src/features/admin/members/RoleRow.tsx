@@ -18,6 +18,7 @@ export function RoleRow({ member }: { member: MemberAccount }) {
   const [updateMember] = useUpdateMemberMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [newRole, setNewRole] = useState<Role | null>(null);
+  const firstName = getFirstName(member.displayName);
 
   function selectRole(role: Role): void {
     setIsSheetOpen(false);
@@ -54,8 +55,8 @@ export function RoleRow({ member }: { member: MemberAccount }) {
       {newRole && (
         <MutationPrompt
           icon={ShieldCheckIcon}
-          title={`Change ${getFirstName(member.displayName)}'s role to ${ROLE_NAMES[newRole]}?`}
-          message={ROLE_DESCRIPTIONS[newRole]}
+          title={`Change ${firstName}'s role to ${ROLE_NAMES[newRole]}?`}
+          message={`From now on, ${firstName} ${ROLE_DESCRIPTIONS[newRole].toLowerCase()}`}
           acceptLabel="Change role"
           sendMutation={() => updateMember({ userId: member.id, role: newRole })}
           onClose={() => setNewRole(null)}
