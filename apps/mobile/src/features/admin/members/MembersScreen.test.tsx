@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildCurrentUser, buildPage } from "../../../testing/builders";
+import { mockRole } from "../../../testing/adminEndpoints";
+import { buildPage } from "../../../testing/builders";
 import { mockEndpoint } from "../../../testing/mockServer";
 import { fillField, pressButton, renderScreen } from "../../../testing/renderScreen";
 
 beforeEach(async () => {
-  mockEndpoint("get", "/me", buildCurrentUser({ role: "manager" }));
+  mockRole("manager");
   mockEndpoint("get", "/members", buildPage([]));
   await renderScreen("Members", {});
 });
