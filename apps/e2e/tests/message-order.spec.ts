@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import {
   applyEntry,
-  getSyncedNumber,
+  getSyncedSequenceNumber,
   listMessages,
   type MessageHistory,
 } from "../../mobile/src/features/rooms/messageHistory";
@@ -32,7 +32,7 @@ test("2,000 messages of 8 senders reach a reconnecting reader once and in order"
   let isSending = true;
 
   async function syncHistory() {
-    const path = `${messagesPath}?limit=100&since=${getSyncedNumber(history)}`;
+    const path = `${messagesPath}?limit=100&since=${getSyncedSequenceNumber(history)}`;
     const page = await callApi(reader, "GET", path);
     for (const entry of page.items) applyEntry(history, entry);
     counts.syncedEntries += page.items.length;
