@@ -3,7 +3,6 @@ import { AppState } from "react-native";
 import { baseApi, CACHE_TAGS, type CacheTag } from "../api/baseApi";
 import { sendPendingSignOuts } from "../features/auth/sessionThunks";
 import { selectIsOnline } from "../features/connectivity/connectivitySlice";
-import { removeExpiredGroups } from "../features/groups/removeExpiredGroups";
 import type { AppStore } from "./createAppStore";
 
 const POLL_INTERVAL_MS = 60_000;
@@ -18,13 +17,9 @@ export function keepDataFresh(store: AppStore): () => void {
   let isOnline = selectIsOnline(store.getState());
 
   function refreshData(tags: readonly CacheTag[]): void {
-    if (AppState.currentState !== "active") return;
-    if (isOnline) {
-      store.dispatch(baseApi.util.invalidateTags([...tags]));
-      void store.dispatch(sendPendingSignOuts());
-    } else {
-      store.dispatch(removeExpiredGroups());
-    }
+    if (!isOnline || AppState.currentState !== "active") return;
+    store.dispatch(baseApi.util.invalidateTags([...tags]));
+    void store.dispatch(sendPendingSignOuts());
   }
 
   const unsubscribe = store.subscribe(() => {
