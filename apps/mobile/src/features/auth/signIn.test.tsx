@@ -28,14 +28,22 @@ beforeEach(() => {
   mockEndpoint("post", "/auth/code");
 });
 
-it("opens Home and stores the tokens after a correct code", async () => {
-  mockEndpoint("post", "/auth/verify", buildTokens());
-  const { tokenStorage } = await requestCode();
+describe("a correct code", () => {
+  let tokenStorage;
 
-  await fillField("6-digit code", "048217");
+  beforeEach(async () => {
+    mockEndpoint("post", "/auth/verify", buildTokens());
+    ({ tokenStorage } = await requestCode());
+    await fillField("6-digit code", "048217");
+  });
 
-  expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
-  expect(tokenStorage.tokens).toEqual(buildTokens());
+  it("opens Home", async () => {
+    expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  });
+
+  it("stores the tokens", async () => {
+    await waitFor(() => expect(tokenStorage.tokens).toEqual(buildTokens()));
+  });
 });
 
 it("normalizes a pasted full-width code", async () => {

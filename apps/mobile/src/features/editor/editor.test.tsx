@@ -94,7 +94,7 @@ it("posts a tag that was typed and not picked", async () => {
   await waitFor(() => expect(requests).toMatchObject([{ body: { tagNames: ["Deliveries"] } }]));
 });
 
-it("asks for another group when the user has lost the chosen one", async () => {
+it("asks for another group when the user has left the selected one", async () => {
   await renderScreen("NewPost", { groupId: "group-old-town" });
   await fillPost();
 

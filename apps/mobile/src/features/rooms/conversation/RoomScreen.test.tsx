@@ -51,18 +51,27 @@ it("shows a message once, as sent, when its event arrives without an acknowledge
   expect(selectQueueItems(store.getState())).toEqual([]);
 });
 
-it("shows the reason of a refusal, and sends again on a tap", async () => {
-  mockRoom();
-  const { getRequests, acknowledgeSend } = await renderRoom();
-  await sendText("On my way");
+describe("a refused message", () => {
   const error = { code: "invalid_field", message: "That can't be sent.", field: null };
+  let app;
 
-  await acknowledgeSend({ ok: false, status: 422, error });
-  await screen.findByText(error.message);
-  await pressButton("Not sent. Tap to retry");
-  await acknowledgeSend({ ok: true, message: buildOwnMessage(1, getRequests()[1]) });
+  beforeEach(async () => {
+    mockRoom();
+    app = await renderRoom();
+    await sendText("On my way");
+    await app.acknowledgeSend({ ok: false, status: 422, error });
+  });
 
-  expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  it("shows the server's message", async () => {
+    expect(await screen.findByText(error.message)).toBeOnTheScreen();
+  });
+
+  it("is sent again on a tap", async () => {
+    await pressButton("Not sent. Tap to retry");
+    await app.acknowledgeSend({ ok: true, message: buildOwnMessage(1, app.getRequests()[1]) });
+
+    expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  });
 });
 
 it.each([
@@ -125,12 +134,20 @@ it("offers no deletion of another person's message", async () => {
   expect(screen.queryByRole("button", { name: "Delete" })).not.toBeOnTheScreen();
 });
 
-it("marks the room read and keeps the divider", async () => {
+it("marks the room read", async () => {
   const { readRequests } = mockRoom([buildMessage(1), buildMessage(2)]);
 
   await renderRoom();
 
   await waitFor(() => expect(readRequests[0]?.body).toEqual({ sequenceNumber: 2 }));
+});
+
+it("keeps the unread divider after marking the room read", async () => {
+  const { readRequests } = mockRoom([buildMessage(1)]);
+  await renderRoom();
+
+  await waitFor(() => expect(readRequests).toHaveLength(1));
+
   expect(screen.getByText("New messages")).toBeOnTheScreen();
 });
 
