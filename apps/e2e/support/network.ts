@@ -3,6 +3,13 @@ import type { Page } from "@playwright/test";
 import { API_URL } from "./environment";
 import { getText } from "./locators";
 
+declare global {
+  interface Navigator {
+    /** The Network Information API, which TypeScript's DOM types omit. */
+    connection: EventTarget;
+  }
+}
+
 async function setOffline(page: Page, isOffline: boolean) {
   await page.context().setOffline(isOffline);
   await page.waitForFunction((isOffline) => navigator.onLine !== isOffline, isOffline);

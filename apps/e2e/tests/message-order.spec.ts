@@ -64,7 +64,7 @@ test("2,000 messages of 8 senders reach a reconnecting reader once and in order"
   expect(texts).toEqual(acknowledgedMessages.map((message) => message.text));
   for (const name of SENDER_NAMES) {
     const expectedTexts = buildTexts(name, MESSAGES_PER_SENDER);
-    expect(texts.filter((text) => text.startsWith(name))).toEqual(expectedTexts);
+    expect(texts.filter((text) => text?.startsWith(name))).toEqual(expectedTexts);
   }
   expect(Math.min(counts.events, counts.syncedEntries)).toBeGreaterThan(0);
 });

@@ -10,7 +10,7 @@ test("older messages load without changing the scroll position", async ({
 }) => {
   await createMessages(employee, await createRoom(employee, manager), ...buildTexts("Note", 80));
   const page = await openApp(employee);
-  let releaseOlderPage: () => void;
+  let releaseOlderPage = () => {};
   const release = new Promise<void>((resolve) => (releaseOlderPage = resolve));
   await page.route(/messages\?cursor=/, (route) => release.then(() => route.continue()));
   await openRoom(page);

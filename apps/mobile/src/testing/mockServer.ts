@@ -8,7 +8,7 @@ import { buildCurrentUser, buildExternalLinks, buildGroup, buildPage } from "./b
 
 export const API_URL = "http://127.0.0.1:9";
 
-const MAX_SETTLE_TURNS = 100;
+const MAX_EVENT_LOOP_TURNS = 100;
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
 type MockResponse = JsonBodyType | Response;
@@ -50,17 +50,21 @@ mockServer.events.on("request:end", ({ request }) => void openRequests.delete(re
 
 const pendingResolvers: ((response: Response) => void)[] = [];
 
+function listOpenUrls() {
+  // msw reports no end for an aborted request.
+  return [...openRequests].filter(({ signal }) => !signal.aborted).map(({ url }) => url);
+}
+
 /** Fails every pending response, and returns once the app has no request in flight. */
 export async function settleRequests() {
-  for (let turn = 0; turn < MAX_SETTLE_TURNS; turn++) {
+  for (let turn = 0; turn < MAX_EVENT_LOOP_TURNS; turn++) {
     pendingResolvers.splice(0).forEach((resolve) => resolve(buildNetworkError()));
     await setImmediate();
-    // msw reports no end for an aborted request.
-    if ([...openRequests].every((request) => request.signal.aborted)) break;
+    if (listOpenUrls().length === 0) break;
   }
-  const urls = [...openRequests].filter(({ signal }) => !signal.aborted).map(({ url }) => url);
+  const openUrls = listOpenUrls();
   openRequests.clear();
-  if (urls.length > 0) throw new Error(`Requests outlived the test: ${urls.join(", ")}`);
+  if (openUrls.length > 0) throw new Error(`Requests outlived the test: ${openUrls.join(", ")}`);
 }
 
 /** Answers `method path` for the current test, and returns a list that collects its requests. */
