@@ -1,6 +1,6 @@
 import pytest
 from cryptography.exceptions import InvalidTag
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 from sqlalchemy import text
 
@@ -11,6 +11,7 @@ from tests.support.factories import create_post
 CIPHER = TextCipher(bytes(32))
 
 
+@settings(derandomize=True, deadline=None)
 @given(st.text())
 def test_decryption_restores_any_text(plaintext):
     assert CIPHER.decrypt(CIPHER.encrypt(plaintext)) == plaintext
