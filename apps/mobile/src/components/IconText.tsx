@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { PixelRatio, StyleSheet, View } from "react-native";
 
+import { useMaxFontScale } from "../theme/CompactTextProvider";
 import { type ColorName, spacing } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -13,9 +14,10 @@ interface IconTextProps {
 
 /** A caption with a small leading icon. */
 export function IconText({ icon, text, color = "onSurfaceMuted" }: IconTextProps) {
+  const fontScale = Math.min(PixelRatio.getFontScale(), useMaxFontScale() ?? Infinity);
   return (
     <View style={styles.row}>
-      <Icon icon={icon} size={14 * PixelRatio.getFontScale()} color={color} />
+      <Icon icon={icon} size={14 * fontScale} color={color} />
       <Text variant="caption" color={color} style={styles.text}>
         {text}
       </Text>
