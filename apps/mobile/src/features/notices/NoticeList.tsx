@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { isToday } from "date-fns/isToday";
 import AtSignIcon from "lucide-react-native/icons/at-sign";
 import BellIcon from "lucide-react-native/icons/bell";
@@ -37,10 +38,16 @@ interface NoticeListProps {
 }
 
 export function NoticeList({ filter, onClearFilter }: NoticeListProps) {
+  const navigation = useNavigation();
   const noticesQuery = useListNoticesInfiniteQuery(filter);
   const notices = usePageItems(noticesQuery);
   const openNotice = useOpenNotice();
-  const emptyAction = filter === "all" ? undefined : { label: "Show all", onPress: onClearFilter };
+  const openHome = () =>
+    navigation.navigate("Main", { screen: "Tabs", params: { screen: "Home" } });
+  const emptyAction =
+    filter === "all"
+      ? { label: "Go to Home", onPress: openHome }
+      : { label: "Show all", onPress: onClearFilter };
 
   return (
     <QueryList

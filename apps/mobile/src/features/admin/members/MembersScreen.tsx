@@ -55,6 +55,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
           tone="slate"
           title="Nobody is deactivated"
           message="People who have left appear here, in case they come back."
+          action={{ label: "Show active members", onPress: () => setFilterName("Active") }}
         />
       );
     }

@@ -45,6 +45,7 @@ export function ManageTagsScreen({ route }: StaticScreenProps<{ groupId: string 
             icon={TagIcon}
             title="No tags yet"
             message="Members create tags while they write a post. Here you rename, recolor and delete them."
+            action={{ label: "Go back", onPress: navigation.goBack }}
           />
         }
       />

@@ -11,7 +11,14 @@ export function TagGroupsScreen() {
       title="Tags"
       subtitle="Choose a group"
       filter={{ archived: false }}
-      emptyView={<EmptyView icon={TagIcon} tone="slate" title="You don't manage any group" />}
+      emptyView={
+        <EmptyView
+          icon={TagIcon}
+          tone="slate"
+          title="You don't manage any group"
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      }
       onSelect={(group) => navigation.navigate("ManageTags", { groupId: group.id })}
     />
   );

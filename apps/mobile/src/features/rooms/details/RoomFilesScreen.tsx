@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { isSameDay } from "date-fns/isSameDay";
 import ImagesIcon from "lucide-react-native/icons/images";
 import { StyleSheet, View } from "react-native";
@@ -37,6 +37,7 @@ function groupFiles(messages: MessageResponse[]): FileGroup[] {
 }
 
 export function RoomFilesScreen({ route }: StaticScreenProps<{ roomId: string }>) {
+  const navigation = useNavigation();
   const filesQuery = useListRoomFilesInfiniteQuery(route.params.roomId);
   const messages = usePageItems(filesQuery);
 
@@ -57,6 +58,7 @@ export function RoomFilesScreen({ route }: StaticScreenProps<{ roomId: string }>
             icon={ImagesIcon}
             title="Nothing shared yet"
             message="Photos and documents that anyone sends in this room are collected here."
+            action={{ label: "Go back", onPress: navigation.goBack }}
           />
         }
       />
