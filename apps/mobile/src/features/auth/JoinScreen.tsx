@@ -7,7 +7,7 @@ import { fieldLimits } from "../../api/fieldLimits";
 import { Button } from "../../components/Button";
 import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
-import { setServerError } from "../../components/setServerError";
+import { useServerError } from "../../components/useServerError";
 import { useAppDispatch } from "../../device/appServices";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { useVerifyCodeMutation } from "./authApi";
@@ -21,12 +21,13 @@ export function JoinScreen({ route }: JoinScreenProps) {
   const { email, code, inviteCode } = route.params;
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { inviteCode, displayName: "" } });
+  const showServerError = useServerError(form);
   const [verifyCode, { isLoading }] = useVerifyCodeMutation();
 
   const submitForm = form.handleSubmit(async (values) => {
     const { data: tokens, error } = await verifyCode({ email, code, ...values });
     if (tokens) return dispatch(saveTokens(tokens));
-    if (error.code !== "invalid_code") return setServerError(form, error);
+    if (error.code !== "invalid_code") return showServerError(error);
     form.setError("root", { message: "Your e-mail code has expired. Go back and send a new one." });
   });
 

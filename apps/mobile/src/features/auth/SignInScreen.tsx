@@ -10,8 +10,8 @@ import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
 import { Screen } from "../../components/Screen";
 import { ScrollContent } from "../../components/ScrollContent";
-import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
+import { useServerError } from "../../components/useServerError";
 import { spacing } from "../../theme/tokens";
 import { useSendCodeMutation } from "./authApi";
 import { INVITE_CODE_FIELD } from "./inviteCodeField";
@@ -23,6 +23,7 @@ export function SignInScreen({ route }: SignInScreenProps) {
   const navigation = useNavigation();
   const linkedInviteCode = route.params?.inviteCode ?? "";
   const form = useForm({ values: { email: "", inviteCode: linkedInviteCode } });
+  const showServerError = useServerError(form);
   const [hasInvite, setHasInvite] = useState(false);
   const [sendCode, { isLoading }] = useSendCodeMutation();
   const showsInviteField = hasInvite || linkedInviteCode !== "";
@@ -30,7 +31,7 @@ export function SignInScreen({ route }: SignInScreenProps) {
   const submitForm = form.handleSubmit(async (values) => {
     const email = values.email.trim();
     const { error } = await sendCode({ email });
-    if (error) return setServerError(form, error);
+    if (error) return showServerError(error);
     navigation.navigate("Code", { email, inviteCode: values.inviteCode });
   });
 

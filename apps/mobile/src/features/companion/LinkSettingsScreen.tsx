@@ -7,8 +7,8 @@ import { FormScreen } from "../../components/FormScreen";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
+import { useServerError } from "../../components/useServerError";
 import { useGetLinkSettingsQuery, useUpdateLinkSettingsMutation } from "./companionApi";
 import { COMPANION_TOOLS, type LinkField } from "./companionTools";
 
@@ -46,11 +46,12 @@ function LinkSettingsForm({ settings, focusedField }: LinkSettingsFormProps) {
       surveyResultsUrl: settings.surveyResultsUrl ?? "",
     },
   });
+  const showServerError = useServerError(form);
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { error } = await updateLinkSettings(values);
-    if (error) return setServerError(form, error);
+    if (error) return showServerError(error);
     navigation.goBack();
   });
 

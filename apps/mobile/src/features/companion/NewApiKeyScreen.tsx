@@ -8,8 +8,8 @@ import { FormField } from "../../components/FormField";
 import { FormScreen } from "../../components/FormScreen";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
+import { useServerError } from "../../components/useServerError";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { ApiKeySecretView } from "./ApiKeySecretView";
 import { useCreateApiKeyMutation } from "./companionApi";
@@ -31,11 +31,12 @@ export function NewApiKeyScreen() {
 function ApiKeyForm({ onCreate }: { onCreate: (apiKey: CreatedApiKey) => void }) {
   const [createApiKey] = useCreateApiKeyMutation();
   const form = useForm({ defaultValues: { name: "" } });
+  const showServerError = useServerError(form);
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { data: apiKey, error } = await createApiKey(values);
-    if (!apiKey) return setServerError(form, error);
+    if (!apiKey) return showServerError(error);
     onCreate(apiKey);
   });
 

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { FormField } from "../../components/FormField";
 import { IconText } from "../../components/IconText";
-import { setServerError } from "../../components/setServerError";
+import { useServerError } from "../../components/useServerError";
 import { GROUP_NAME_FIELD } from "../groups/groupNameField";
 import { useListGroupsQuery } from "../groups/groupsApi";
 import { useCreateGroupMutation } from "../groups/groupSettingsApi";
@@ -15,11 +15,12 @@ export function NewFreeGroupScreen() {
   const groupsQuery = useListGroupsQuery();
   const [createGroup] = useCreateGroupMutation();
   const form = useForm({ defaultValues: EMPTY_NAME_AND_PEOPLE });
+  const showServerError = useServerError(form);
 
   const submitForm = form.handleSubmit(async ({ name, people }) => {
     const memberIds = people.map((person) => person.id);
     const { data: group, error } = await createGroup({ type: "free", name, memberIds });
-    if (!group) return setServerError(form, error);
+    if (!group) return showServerError(error);
     // Home falls back to the home store while the list lacks the chosen group.
     await groupsQuery.refetch();
     openGroup(group.id);

@@ -9,8 +9,8 @@ import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
 import { FormScreen } from "../../components/FormScreen";
 import { IconTile } from "../../components/IconTile";
-import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
+import { useServerError } from "../../components/useServerError";
 import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
 import { buildRequiredTextRules } from "../../lib/validation";
@@ -36,12 +36,13 @@ export function JoinHelpStoreScreen() {
       expiresAt: endOfDay(addDays(new Date(), DEFAULT_HELP_DAY_COUNT)).toISOString(),
     },
   });
+  const showServerError = useServerError(form);
   const { field: expiresAtField } = useController({ control: form.control, name: "expiresAt" });
   const { errors, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { data: membership, error } = await requestMembership(values);
-    if (!membership) return setServerError(form, error);
+    if (!membership) return showServerError(error);
     dispatch(cacheOwnHelpMembership(membership));
     navigation.replace("HelpMembership", { membershipId: membership.id });
   });

@@ -8,8 +8,8 @@ import { FormField } from "../../components/FormField";
 import { FormScreen } from "../../components/FormScreen";
 import { IconText } from "../../components/IconText";
 import { QueryFallback } from "../../components/QueryFallback";
-import { setServerError } from "../../components/setServerError";
 import { Text } from "../../components/Text";
+import { useServerError } from "../../components/useServerError";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
@@ -26,12 +26,13 @@ export function EditProfileScreen() {
   const userQuery = useGetCurrentUserQuery();
   const user = userQuery.data;
   const form = useForm({ values: { displayName: user?.displayName ?? "" } });
+  const showServerError = useServerError(form);
   const [updateProfile] = useUpdateProfileMutation();
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { error } = await updateProfile(values);
-    if (error) return setServerError(form, error);
+    if (error) return showServerError(error);
     navigation.goBack();
   });
 

@@ -3,8 +3,8 @@ import { useForm } from "react-hook-form";
 import type { GroupResponse } from "../../../api/schema";
 import { FormField } from "../../../components/FormField";
 import { FormScreen } from "../../../components/FormScreen";
-import { setServerError } from "../../../components/setServerError";
 import { Text } from "../../../components/Text";
+import { useServerError } from "../../../components/useServerError";
 import { GROUP_NAME_FIELD } from "../../groups/groupNameField";
 
 interface GroupNameFormProps {
@@ -27,12 +27,13 @@ export function GroupNameForm({
   onSuccess,
 }: GroupNameFormProps) {
   const form = useForm({ defaultValues: { name: initialName } });
+  const showServerError = useServerError(form);
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async ({ name }) => {
     const { data: group, error } = await saveName(name);
     if (group) onSuccess(group);
-    else setServerError(form, error);
+    else showServerError(error);
   });
 
   return (

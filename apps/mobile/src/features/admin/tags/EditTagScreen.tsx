@@ -11,7 +11,7 @@ import { FormScreen } from "../../../components/FormScreen";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { PromptRow } from "../../../components/PromptRow";
-import { setServerError } from "../../../components/setServerError";
+import { useServerError } from "../../../components/useServerError";
 import { formatCount } from "../../../lib/text";
 import { buildRequiredTextRules } from "../../../lib/validation";
 import { useDeleteTagMutation, useUpdateTagMutation } from "./tagAdminApi";
@@ -23,13 +23,14 @@ export function EditTagScreen({ route }: StaticScreenProps<{ tag: AdministeredTa
   const [updateTag] = useUpdateTagMutation();
   const [deleteTag, deletion] = useDeleteTagMutation();
   const form = useForm({ defaultValues: { name: tag.name, color: tag.color } });
+  const showServerError = useServerError(form);
   const name = useWatch({ control: form.control, name: "name" });
   const { field: colorField } = useController({ control: form.control, name: "color" });
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async (values) => {
     const { error } = await updateTag({ tagId: tag.id, ...values });
-    if (error) setServerError(form, error);
+    if (error) showServerError(error);
     else navigation.goBack();
   });
 

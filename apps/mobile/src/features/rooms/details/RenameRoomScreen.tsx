@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { FormField } from "../../../components/FormField";
 import { FormScreen } from "../../../components/FormScreen";
-import { setServerError } from "../../../components/setServerError";
+import { useServerError } from "../../../components/useServerError";
 import { ROOM_NAME_FIELD } from "../roomNameField";
 import { useRenameRoomMutation } from "../roomsApi";
 
@@ -11,11 +11,12 @@ export function RenameRoomScreen({ route }: StaticScreenProps<{ roomId: string; 
   const navigation = useNavigation();
   const [renameRoom] = useRenameRoomMutation();
   const form = useForm({ defaultValues: { name: route.params.name } });
+  const showServerError = useServerError(form);
   const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async ({ name }) => {
     const { error } = await renameRoom({ roomId: route.params.roomId, name });
-    if (error) return setServerError(form, error);
+    if (error) return showServerError(error);
     navigation.goBack();
   });
 
