@@ -44,7 +44,11 @@ function buildProject(platform) {
     displayName: platform,
     roots: ["<rootDir>/src"],
     transform: { [SCRIPT_PATTERN]: hermesTransform, "\\.mjs$": hermesTransform },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      // Large bundles that are already compiled.
+      "/node_modules/(react-native/Libraries/Renderer/implementations/|expo/virtual/streams)",
+    ],
     // Reading a global through Jest's sandbox is slow, and React reads these for every element.
     sandboxInjectedGlobals: ["Array", "Math", "Object"],
     fakeTimers: FAKE_TIMERS,
