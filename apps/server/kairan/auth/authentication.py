@@ -1,21 +1,18 @@
 """Authentication of HTTP requests and sockets by access token."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from uuid import UUID
 
 import flask
 import flask_socketio
 from flask import current_app, g, request
-from gevent.lock import Semaphore
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import bindparam, select, update
 
+from kairan.auth.handshakes import acquire_handshake_slot
 from kairan.auth.tokens import UnauthorizedError, decode_session_id
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db, enable_autocommit
 from kairan.core.error_handlers import convert_exception
-from kairan.core.errors import UnavailableError
 from kairan.core.routing import is_public
 from kairan.events.server import socketio
 from kairan.users.models import AuthSession, User
@@ -31,11 +28,6 @@ SET_SOCKET_ID = (
     .values(socket_id=bindparam("new_socket_id"))
     .execution_options(dml_strategy="core_only")
 )
-
-# Shorter than the 45 seconds after which Engine.IO closes a socket whose handler is blocked.
-HANDSHAKE_QUEUE_TIMEOUT_SECONDS = 40
-
-handshake_semaphore = Semaphore(1)
 
 
 def authenticate_request() -> None:
@@ -67,21 +59,6 @@ def handle_connect(handshake: object = None) -> None:
     except Exception as error:
         response = convert_exception(error).response
         raise SocketRefusedError(response.message, response.model_dump()) from None
-
-
-@contextmanager
-def acquire_handshake_slot() -> Iterator[None]:
-    """Admit one handshake at a time.
-
-    After a restart every app reconnects at once, and refetches its data when it is accepted. The
-    queue advances more slowly the busier the worker is, so that other requests stay fast.
-    """
-    if not handshake_semaphore.acquire(timeout=HANDSHAKE_QUEUE_TIMEOUT_SECONDS):
-        raise UnavailableError
-    try:
-        yield
-    finally:
-        handshake_semaphore.release()
 
 
 def register_socket(session_id: UUID) -> None:

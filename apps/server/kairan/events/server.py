@@ -35,3 +35,5 @@ def close_sockets_at_shutdown(is_running: Callable[[], bool]) -> None:
     engine = socketio.server.eio  # type: ignore[attr-defined]  # The stubs lack `server`.
     for socket in list(engine.sockets.values()):
         socket.close(wait=False, abort=True)
+        # Lets the requests in progress finish meanwhile.
+        socketio.sleep(0)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from kairan.auth import authentication
+from kairan.auth import handshakes
 from tests.support.clients import (
     RecordingSocket,
     build_auth_headers,
@@ -113,9 +113,9 @@ def test_socket_without_a_valid_token_is_refused(token):
 
 
 def test_handshake_that_waits_too_long_for_its_turn_is_refused(tokens, monkeypatch):
-    monkeypatch.setattr(authentication, "HANDSHAKE_QUEUE_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(handshakes, "QUEUE_TIMEOUT_SECONDS", 0)
 
-    with authentication.acquire_handshake_slot():
+    with handshakes.acquire_handshake_slot():
         socket = RecordingSocket(tokens.access_token)
 
     assert not socket.is_connected()
