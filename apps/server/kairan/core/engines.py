@@ -8,6 +8,9 @@ from sqlalchemy.exc import InvalidatePoolError
 
 from kairan.core.database import AUTOCOMMIT_BIND_KEY, db, parse_database_url
 
+# The routes use more statements than psycopg's default of 100, which would evict each other.
+MAX_PREPARED_STATEMENT_COUNT = 400
+
 ENGINE_OPTIONS = {
     # Parameters hold users' text, which must not reach the logs through an exception.
     "hide_parameters": True,
@@ -34,7 +37,12 @@ def create_engines(app: Flask, database_url: str) -> None:
     db.init_app(app)
     with app.app_context():
         for engine in db.engines.values():
+            event.listen(engine, "connect", configure_connection)
             event.listen(engine, "checkout", require_open_connection)
+
+
+def configure_connection(connection: Connection, _entry: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
 
 
 def require_open_connection(connection: Connection, _entry: object, _proxy: object) -> None:

@@ -110,7 +110,7 @@ class Comment(Model):
     __tablename__ = "comments"
     __table_args__ = (
         UniqueConstraint("author_id", "client_id"),
-        Index(None, "post_id", "created_at", "id", postgresql_where=text("NOT deleted")),
+        Index(None, "post_id", "created_at", "id", postgresql_include=["deleted"]),
     )
 
     id: Mapped[PrimaryKey]

@@ -413,7 +413,7 @@ def upgrade() -> None:
         "comments",
         ["post_id", "created_at", "id"],
         unique=False,
-        postgresql_where=sa.text("NOT deleted"),
+        postgresql_include=["deleted"],
     )
     op.create_table(
         "confirmations",
@@ -591,7 +591,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_comments_post_id_created_at_id"),
         table_name="comments",
-        postgresql_where=sa.text("NOT deleted"),
+        postgresql_include=["deleted"],
     )
     op.drop_table("comments")
     op.drop_table("tags")
