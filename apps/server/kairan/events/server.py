@@ -1,9 +1,11 @@
+import time
 from collections.abc import Callable, Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask_socketio import SocketIO
 
 SHUTDOWN_POLL_SECONDS = 1
+SOCKET_CLOSES_PER_SECOND = 25
 
 socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
     async_mode="gevent",
@@ -26,14 +28,13 @@ def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
 
 
 def close_sockets_at_shutdown(is_running: Callable[[], bool]) -> None:
-    """Wait until `is_running` returns false, then close every socket so that its app reconnects.
+    """Wait until `is_running` returns false, then close the sockets one by one.
 
-    gunicorn would otherwise wait out its graceful timeout, and then log an error for each socket.
+    Their apps thus move to the replacement worker gradually, and are served here until then.
     """
     while is_running():
-        socketio.sleep(SHUTDOWN_POLL_SECONDS)
+        time.sleep(SHUTDOWN_POLL_SECONDS)
     engine = socketio.server.eio  # type: ignore[attr-defined]  # The stubs lack `server`.
     for socket in list(engine.sockets.values()):
         socket.close(wait=False, abort=True)
-        # Lets the requests in progress finish meanwhile.
-        socketio.sleep(0)
+        time.sleep(1 / SOCKET_CLOSES_PER_SECOND)
