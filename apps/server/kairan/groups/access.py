@@ -35,6 +35,9 @@ def select_managed_group_ids(user_id: IdExpression) -> Select[UUID]:
 READABLE_GROUP = select(Group).where(
     Group.id == bindparam("group_id"), Group.id.in_(select_readable_group_ids(VIEWER_ID))
 )
+MANAGED_GROUP_ID = select_managed_group_ids(VIEWER_ID).where(
+    Membership.group_id == bindparam("group_id")
+)
 
 
 def get_readable_group(user: User, group_id: UUID) -> Group:
@@ -45,8 +48,10 @@ def get_readable_group(user: User, group_id: UUID) -> Group:
 
 
 def is_group_manager(user: User, group_id: UUID) -> bool:
-    managed_group = select_managed_group_ids(user.id).where(Membership.group_id == group_id)
-    return db.session.scalar(managed_group) is not None
+    return (
+        db.session.scalar(MANAGED_GROUP_ID, {"viewer_id": user.id, "group_id": group_id})
+        is not None
+    )
 
 
 def select_visible_group_ids(user: User) -> Select[UUID]:

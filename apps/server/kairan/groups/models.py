@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint, and_, false, or_
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, and_, false, or_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.clock import CURRENT_TIME
@@ -48,7 +48,10 @@ class Membership(Model):
     """A user's one row for a group. Every user has exactly one row of kind `home`."""
 
     __tablename__ = "memberships"
-    __table_args__ = (UniqueConstraint("group_id", "user_id"),)
+    __table_args__ = (
+        UniqueConstraint("group_id", "user_id"),
+        Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, and_, or_, select
 
 from kairan.core.database import db
 from kairan.core.encryption import get_text_cipher
@@ -31,7 +31,7 @@ ACCOUNTS = (
 
 
 def select_administered_member_ids(user: User) -> Select[UUID]:
-    member_ids = select(User.id).where(User.org_id == user.org_id, ~HAS_DELETION_REQUEST)
+    member_ids = select(User.id).where(User.org_id == user.org_id)
     if user.role is Role.HQ_ADMIN:
         return member_ids
     staff_ids = HOME_MEMBER_IDS.where(Membership.group_id.in_(select_managed_group_ids(user.id)))
@@ -44,7 +44,9 @@ def search_members(user: User, query: MemberQuery) -> MemberAccountPage:
         select_administered_member_ids(user)
         .with_only_columns(User.search_name, User.id)
         .where(
-            IS_ACTIVE_USER if query.state == "active" else ~IS_ACTIVE_USER,
+            IS_ACTIVE_USER
+            if query.state == "active"
+            else and_(~IS_ACTIVE_USER, ~HAS_DELETION_REQUEST),
             or_(
                 build_search_condition(user.org_id, query.search_text),
                 User.email_hash == email_hash,

@@ -20,6 +20,10 @@ from kairan.posts.search import build_search_text
 from kairan.posts.tagging import add_post_tags
 from kairan.users.models import User
 
+INSERT_POST = (
+    insert(Post).on_conflict_do_nothing().returning(Post).execution_options(dml_strategy="orm")
+)
+
 
 def select_post_id(author: User, client_id: str) -> Select[UUID]:
     return select(Post.id).filter_by(author_id=author.id, client_id=client_id)
@@ -33,21 +37,17 @@ def get_resent_post_id(author: User, client_id: str) -> UUID:
 
 def insert_post(author: User, group_id: UUID, fields: NewPostFields) -> Post | None:
     """Insert the post, or return None if `author` has already used `fields.client_id`."""
-    return db.session.scalar(
-        insert(Post)
-        .values(
-            client_id=fields.client_id,
-            group_id=group_id,
-            author_id=author.id,
-            title=fields.title,
-            body=fields.body,
-            search_text=build_search_text(fields.title, fields.body, fields.attachment_ids),
-            requires_confirm=fields.requires_confirm,
-            confirm_due_at=fields.confirm_due_at if fields.requires_confirm else None,
-        )
-        .on_conflict_do_nothing()
-        .returning(Post)
-    )
+    values = {
+        "client_id": fields.client_id,
+        "group_id": group_id,
+        "author_id": author.id,
+        "title": fields.title,
+        "body": fields.body,
+        "search_text": build_search_text(fields.title, fields.body, fields.attachment_ids),
+        "requires_confirm": fields.requires_confirm,
+        "confirm_due_at": fields.confirm_due_at if fields.requires_confirm else None,
+    }
+    return db.session.scalar(INSERT_POST, values)
 
 
 def complete_post(author: User, post: Post, fields: NewPostFields) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text, and_, exists, or_
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, and_, exists, or_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kairan.core.clock import CURRENT_TIME
@@ -41,6 +41,7 @@ class User(Model):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "org_id", "role"),
+        Index("ix_users_active", "org_id", postgresql_where=text("deactivated_at IS NULL")),
         # Covers the member search, which then reads names in order without visiting the table.
         Index(
             None,

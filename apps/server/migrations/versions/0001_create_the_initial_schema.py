@@ -169,6 +169,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email_hash", name=op.f("uq_users_email_hash")),
     )
+    op.create_index(
+        "ix_users_active",
+        "users",
+        ["org_id"],
+        unique=False,
+        postgresql_where=sa.text("deactivated_at IS NULL"),
+    )
     op.create_index(op.f("ix_users_org_id_role"), "users", ["org_id", "role"], unique=False)
     op.create_index(
         op.f("ix_users_org_id_search_name_id"),
@@ -279,6 +286,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
         sa.UniqueConstraint("group_id", "user_id", name=op.f("uq_memberships_group_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_memberships_expires_at"),
+        "memberships",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
@@ -614,6 +628,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("broadcast_id IS NOT NULL"),
     )
     op.drop_table("posts")
+    op.drop_index(op.f("ix_memberships_expires_at"), table_name="memberships")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_group_id"), table_name="invites")
@@ -629,6 +644,7 @@ def downgrade() -> None:
         table_name="users",
         postgresql_include=["deactivated_at", "email_hash", "role"],
     )
+    op.drop_index("ix_users_active", table_name="users")
     op.drop_index(op.f("ix_users_org_id_role"), table_name="users")
     op.drop_table("users")
     op.drop_table("link_settings")
