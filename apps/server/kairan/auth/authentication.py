@@ -10,17 +10,16 @@ from sqlalchemy import bindparam, select, update
 
 from kairan.auth.handshakes import acquire_handshake_slot
 from kairan.auth.tokens import UnauthorizedError, decode_session_id
-from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db, enable_autocommit
 from kairan.core.error_handlers import convert_exception
 from kairan.core.routing import is_public
 from kairan.events.server import socketio
-from kairan.users.models import AuthSession, User
+from kairan.users.models import IS_UNEXPIRED_SESSION, AuthSession, User
 
 SESSION_USER = (
     select(User)
     .join(AuthSession)
-    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > CURRENT_TIME)
+    .where(AuthSession.id == bindparam("session_id"), IS_UNEXPIRED_SESSION)
 )
 SET_SOCKET_ID = (
     update(AuthSession)

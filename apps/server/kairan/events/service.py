@@ -4,12 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Select, SelectBase, Text, Uuid, bindparam, cast, func, select
 
-from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
 from kairan.core.rows import execute_statement
 from kairan.events.schemas import Event
 from kairan.events.server import socketio
-from kairan.users.models import AuthSession
+from kairan.users.models import IS_UNEXPIRED_SESSION, AuthSession
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +21,7 @@ SESSION_ID_TEXT = cast(AuthSession.id, Text)
 def select_session_ids(user_ids: SelectBase) -> Select[Sequence[str]]:
     """Select the ids of the users' unexpired sessions as one array, which is null if empty."""
     return select(func.array_agg(SESSION_ID_TEXT)).where(
-        AuthSession.user_id.in_(user_ids), AuthSession.expires_at > CURRENT_TIME
+        AuthSession.user_id.in_(user_ids), IS_UNEXPIRED_SESSION
     )
 
 

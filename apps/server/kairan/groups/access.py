@@ -48,10 +48,8 @@ def get_readable_group(user: User, group_id: UUID) -> Group:
 
 
 def is_group_manager(user: User, group_id: UUID) -> bool:
-    return (
-        db.session.scalar(MANAGED_GROUP_ID, {"viewer_id": user.id, "group_id": group_id})
-        is not None
-    )
+    parameters = {"viewer_id": user.id, "group_id": group_id}
+    return db.session.scalar(MANAGED_GROUP_ID, parameters) is not None
 
 
 def select_visible_group_ids(user: User) -> Select[UUID]:

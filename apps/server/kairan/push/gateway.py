@@ -8,7 +8,6 @@ from uuid import UUID
 import httpx
 from sqlalchemy import select
 
-from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db, is_among
 from kairan.core.push import (
     DisabledPushSender,
@@ -20,7 +19,7 @@ from kairan.core.push import (
 )
 from kairan.core.settings import PushSettings
 from kairan.push.models import PushDevice, PushPlatform
-from kairan.users.models import AuthSession
+from kairan.users.models import IS_UNEXPIRED_SESSION, AuthSession
 
 MAX_NOTIFICATIONS_PER_REQUEST = 100
 MAX_TOKENS_PER_NOTIFICATION = 500
@@ -33,7 +32,7 @@ DEVICE_ROWS = (
     .join_from(PushDevice, AuthSession)
     .where(
         is_among(AuthSession.user_id, "user_ids"),
-        AuthSession.expires_at > CURRENT_TIME,
+        IS_UNEXPIRED_SESSION,
     )
 )
 

@@ -5,7 +5,6 @@ from typing import NamedTuple
 
 from sqlalchemy import bindparam, func, literal, select
 
-from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import is_among
 from kairan.core.rows import execute_statement
 from kairan.events.service import SESSION_ID_TEXT, emit_to_sessions
@@ -13,7 +12,7 @@ from kairan.push.service import build_push_insert
 from kairan.rooms.access import ROOM_ID
 from kairan.rooms.models import MessageKind, RoomMember
 from kairan.rooms.schemas import MAX_SEQUENCE_NUMBER, MessageResponse, NewMessageEvent
-from kairan.users.models import AuthSession
+from kairan.users.models import IS_UNEXPIRED_SESSION, AuthSession
 
 PUSH_TYPE = "message"
 PUSH_MESSAGE = "You have a new message."
@@ -31,11 +30,10 @@ class Audience(NamedTuple):
 
 
 CAN_READ_QUOTE = RoomMember.joined_sequence_number < bindparam("quoted_sequence_number")
-HAS_SESSION = AuthSession.expires_at > CURRENT_TIME
 AUDIENCE = (
     select(
-        func.array_agg(SESSION_ID_TEXT).filter(HAS_SESSION, CAN_READ_QUOTE),
-        func.array_agg(SESSION_ID_TEXT).filter(HAS_SESSION, ~CAN_READ_QUOTE),
+        func.array_agg(SESSION_ID_TEXT).filter(IS_UNEXPIRED_SESSION, CAN_READ_QUOTE),
+        func.array_agg(SESSION_ID_TEXT).filter(IS_UNEXPIRED_SESSION, ~CAN_READ_QUOTE),
         func.count().filter(RoomMember.user_id == bindparam("sender_id")) > 0,
     )
     .outerjoin_from(RoomMember, AuthSession, AuthSession.user_id == RoomMember.user_id)

@@ -96,6 +96,7 @@ class DeletionRequest(Model):
 
 
 IS_ACTIVE_USER = User.deactivated_at.is_(None)
+IS_UNEXPIRED_SESSION = AuthSession.expires_at > CURRENT_TIME
 HAS_DELETION_REQUEST = exists().where(DeletionRequest.user_id == User.id)
 
 IS_ON_PRIVATE_TIME = and_(
