@@ -5,7 +5,7 @@ from io import BytesIO
 from typing import IO, NamedTuple
 
 import gevent
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif.as_plugin import register_heif_opener
 
 from kairan.attachments.errors import FileTooLargeError, UnsupportedFileError
@@ -75,11 +75,22 @@ def convert_image(original: IO[bytes]) -> ProcessedImage:
 
 def decode_upright_pixels(source: Image.Image) -> Image.Image:
     """Return `source` as RGB or RGBA, with no metadata except its color profile."""
-    ImageOps.exif_transpose(source, in_place=True)
+    apply_orientation(source)
+    if source.mode == "I;16":
+        # `convert` would clip each value above 255 to white.
+        source = source.point(lambda value: value / 256)
     mode = "RGBA" if source.has_transparency_data else "RGB"
     image = source.convert(mode)
     image.info = {"icc_profile": source.info.get("icc_profile") if source.mode == mode else None}
     return image
+
+
+def apply_orientation(image: Image.Image) -> None:
+    # `exif_transpose` serializes the other entries, and raises for one of an unexpected type.
+    exif = image.getexif()
+    for tag in exif.keys() - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def shrink_to_thumbnail(image: Image.Image) -> BytesIO:

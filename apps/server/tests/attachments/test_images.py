@@ -1,8 +1,9 @@
 import random
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from tests.support.files import build_image, download_file, upload_file
 
@@ -30,6 +31,20 @@ def test_image_is_served_upright_without_exif(client, employee, image_format, su
     assert dict(image.getexif()) == {}
 
 
+def test_photo_with_a_mistyped_exif_entry_is_served_upright(client, employee):
+    # Some cameras write such entries, which Pillow reads but cannot write.
+    entries = [
+        struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6),
+        struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72"),
+    ]
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries))
+    content = build_image(size=(400, 300), exif=header + b"".join(entries) + bytes(4))
+
+    attachment = upload_file(client, employee, content).json
+
+    assert (attachment.get("width"), attachment.get("height")) == (300, 400)
+
+
 def test_comment_and_xmp_are_removed(client, employee):
     content = build_image(comment="Harbor Street", xmp=b"<location>Harbor Street</location>")
     attachment = upload_file(client, employee, content).json
@@ -53,6 +68,15 @@ def test_color_mode_is_one_that_phones_show(client, employee, image_format, mode
     attachment = upload_file(client, employee, build_image(image_format, mode=mode)).json
 
     assert download_image(client, employee, attachment).mode == expected_mode
+
+
+def test_16_bit_grayscale_scan_keeps_its_brightness(client, employee):
+    content = BytesIO()
+    Image.new("I;16", (400, 300), 0x4000).save(content, "PNG")
+
+    attachment = upload_file(client, employee, content.getvalue()).json
+
+    assert download_image(client, employee, attachment).getpixel((0, 0)) == (0x40, 0x40, 0x40)
 
 
 def test_gif_keeps_its_animation(client, employee):
