@@ -39,7 +39,7 @@ def redact_text(text: str, user: User, mentioned_ids: Collection[UUID]) -> str:
     )
     # Longest first, so that erasing "Ren" leaves a mention of "Ren Sato" intact.
     names = sorted({*erased_names, *mentioned_names, FORMER_MEMBER_NAME}, key=len, reverse=True)
-    pattern = rf"@({'|'.join(map(re.escape, names))})(?![A-Za-z0-9])"
+    pattern = rf"(?<![A-Za-z0-9])@({'|'.join(map(re.escape, names))})(?![A-Za-z0-9])"
 
     def replace_mention(match: re.Match[str]) -> str:
         return f"@{FORMER_MEMBER_NAME}" if match[1] in erased_names else match[0]

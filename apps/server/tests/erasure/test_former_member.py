@@ -69,6 +69,7 @@ def test_every_copy_of_a_broadcast_loses_only_the_erased_file(
         ("Ren", "@Ren, @Ren!", "@Former member, @Former member!"),
         ("Ren", "@Ren and @Ren Sato", "@Former member and @Ren Sato"),
         ("Ren", "@Ren and @Renata", "@Former member and @Renata"),
+        ("Sato", "@Sato, mail info@Sato.example", "@Former member, mail info@Sato.example"),
         ("佐藤 蓮", "明日は@佐藤 蓮さん", "明日は@Former memberさん"),
         ("R. (bar)", "@R. (bar) closes", "@Former member closes"),
     ],
