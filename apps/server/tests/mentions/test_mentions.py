@@ -72,6 +72,15 @@ def test_edit_replaces_mentions_only_if_it_carries_the_field(
     assert len(response.json["mentions"]) == expected_count
 
 
+def test_edit_keeps_the_mention_of_a_member_who_left(client, store, manager, employee):
+    post = create_post(store, manager, mentionedUserIds=[employee.id])
+    call_api(client, manager, "POST", f"/members/{employee.id}/deactivate")
+
+    response = edit_post(client, manager, post, title="Edited", mentionedUserIds=[employee.id])
+
+    assert get_ids(response.json["mentions"]) == [str(employee.id)]
+
+
 def test_deleted_post_has_no_mentions(client, store, manager, employee):
     post = create_post(store, manager, mentionedUserIds=[employee.id])
 
