@@ -1,11 +1,11 @@
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, select, update
 
 from kairan.core.database import db
 from kairan.events.service import publish_event
 from kairan.notices.models import Notice
 from kairan.notices.schemas import NoticesReadEvent
-from kairan.posts.models import Post
-from kairan.posts.notifying import is_notice_of
+from kairan.posts.copies import select_copy_ids
+from kairan.posts.models import Comment, Post
 from kairan.users.models import User
 
 
@@ -14,7 +14,9 @@ def mark_source_read(user: User, notice: Notice) -> None:
 
 
 def mark_post_notices_read(user: User, post: Post) -> None:
-    mark_notices_read(user, is_notice_of(post))
+    """Cover every copy of `post`, but only the comments on this copy, which `user` has seen."""
+    comment_ids = select(Comment.id).filter_by(post_id=post.id)
+    mark_notices_read(user, Notice.ref_id.in_(select_copy_ids(post).union_all(comment_ids)))
 
 
 def mark_notices_read(user: User, *conditions: ColumnElement[bool]) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import aliased
 
 from kairan.core.database import db
@@ -15,23 +15,19 @@ from kairan.posts.copies import select_copy_ids, select_recipients
 from kairan.posts.models import Comment, Post
 
 
-def is_notice_of(post: Post) -> ColumnElement[bool]:
-    """Match the notices of every copy of `post`, and of the comments on this copy."""
-    comment_ids = select(Comment.id).filter_by(post_id=post.id)
-    return Notice.ref_id.in_(select_copy_ids(post).union_all(comment_ids))
-
-
 def add_post_notices(post: Post, notice_type: NoticeType) -> NoticeBatch:
     recipients = select_recipients(post).where(Membership.user_id != post.author_id)
     return add_notices_from_select(notice_type, post.author_id, recipients)
 
 
 def dismiss_post_notices(post: Post) -> None:
-    """Mark everyone's notices of `post` as read, and commit.
+    """Mark everyone's notices of every copy of `post` and of their comments as read, and commit.
 
     Call this without a lock on `post`: a confirmation locks its notice first, and then the post.
     """
-    statement = update(Notice).where(is_notice_of(post), ~Notice.read).values(read=True)
+    comment_ids = select(Comment.id).where(Comment.post_id.in_(select_copy_ids(post)))
+    source_ids = select_copy_ids(post).union_all(comment_ids)
+    statement = update(Notice).where(Notice.ref_id.in_(source_ids), ~Notice.read).values(read=True)
     user_ids = db.session.scalars(statement.returning(Notice.user_id)).all()
     db.session.commit()
     publish_event(NoticesReadEvent(), user_ids)

@@ -1,6 +1,6 @@
 from tests.support.broadcasts import create_broadcast, get_copy
 from tests.support.clients import call_api, connect_socket, list_values
-from tests.support.comments import create_comment
+from tests.support.comments import build_comment_request, create_comment
 from tests.support.factories import create_help_membership, create_post
 from tests.support.posts import delete_post
 
@@ -41,6 +41,20 @@ def test_notice_of_a_deleted_post_is_read(client, store, manager, employee):
     delete_post(client, manager, post)
 
     assert list_values(client, employee, "/notices", "read") == [True]
+
+
+def test_deleting_a_broadcast_reads_the_comment_notices_of_every_copy(
+    client, hq_admin, store, other_store, employee
+):
+    create_help_membership(other_store, employee)
+    create_broadcast(hq_admin)
+    urls = [f"/posts/{get_copy(client, employee, group)['id']}" for group in (store, other_store)]
+    for url in urls:
+        call_api(client, employee, "POST", f"{url}/comments", **build_comment_request())
+
+    call_api(client, hq_admin, "DELETE", urls[0])
+
+    assert list_values(client, hq_admin, "/notices", "read") == [True, True]
 
 
 def test_deleting_a_post_refreshes_the_unread_count(client, store, manager, employee):
