@@ -6,6 +6,7 @@ from kairan.confirmations.queries import PostIds
 from kairan.confirmations.service import publish_to_trackers, require_confirmable
 from kairan.core.clock import CURRENT_TIME
 from kairan.core.database import db
+from kairan.groups.models import Membership, MembershipKind
 from kairan.notices.models import NoticeType
 from kairan.notices.service import add_notices_from_select, deliver_notices
 from kairan.posts.access import require_post_manager
@@ -27,7 +28,8 @@ def send_post_reminders(sender: User, post: Post, request: SendRemindersRequest)
 def send_reminders(sender: User, post_ids: PostIds, request: SendRemindersRequest) -> int:
     """Remind the pending members of `post_ids` and return their number. The caller checks access.
 
-    The posts are copies of one text, so a member who is pending on several gets one notice.
+    The posts are copies of one text, so a member who is pending on several gets one notice,
+    preferably for their home store's copy.
     """
     targets = select_reminder_targets(sender, post_ids, request)
     # Sorted, so that two transactions that remind the same members cannot deadlock.
@@ -44,8 +46,13 @@ def send_reminders(sender: User, post_ids: PostIds, request: SendRemindersReques
         .returning(Reminder.user_id, Reminder.post_id)
         .cte()
     )
-    recipients = select(reminders.c.user_id, reminders.c.post_id).ext(
-        distinct_on(reminders.c.user_id)
+    recipients = (
+        select(reminders.c.user_id, reminders.c.post_id)
+        .join_from(reminders, Post, Post.id == reminders.c.post_id)
+        .join(Membership, Membership.group_id == Post.group_id)
+        .where(Membership.user_id == reminders.c.user_id)
+        .ext(distinct_on(reminders.c.user_id))
+        .order_by(reminders.c.user_id, Membership.kind != MembershipKind.HOME)
     )
     batch = add_notices_from_select(NoticeType.REMINDER, sender.id, recipients)
     db.session.commit()

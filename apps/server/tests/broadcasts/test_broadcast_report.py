@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from kairan.core.clock import get_current_time
-from tests.support.broadcasts import confirm_copy, create_broadcast
+from tests.support.broadcasts import confirm_copy, create_broadcast, get_copy
 from tests.support.clients import build_auth_headers, call_api, count_statements, get_ids
 from tests.support.factories import (
     create_help_membership,
@@ -70,6 +70,19 @@ def test_reminder_reaches_each_pending_person_once(
 
     assert send_reminders() == {"remindedCount": 2}
     assert [notice["type"] for notice in list_notices(client, employee)].count("reminder") == 1
+
+
+def test_reminder_leads_each_helper_to_their_home_copy(
+    client, send_reminders, store, other_store, employee, other_employee
+):
+    create_help_membership(other_store, employee)
+    create_help_membership(store, other_employee)
+
+    send_reminders()
+
+    for helper, home_store in ((employee, store), (other_employee, other_store)):
+        reminder = list_notices(client, helper)[0]
+        assert reminder["refId"] == get_copy(client, helper, home_store)["id"]
 
 
 def test_report_counts_who_can_still_be_reminded(get_json, send_reminders, broadcast_id, employee):
