@@ -4,6 +4,8 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from email_validator import validate_email
+
 from kairan.core.settings import SmtpSettings
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -27,7 +29,7 @@ class SmtpMailer:
     def send(self, recipient: str, subject: str, body: str) -> None:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
-        message["To"] = recipient
+        message["To"] = encode_domain(recipient)
         message["Subject"] = subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._settings.smtp_host)
@@ -54,3 +56,8 @@ class SmtpMailer:
                 host, port, timeout=SMTP_TIMEOUT_SECONDS, context=self._tls_context
             )
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+
+
+def encode_domain(address: str) -> str:
+    """Return `address` with its domain in ASCII, which a server without SMTPUTF8 requires."""
+    return validate_email(address, test_environment=True).ascii_email or address

@@ -53,13 +53,13 @@ def create_server_context(authority):
     return context
 
 
-def send_message(smtp_server, **settings):
+def send_message(smtp_server, recipient="staff@shop.example", **settings):
     mailer = SmtpMailer(
         SmtpSettings(
             smtp_host=HOST, smtp_port=smtp_server.port, mail_from="kairan@shop.example", **settings
         )
     )
-    mailer.send("staff@shop.example", "Your code", "048217")
+    mailer.send(recipient, "Your code", "048217")
 
 
 def test_message_has_the_given_recipient_subject_and_body(smtp_server):
@@ -70,6 +70,14 @@ def test_message_has_the_given_recipient_subject_and_body(smtp_server):
     (message,) = smtp_server.messages
     assert (message["To"], message["Subject"]) == ("staff@shop.example", "Your code")
     assert message.get_payload().strip() == "048217"
+
+
+def test_internationalized_domain_needs_no_smtputf8(smtp_server):
+    smtp_server.start(enable_SMTPUTF8=False)
+
+    send_message(smtp_server, "staff@bäckerei.example", smtp_security="none")
+
+    assert [message["To"] for message in smtp_server.messages] == ["staff@xn--bckerei-5wa.example"]
 
 
 def test_mailer_logs_in_after_starttls(smtp_server, trusted_authority):
