@@ -1,12 +1,22 @@
 import base64
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import Field, HttpUrl, SecretBytes, SecretStr, field_validator
+from limits import parse_many
+from pydantic import AfterValidator, Field, HttpUrl, SecretBytes, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENCRYPTION_KEY_BYTES = 32
+
+
+def validate_rate_limit(text: str) -> str:
+    """Raise `ValueError` for a malformed `text`, which Flask-Limiter would treat as no limit."""
+    parse_many(text)
+    return text
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 
 
 class Settings(BaseSettings):
@@ -22,11 +32,11 @@ class Settings(BaseSettings):
     media_directory: Path
     trusted_proxy_count: int = Field(default=0, ge=0)
 
-    code_rate_limit_per_address: str = "5 per 15 minutes"
-    code_rate_limit_per_ip: str = "300 per hour"
-    wrong_code_rate_limit: str = "10 per 15 minutes"
-    write_rate_limit: str = "300 per minute"
-    upload_rate_limit: str = "60 per minute"
+    code_rate_limit_per_address: RateLimit = "5 per 15 minutes"
+    code_rate_limit_per_ip: RateLimit = "300 per hour"
+    wrong_code_rate_limit: RateLimit = "10 per 15 minutes"
+    write_rate_limit: RateLimit = "300 per minute"
+    upload_rate_limit: RateLimit = "60 per minute"
 
     @field_validator("encryption_key", mode="before")
     @classmethod

@@ -36,9 +36,11 @@ def test_production_app_has_no_dev_route(environment):
 def test_production_app_names_each_invalid_setting(environment):
     del environment["SECRET_KEY"]
     environment["ENCRYPTION_KEY"] = "c2hvcnQ="
+    environment["CODE_RATE_LIMIT_PER_ADDRESS"] = "5 per 15 min"
 
     result = list_production_routes(environment)
 
     assert result.returncode == 1
     assert "SECRET_KEY: Field required" in result.stderr
     assert "must decode to 32 bytes, got 5" in result.stderr
+    assert "CODE_RATE_LIMIT_PER_ADDRESS: " in result.stderr
