@@ -25,7 +25,10 @@ def lock_administered_member(user: User, member_id: UUID) -> User:
     lock_organization(user.org_id)
     # The previous holder of the lock may have changed the caller's own role.
     db.session.refresh(user)
-    return get_administered_member(user, member_id)
+    member = get_administered_member(user, member_id)
+    # A concurrent help request or invite of `member` takes the same lock in `lock_current_user`.
+    db.session.refresh(member, with_for_update={"key_share": True})
+    return member
 
 
 def lock_organization(org_id: UUID) -> None:

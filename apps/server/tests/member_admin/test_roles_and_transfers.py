@@ -1,7 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from kairan.member_admin.access import lock_administered_member
+from kairan.member_admin.queries import get_home_membership
+from kairan.member_admin.service import replace_home_membership
 from kairan.users.models import Role
 from tests.support.clients import build_auth_headers, call_api, connect_socket, list_values
+from tests.support.concurrency import commit_during_request
 from tests.support.factories import (
     create_hq_admin,
     create_hq_group,
@@ -9,7 +13,7 @@ from tests.support.factories import (
     create_store,
     update_record,
 )
-from tests.support.groups import list_group_names, request_help
+from tests.support.groups import format_time_from_now, list_group_names, request_help
 
 
 def update_member(client, user, member, **body):
@@ -98,6 +102,19 @@ def test_transfer_to_a_help_store_does_not_expire(client, hq_admin, employee, ot
     update_member(client, hq_admin, employee, homeStoreId=other_store.id)
 
     assert list_values(client, employee, "/groups", "membershipExpiresAt") == [None]
+
+
+def test_help_request_waits_for_an_uncommitted_transfer(client, hq_admin, employee, other_store):
+    body = {"code": other_store.help_code, "expiresAt": format_time_from_now(days=1)}
+    headers = build_auth_headers(employee)
+    member = lock_administered_member(hq_admin, employee.id)
+    replace_home_membership(get_home_membership(member), other_store)
+
+    response = commit_during_request(
+        lambda: client.post("/help-memberships", json=body, headers=headers)
+    )
+
+    assert response.json["message"] == "You're already in Old Town."
 
 
 def test_transfer_keeps_a_member_deactivated(client, hq_admin, employee, other_store):
