@@ -101,6 +101,7 @@ def reactivate_member(user: User, member: User) -> None:
     member.deactivated_at = None
     home_membership = get_home_membership(member)
     home_membership.state = MembershipState.ACTIVE
+    room_service.claim_ownership(member.id)
     db.session.commit()
     publish_group_change(home_membership.group_id)
 

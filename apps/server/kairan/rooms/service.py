@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, update
+from sqlalchemy import ColumnElement, and_, delete, func, select, update
 
 from kairan.core.database import db
 from kairan.core.errors import InvalidFieldError
@@ -11,7 +11,7 @@ from kairan.events.service import publish_event
 from kairan.rooms.access import require_addable_users, require_creator
 from kairan.rooms.log import NewEntry, commit_with_entry
 from kairan.rooms.models import MessageKind, Room, RoomMember
-from kairan.rooms.queries import find_direct_room_id, select_room_member_ids
+from kairan.rooms.queries import find_direct_room_id, select_joined_room_ids, select_room_member_ids
 from kairan.rooms.schemas import MAX_MEMBER_COUNT, CreateRoomRequest, RoomUpdatedEvent
 from kairan.users.models import IS_ACTIVE_USER, User
 
@@ -128,12 +128,25 @@ def transfer_ownership(creator_id: UUID, *conditions: ColumnElement[bool]) -> Se
         .limit(1)
         .scalar_subquery()
     )
+    is_affected = and_(Room.created_by == creator_id, *conditions)
+    # An update that waited for the lock itself would not see that a member has left meanwhile.
+    db.session.execute(select(Room.id).where(is_affected).with_for_update(key_share=True))
     return db.session.scalars(
         update(Room)
-        .where(Room.created_by == creator_id, *conditions)
+        .where(is_affected)
         .values(created_by=func.coalesce(successor_id, Room.created_by))
         .returning(Room.id)
     ).all()
+
+
+def claim_ownership(user_id: UUID) -> None:
+    """Pass to `user_id` each of their rooms whose creator is deactivated, without committing."""
+    db.session.execute(
+        update(Room)
+        .where(Room.id.in_(select_joined_room_ids(user_id)))
+        .where(Room.created_by == User.id, ~IS_ACTIVE_USER)
+        .values(created_by=user_id)
+    )
 
 
 def publish_room_update(room_id: UUID) -> None:

@@ -1,14 +1,17 @@
 import pytest
 
 from kairan.core.clock import get_current_time
+from kairan.rooms.access import lock_room
+from kairan.rooms.service import delete_member
 from tests.support.clients import (
+    build_auth_headers,
     call_api,
     connect_socket,
     count_statements,
     get_ids,
     list_values,
 )
-from tests.support.concurrency import send_concurrently
+from tests.support.concurrency import commit_during_request, send_concurrently
 from tests.support.factories import (
     create_employee,
     create_help_membership,
@@ -153,6 +156,33 @@ def test_deactivated_creator_is_replaced(client, room_id, employee, colleague, m
 
     assert get_room(client, colleague, room_id)["createdBy"] == str(colleague.id)
     assert list_values(client, colleague, f"/rooms/{room_id}/members", "isActive") == [True, False]
+
+
+@pytest.mark.parametrize("is_creator_first", [True, False])
+def test_first_reactivated_member_takes_over(
+    client, room_id, employee, colleague, manager, is_creator_first
+):
+    members = [employee, colleague]
+    returning_members = members if is_creator_first else members[::-1]
+    for member in members:
+        call_api(client, manager, "POST", f"/members/{member.id}/deactivate")
+
+    for member in returning_members:
+        call_api(client, manager, "POST", f"/members/{member.id}/reactivate")
+
+    assert get_room(client, employee, room_id)["createdBy"] == str(returning_members[0].id)
+
+
+def test_room_does_not_pass_to_a_member_who_is_leaving(
+    client, room_id, employee, colleague, non_member, manager
+):
+    add_members(client, employee, room_id, non_member)
+    url, headers = f"/members/{employee.id}/deactivate", build_auth_headers(manager)
+    delete_member(lock_room(room_id), colleague.id)
+
+    commit_during_request(lambda: client.post(url, headers=headers))
+
+    assert get_room(client, non_member, room_id)["createdBy"] == str(non_member.id)
 
 
 def test_status_change_reaches_a_member_from_another_group(client, hq_admin, employee):
