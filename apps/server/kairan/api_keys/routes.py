@@ -1,6 +1,7 @@
 from http import HTTPStatus
 
 from kairan.api_keys import queries, service
+from kairan.api_keys.access import get_administered_api_key
 from kairan.api_keys.schemas import ApiKeyPage, ApiKeyPath, CreateApiKeyRequest, CreatedApiKey
 from kairan.core.routing import create_blueprint
 from kairan.users.access import get_current_user, require_hq_admin
@@ -25,4 +26,4 @@ def create_api_key(body: CreateApiKeyRequest) -> tuple[CreatedApiKey, HTTPStatus
 @blueprint.delete("/api-keys/<uuid:api_key_id>", responses={204: None})
 def revoke_api_key(path: ApiKeyPath) -> None:
     """Revoke an API key. What it delivered stays. For HQ admins."""
-    service.revoke_api_key(get_current_user(), path.api_key_id)
+    service.revoke_api_key(get_administered_api_key(get_current_user(), path.api_key_id))

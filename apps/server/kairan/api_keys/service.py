@@ -1,14 +1,13 @@
 import secrets
-from uuid import UUID
 
 from kairan.api_keys.models import ApiKey
 from kairan.api_keys.queries import list_api_keys
 from kairan.api_keys.schemas import CreatedApiKey
 from kairan.core.database import db
 from kairan.core.encryption import get_text_cipher
-from kairan.core.errors import InvalidFieldError, NotFoundError
+from kairan.core.errors import InvalidFieldError
 from kairan.users.access import require_hq_admin
-from kairan.users.models import Role, User
+from kairan.users.models import User
 
 MAX_API_KEY_COUNT = 20
 SECRET_PREFIX = "kairan_"
@@ -34,9 +33,6 @@ def create_api_key(user: User, name: str) -> CreatedApiKey:
     return CreatedApiKey(id=api_key.id, name=name, secret=secret)
 
 
-def revoke_api_key(user: User, api_key_id: UUID) -> None:
-    api_key = db.session.get(ApiKey, api_key_id)
-    if api_key is None or api_key.org_id != user.org_id or user.role is not Role.HQ_ADMIN:
-        raise NotFoundError("This key has already been revoked.")
+def revoke_api_key(api_key: ApiKey) -> None:
     db.session.delete(api_key)
     db.session.commit()

@@ -5,7 +5,8 @@ from kairan.core.errors import NotFoundError
 from kairan.groups.access import require_administrator, select_visible_group_ids
 from kairan.groups.models import Membership
 from kairan.people.queries import select_home_store_id
-from kairan.users.models import HAS_DELETION_REQUEST, Organization, User
+from kairan.users.access import require_hq_admin
+from kairan.users.models import HAS_DELETION_REQUEST, Organization, Role, User
 
 
 def get_administered_member(user: User, member_id: UUID) -> User:
@@ -29,6 +30,11 @@ def lock_administered_member(user: User, member_id: UUID) -> User:
     # A concurrent help request or invite of `member` takes the same lock in `lock_current_user`.
     db.session.refresh(member, with_for_update={"key_share": True})
     return member
+
+
+def require_authority_over(user: User, member: User) -> None:
+    if member.role is not Role.EMPLOYEE:
+        require_hq_admin(user)
 
 
 def lock_organization(org_id: UUID) -> None:

@@ -13,7 +13,7 @@ from kairan.groups.models import Group, GroupType, Membership, MembershipKind, M
 from kairan.groups.service import publish_group_change
 from kairan.help_stores.service import delete_membership
 from kairan.invites.service import expire_invites_created_by, validate_home_group
-from kairan.member_admin.access import lock_organization
+from kairan.member_admin.access import lock_organization, require_authority_over
 from kairan.member_admin.queries import get_home_membership
 from kairan.member_admin.schemas import UpdateMemberRequest
 from kairan.posts.notifying import move_broadcast_notices
@@ -104,11 +104,6 @@ def reactivate_member(user: User, member: User) -> None:
     room_service.claim_ownership(member.id)
     db.session.commit()
     publish_group_change(home_membership.group_id)
-
-
-def require_authority_over(user: User, member: User) -> None:
-    if member.role is not Role.EMPLOYEE:
-        require_hq_admin(user)
 
 
 def require_other_hq_admin(member: User) -> None:
