@@ -4,8 +4,9 @@ from kairan.confirmations import queries, service
 from kairan.confirmations.export import build_export_response
 from kairan.confirmations.schemas import ConfirmationsResponse, ConfirmPostRequest, ExportQuery
 from kairan.core.pagination import PageQuery
-from kairan.core.routing import create_blueprint, mark_autocommit
+from kairan.core.routing import create_blueprint
 from kairan.core.spreadsheets import CSV_RESPONSE
+from kairan.core.transactions import mark_autocommit
 from kairan.posts.access import get_readable_post, require_author_or_manager, require_post_manager
 from kairan.posts.responses import get_post_response
 from kairan.posts.schemas import PostPage, PostPath, PostResponse

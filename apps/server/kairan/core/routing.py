@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from typing import Any, TypeVar
 
-from flask import Response, current_app, request
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.tag import Tag
@@ -65,14 +65,3 @@ def mark_public(view: ViewT) -> ViewT:
 
 def is_public(view: Callable[..., object]) -> bool:
     return "is_public" in vars(view)
-
-
-def mark_autocommit(view: ViewT) -> ViewT:
-    """Run `view`, which writes with a single statement and takes no lock, without a transaction."""
-    vars(view)["is_autocommit"] = True
-    return view
-
-
-def is_autocommit_route() -> bool:
-    view = current_app.view_functions.get(request.endpoint or "")
-    return hasattr(view, "is_autocommit")

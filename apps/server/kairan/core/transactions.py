@@ -7,11 +7,11 @@ statements takes longer than executing them. So a successful request never ends 
 from contextlib import suppress
 from http import HTTPStatus
 
-from flask import Flask, Response, request
+from flask import Flask, Response, current_app, request
 from sqlalchemy.exc import OperationalError
 
 from kairan.core.database import db, enable_autocommit
-from kairan.core.routing import is_autocommit_route
+from kairan.core.routing import ViewT
 
 
 def install_transaction_hooks(app: Flask) -> None:
@@ -20,9 +20,16 @@ def install_transaction_hooks(app: Flask) -> None:
     app.teardown_appcontext(close_session)
 
 
+def mark_autocommit(view: ViewT) -> ViewT:
+    """Run `view`, which writes with a single statement and takes no lock, without a transaction."""
+    vars(view)["is_autocommit"] = True
+    return view
+
+
 def skip_needless_transaction() -> None:
     """Save two round trips. Under READ COMMITTED each statement has its own snapshot anyway."""
-    if request.method == "GET" or is_autocommit_route():
+    view = current_app.view_functions.get(request.endpoint or "")
+    if request.method == "GET" or hasattr(view, "is_autocommit"):
         enable_autocommit()
 
 
