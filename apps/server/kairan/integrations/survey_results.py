@@ -29,7 +29,7 @@ def deliver_survey_results(
 ) -> DeliverSurveyResultsResponse:
     """Save the valid rows of `raw_rows` in one transaction, and report the others by index."""
     rows_by_index, errors_by_index = parse_rows(raw_rows)
-    user_ids_by_email = lock_active_users(org_id, (row.email for row in rows_by_index.values()))
+    user_ids_by_email = lock_users_by_email(org_id, (row.email for row in rows_by_index.values()))
 
     rows_by_user_id: dict[UUID, SurveyRow] = {}
     for index, row in rows_by_index.items():
@@ -72,7 +72,7 @@ def convert_row_error(error: ValidationError) -> InvalidFieldError:
     return InvalidFieldError(field_path, convert_validation_error(error).response.message)
 
 
-def lock_active_users(org_id: UUID, emails: Iterable[str]) -> dict[str, UUID]:
+def lock_users_by_email(org_id: UUID, emails: Iterable[str]) -> dict[str, UUID]:
     """Return the ids of the active users of `org_id` who have one of `emails`, by address."""
     email_hashes = [get_text_cipher().compute_hash(email) for email in emails]
     # The row locks serialize deliveries to a user, and their order prevents a deadlock.
