@@ -88,7 +88,7 @@ def test_hq_admin_lists_own_stores_with_archived_ones_last(client, hq_admin, sto
 
 
 @pytest.mark.parametrize("query", ["searchText=town", "archived=true"])
-def test_group_list_filters(client, hq_admin, store, other_store, query):
+def test_group_is_found_by_name_or_archived_state(client, hq_admin, store, other_store, query):
     update_record(other_store, archived=True)
 
     assert list_values(client, hq_admin, f"/admin/groups?{query}", "name") == ["Old Town"]

@@ -1,9 +1,8 @@
 import pytest
-from sqlalchemy import text
 
-from kairan.core.database import db
 from tests.support.clients import call_api
 from tests.support.factories import create_hq_admin, create_hq_group
+from tests.support.storage import find_raw_columns
 
 DELIVERY_ENDPOINTS = [("POST", "/integrations/reports"), ("PUT", "/integrations/survey-results")]
 
@@ -30,9 +29,7 @@ def test_list_shows_only_the_suffix_of_a_secret(client, hq_admin):
 
 
 def test_secret_is_not_stored(integration):
-    row = db.session.execute(text("SELECT * FROM api_keys")).one()
-
-    assert integration.api_key.secret not in repr(tuple(row))
+    assert find_raw_columns(integration.api_key.secret) == set()
 
 
 def test_use_of_a_key_is_recorded(client, hq_admin, integration):

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from kairan.companion.models import Report
 from kairan.core.clock import get_current_time
@@ -18,6 +18,7 @@ from tests.support.factories import (
 )
 from tests.support.integrations import IntegrationClient
 from tests.support.notices import list_notified_ids
+from tests.support.storage import find_decrypted_columns, find_raw_columns
 
 
 def test_report_notifies_the_active_members_of_its_store(integration, store, other_store, employee):
@@ -129,6 +130,5 @@ def test_title_and_url_are_not_stored_in_plaintext(integration, store, delivery_
     for _ in range(delivery_count):
         integration.deliver_report(store, title="marker", url="https://marker.example")
 
-    row = db.session.execute(text("SELECT * FROM reports")).one()
-
-    assert "marker" not in repr(tuple(row))
+    assert find_decrypted_columns("marker") == {"reports.title", "reports.url"}
+    assert find_raw_columns("marker") == set()

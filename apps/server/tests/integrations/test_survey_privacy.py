@@ -2,12 +2,11 @@ import logging
 import re
 
 import pytest
-from sqlalchemy import text
 
-from kairan.core.database import db
 from tests.support.clients import build_auth_headers, connect_socket
 from tests.support.factories import create_employee
 from tests.support.integrations import build_summary, build_survey_row
+from tests.support.storage import find_decrypted_columns, find_raw_columns
 
 MARKER = "confidential"
 
@@ -61,9 +60,8 @@ def test_only_the_owner_receives_an_event(integration, employee, manager):
 def test_survey_data_is_not_stored_in_plaintext(integration, employee):
     integration.deliver_rows(build_marked_row(employee))
 
-    row = db.session.execute(text("SELECT * FROM external_links")).one()
-
-    assert MARKER not in repr(tuple(row))
+    assert len(find_decrypted_columns(MARKER)) == 3
+    assert find_raw_columns(MARKER) == set()
 
 
 def test_delivery_logs_no_data_address_or_key(integration, employee, caplog):

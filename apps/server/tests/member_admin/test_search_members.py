@@ -36,13 +36,15 @@ def test_employee_cannot_list_members(client, employee):
     "query",
     ["searchText=lucia", "searchText=old town", "searchText=LV@Shop.example", "role=employee"],
 )
-def test_filters(client, hq_admin, manager, other_store, query):
+def test_member_is_found_by_name_store_address_or_role(
+    client, hq_admin, manager, other_store, query
+):
     create_employee(other_store, "Lucía Vega", "lv@shop.example")
 
     assert find_names(client, hq_admin, query) == ["Lucía Vega"]
 
 
-def test_home_store_filter(client, hq_admin, employee, store):
+def test_home_store_filter_omits_other_groups(client, hq_admin, employee, store):
     assert find_names(client, hq_admin, f"homeStoreId={store.id}") == ["Ren Sato"]
 
 

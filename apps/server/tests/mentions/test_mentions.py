@@ -90,7 +90,7 @@ def test_deleted_post_has_no_mentions(client, store, manager, employee):
 
 
 @pytest.mark.parametrize(("mention_count", "expected_status"), [(200, 201), (201, 422)])
-def test_mention_limit(client, store, manager, mention_count, expected_status):
+def test_post_mentions_at_most_200_people(client, store, manager, mention_count, expected_status):
     request = build_post_request(store, mentionedUserIds=[uuid4() for _ in range(mention_count)])
 
     response = call_api(client, manager, "POST", "/posts", **request)

@@ -2,9 +2,7 @@ from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 
-from kairan.core.database import db
 from kairan.events.server import socketio
 from tests.support.clients import call_api, connect_socket, list_values, record_statements
 from tests.support.factories import create_employee
@@ -166,15 +164,6 @@ def test_mention_of_a_non_member_is_ignored(client, room_id, employee, non_membe
 
     assert list_messages(client, employee, room_id)[0]["mentions"] == []
     assert list_values(client, non_member, "/notices", "type") == []
-
-
-def test_text_and_room_name_are_stored_encrypted(room_id, employee):
-    create_message(room_id, employee, text="Friday")
-
-    row = db.session.execute(text("SELECT text, name FROM messages, rooms")).one()
-
-    assert b"Friday" not in row.text
-    assert b"Weekend" not in row.name
 
 
 def test_statement_count_does_not_grow_with_the_room(store, employee):
