@@ -69,6 +69,15 @@ def test_file_removed_by_an_edit_is_deleted(client, store, employee):
     assert not get_file_path(attachment.storage_key).exists()
 
 
+def test_removing_one_file_keeps_the_other(client, store, employee, manager):
+    removed_id, kept_id = create_attachment_ids(employee, 2)
+    post = create_post(store, employee, attachmentIds=[removed_id, kept_id])
+
+    edit_post(client, employee, post, attachmentIds=[kept_id])
+
+    assert download_file(client, manager, kept_id).status_code == 200
+
+
 def test_files_of_a_deleted_post_are_gone(client, store, employee):
     attachment = create_attachment(employee)
     post = create_post(store, employee, attachmentIds=[attachment.id])
