@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
 import { buildGroup, buildPage, buildPost } from "../../testing/builders";
@@ -9,8 +9,10 @@ import {
   buildPendingResponse,
   mockEndpoint,
 } from "../../testing/mockServer";
-import { renderApp, renderScreen } from "../../testing/renderScreen";
+import { advanceTime, renderApp, renderScreen } from "../../testing/renderScreen";
 import { buildDeviceServices } from "../../testing/testDeviceServices";
+import { writePost } from "../../testing/writePost";
+import { postsApi } from "../posts/postsApi";
 
 const post = buildPost({ groupId: "group-help" });
 const helpStore = buildGroup({ id: "group-help", name: "Old Town", membershipKind: "help" });
@@ -58,6 +60,44 @@ it("opens offline a post that was only seen in a feed", async () => {
 
   expect(await screen.findByRole("heading", { name: post.title })).toBeOnTheScreen();
   expect(screen.getByText("Offline – showing saved posts")).toBeOnTheScreen();
+});
+
+it("keeps a sent post in a cached feed whose refetch fails", async () => {
+  await (await openFeed()).closeApp();
+  mockEndpoint("get", "/*", buildNetworkError);
+  mockEndpoint("post", "/posts", ({ body }) => buildPost(body));
+  await renderApp(device);
+
+  await writePost("Low on lids");
+
+  await screen.findByRole("button", { name: "Outbox, All sent" });
+  await advanceTime(1_000);
+  expect(screen.getByText("Low on lids")).toBeOnTheScreen();
+});
+
+it("keeps the later pages of a feed that is updated before its response", async () => {
+  const olderPost = buildPost({ title: "Fire drill" });
+  mockEndpoint("get", "/groups/:groupId/posts", ({ query }) => {
+    if (query.needsConfirmation) return buildPage([]);
+    return query.cursor ? buildPage([olderPost]) : buildPage([post], "next");
+  });
+  const firstApp = await renderApp(device);
+  await screen.findByText(post.title);
+  const { listPosts } = postsApi.endpoints;
+  const fetchNextPage = listPosts.initiate(
+    { groupId: olderPost.groupId },
+    { direction: "forward" },
+  );
+  await act(() => firstApp.store.dispatch(fetchNextPage));
+  await firstApp.closeApp();
+  mockEndpoint("get", "/*", buildPendingResponse);
+  const { emitServerEvent, closeApp } = await renderApp(device);
+  await screen.findByText(post.title);
+
+  await emitServerEvent("user:changed", { user: { ...post.author, status: "private" } });
+
+  await closeApp();
+  expect(readStoredText()).toContain(olderPost.title);
 });
 
 it("erases the posts of a group that the user has left", async () => {

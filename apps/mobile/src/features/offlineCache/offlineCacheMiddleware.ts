@@ -8,7 +8,7 @@ import { addEntry, isQueryAbout, removeEntry, removeRecords } from "./cacheEntri
 import type { CachePolicies, CachePolicy } from "./cachePolicy";
 import { findCachedData } from "./findCachedData";
 import { cacheEntriesChanged, selectCacheEntries } from "./offlineCacheSlice";
-import { getRecords, isPagedData, takePages } from "./queryData";
+import { getRecords, isPagedData, replaceFirstPages, takePages } from "./queryData";
 
 interface CachedQuery {
   key: string;
@@ -38,6 +38,7 @@ export function createOfflineCacheMiddleware(policies: CachePolicies): Middlewar
           policy,
         };
         const hasNewStatus = result.status !== previousResults[key]?.status;
+        const previousData = previousResults[key]?.data;
 
         if (isNotFoundError(result.error)) {
           dispatch(cacheEntriesChanged(removeEntry(selectCacheEntries(getState()), key)));
@@ -48,6 +49,8 @@ export function createOfflineCacheMiddleware(policies: CachePolicies): Middlewar
         } else if (hasNewStatus && result.data === undefined) {
           // The pending request fetches as many pages as the query holds, one after another.
           dispatch(fillFromCache(query, 1));
+        } else if (previousData !== undefined && result.data !== previousData) {
+          dispatch(saveUpdate(key, result.data));
         }
       }
     },
@@ -81,6 +84,18 @@ function saveResult(
     dispatch(
       cacheEntriesChanged(addEntry(entries, { key, endpointName, data, priority, fetchedAt })),
     );
+  };
+}
+
+/** Saves a change to data that came from the cache, which the next fill would otherwise revert. */
+function saveUpdate(key: string, updatedData: unknown): AppThunk {
+  return (dispatch, getState) => {
+    const entries = selectCacheEntries(getState());
+    const cachedEntry = entries.find((entry) => entry.key === key);
+    if (!cachedEntry) return;
+
+    const data = replaceFirstPages(cachedEntry.data, updatedData);
+    dispatch(cacheEntriesChanged(addEntry(entries, { ...cachedEntry, data })));
   };
 }
 

@@ -30,3 +30,13 @@ export function filterRecords(data: unknown, isKept: (record: ListRecord) => boo
 export function takePages({ pages, pageParams }: PagedData, pageCount: number): PagedData {
   return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
 }
+
+/** Returns `newData`, followed by any further pages that `data` has. */
+export function replaceFirstPages(data: unknown, newData: unknown): unknown {
+  if (!isPagedData(data) || !isPagedData(newData)) return newData;
+  const pageCount = newData.pages.length;
+  return {
+    pages: [...newData.pages, ...data.pages.slice(pageCount)],
+    pageParams: [...newData.pageParams, ...data.pageParams.slice(pageCount)],
+  };
+}
