@@ -12,7 +12,7 @@ import { useListPostsInfiniteQuery } from "../posts/postsApi";
 import type { QueueItem } from "../sendQueue/queueItem";
 import { useQueueItems } from "../sendQueue/useQueueItems";
 import { addUnreadDividers, type DividedPostItem } from "./unreadDividers";
-import { useReadMarker } from "./useReadMarker";
+import { useFeedReadMarker } from "./useFeedReadMarker";
 
 const COLLAPSED_PIN_COUNT = 3;
 
@@ -39,7 +39,7 @@ export function useFeed(groupId: string): Feed {
     (item) => !item.payload.broadcastTarget,
   );
   const unconfirmedCount = useGroupCounts(groupId)?.unconfirmedCount ?? 0;
-  const readUntil = useReadMarker(groupId, posts?.[0]);
+  const readUntil = useFeedReadMarker(groupId, posts?.[0]);
   const currentUserId = useSelector(selectCurrentUserId);
   const [isExpanded, setIsExpanded] = useState(false);
 

@@ -23,6 +23,27 @@ export function moveReadMarker(roomId: string, sequenceNumber: number): AppThunk
   });
 }
 
+/** Restores and sends the read marker of `cachedRoom` if that of the fetched `room` is behind it. */
+export function syncReadMarker(
+  room: RoomResponse,
+  cachedRoom: RoomResponse,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const sequenceNumber = Math.min(cachedRoom.readSequenceNumber, room.lastSequenceNumber);
+    if (sequenceNumber <= room.readSequenceNumber) return;
+
+    dispatch(moveReadMarker(room.id, sequenceNumber));
+    const request = { roomId: room.id, sequenceNumber };
+    const { error } = await dispatch(
+      roomsApi.endpoints.markRoomRead.initiate(request, { track: false }),
+    );
+    // Only the server can count the unread messages among the later entries.
+    if (!error && sequenceNumber < room.lastSequenceNumber) {
+      dispatch(roomsApi.util.invalidateTags(["RoomList"]));
+    }
+  };
+}
+
 /** Handles an entry from an event or an acknowledgement, whichever arrives first. */
 export function receiveEntry(entry: MessageResponse): AppThunk {
   return (dispatch) => {

@@ -2,6 +2,7 @@ import { createListenerMiddleware } from "@reduxjs/toolkit";
 
 import type { AppDispatch } from "../../device/appServices";
 import { syncMessages } from "./messageSync";
+import { syncReadMarker } from "./roomCache";
 import { roomsApi } from "./roomsApi";
 
 // The latest rooms are loaded before they are opened, so that they are readable offline.
@@ -24,8 +25,20 @@ listener.startListening({
   },
 });
 
+listener.startListening({
+  matcher: roomsApi.endpoints.listRooms.matchFulfilled,
+  effect({ payload: rooms }, { dispatch, getOriginalState }) {
+    const cachedRooms = roomsApi.endpoints.listRooms.select()(getOriginalState()).data;
+    for (const room of rooms) {
+      const cachedRoom = cachedRooms?.find(({ id }) => id === room.id);
+      if (cachedRoom) void dispatch(syncReadMarker(room, cachedRoom));
+    }
+  },
+});
+
 /**
  * Synchronizes a room's messages whenever the room is fetched: on opening it, on a reconnect, on a
- * return to the foreground, and by the poll of the list.
+ * return to the foreground, and by the poll of the list. A fetch of the list also sends the read
+ * markers that moved while the server was unreachable.
  */
 export const roomSyncMiddleware = listener.middleware;

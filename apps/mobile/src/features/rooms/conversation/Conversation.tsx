@@ -7,7 +7,7 @@ import { useGetMessageHistoryQuery } from "../messagesApi";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
-import { useReadMarker } from "./useReadMarker";
+import { useMarkRoomRead } from "./useMarkRoomRead";
 import { useReplyTarget } from "./useReplyTarget";
 
 export function Conversation({ room }: { room: RoomResponse }) {
@@ -18,7 +18,7 @@ export function Conversation({ room }: { room: RoomResponse }) {
   const [initialReadSequenceNumber] = useState(room.readSequenceNumber);
   const [menuMessage, setMenuMessage] = useState<MessageResponse | null>(null);
   const { replyTo, setReplyTo } = useReplyTarget(room.id, history);
-  useReadMarker(room, history);
+  useMarkRoomRead(room, history);
 
   return (
     <>

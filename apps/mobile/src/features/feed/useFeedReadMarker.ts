@@ -13,7 +13,7 @@ import { useMarkFeedReadMutation } from "./unreadApi";
  * Marks the feed as read up to `newestPost` while it is on screen. Returns the marker as it was
  * when the user opened the app or switched to the group, so that new posts stay marked as new.
  */
-export function useReadMarker(groupId: string, newestPost?: PostResponse): string | undefined {
+export function useFeedReadMarker(groupId: string, newestPost?: PostResponse): string | undefined {
   const isAppActive = useIsAppActive();
   const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);

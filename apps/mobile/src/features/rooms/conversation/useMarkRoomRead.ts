@@ -9,7 +9,7 @@ import { moveReadMarker } from "../roomCache";
 import { useMarkRoomReadMutation } from "../roomsApi";
 
 /** Marks `history` as read while the room is on screen, with one request at a time. */
-export function useReadMarker(room: RoomResponse, history: MessageHistory | undefined): void {
+export function useMarkRoomRead(room: RoomResponse, history: MessageHistory | undefined): void {
   const dispatch = useAppDispatch();
   const [markRoomRead, { isLoading }] = useMarkRoomReadMutation();
   const isAppActive = useIsAppActive();
