@@ -22,7 +22,9 @@ import { mergeTagNames, type PostFormValues } from "./postForm";
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const postQuery = useGetPostQuery({ postId: route.params.postId });
-  if (postQuery.currentData) return <EditPostForm post={postQuery.currentData} />;
+  // A copy from the offline cache can predate an edit, which saving that copy would revert.
+  const post = postQuery.fulfilledTimeStamp ? postQuery.currentData : undefined;
+  if (post) return <EditPostForm post={post} />;
 
   return (
     <Screen header={<ScreenHeader title="Edit post" dismissButton="close" />}>

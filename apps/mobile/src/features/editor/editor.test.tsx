@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { delay } from "msw";
 
 import { buildGroup, buildPage, buildPost, HOME_STORE_ID } from "../../testing/builders";
 import { buildNetworkError, mockEndpoint } from "../../testing/mockServer";
@@ -127,6 +128,22 @@ it("refuses a tag of 21 emoji", async () => {
   await createTag("🍙".repeat(21));
 
   expect(await screen.findByText("Use at most 20 characters.")).toBeOnTheScreen();
+});
+
+it("starts an edit from the server's text instead of an older cached copy", async () => {
+  const post = buildPost({ title: "Delivery at 7" });
+  mockEndpoint("get", `/posts/${post.id}`, post);
+  const { services, closeApp } = await renderScreen("PostDetail", { postId: post.id });
+  await screen.findByText(post.title);
+  await closeApp();
+  mockEndpoint("get", `/posts/${post.id}`, async () => {
+    await delay(500);
+    return { ...post, title: "Delivery at 9", version: 2 };
+  });
+
+  await renderScreen("EditPost", { postId: post.id }, services.device);
+
+  expect(await screen.findByDisplayValue("Delivery at 9")).toBeOnTheScreen();
 });
 
 describe("editing", () => {
