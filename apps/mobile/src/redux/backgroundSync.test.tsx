@@ -91,7 +91,7 @@ it("refetches the feed on a return to the foreground", async () => {
   expect(await screen.findByText(post.title)).toBeOnTheScreen();
 });
 
-describe("the poll of the unread counts", () => {
+describe("the poll", () => {
   const POLL_INTERVAL_MS = 60_000;
 
   it.each([
@@ -105,6 +105,18 @@ describe("the poll of the unread counts", () => {
     await advanceTime(POLL_INTERVAL_MS);
 
     await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  it("repeats a request that failed while the app stayed online", async () => {
+    const { emitServerEvent } = await startApp();
+    mockEndpoint("get", "/groups/:groupId/posts", buildNetworkError);
+    await emitServerEvent("post:changed", { postId: post.id, groupId: post.groupId });
+    await advanceTime(1_000);
+    mockEndpoint("get", "/groups/:groupId/posts", buildPage([post]));
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(await screen.findByText(post.title)).toBeOnTheScreen();
   });
 
   it("requests nothing in the background", async () => {
