@@ -9,6 +9,7 @@ import type { NoticeFilter, NoticeResponse } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
 import { QueryList } from "../../components/QueryList";
 import { ListSectionTitle } from "../../components/SectionTitle";
+import { openHome } from "../groups/useOpenGroup";
 import { PushPromptCard } from "../push/PushPromptCard";
 import { NoticeRow } from "./NoticeRow";
 import { useListNoticesInfiniteQuery } from "./noticesApi";
@@ -42,11 +43,9 @@ export function NoticeList({ filter, onClearFilter }: NoticeListProps) {
   const noticesQuery = useListNoticesInfiniteQuery(filter);
   const notices = usePageItems(noticesQuery);
   const openNotice = useOpenNotice();
-  const openHome = () =>
-    navigation.navigate("Main", { screen: "Tabs", params: { screen: "Home" } });
   const emptyAction =
     filter === "all"
-      ? { label: "Go to Home", onPress: openHome }
+      ? { label: "Go to Home", onPress: () => openHome(navigation) }
       : { label: "Show all", onPress: onClearFilter };
 
   return (

@@ -121,6 +121,15 @@ describe("the list", () => {
     expect(requests.at(-1)?.query).toEqual({ filter: "mentions" });
   });
 
+  it("leads to Home while it is empty", async () => {
+    mockNotices();
+    await openNotifications();
+
+    await pressButton("Go to Home");
+
+    expect(await screen.findByText(/^No posts yet/)).toBeOnTheScreen();
+  });
+
   it("leads from an empty filter back to all notices", async () => {
     mockNotices();
     await openNotifications();

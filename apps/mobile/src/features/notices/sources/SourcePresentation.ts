@@ -1,9 +1,6 @@
-import type { NavigationProp } from "@react-navigation/native";
-
 import type { AppDispatch } from "../../../device/appServices";
+import type { Navigation } from "../../groups/useOpenGroup";
 import type { Headline } from "../noticeTypes";
-
-type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, "navigate">;
 
 /** How a notice describes and opens its source. */
 export interface SourcePresentation {
