@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTokens } from "../../testing/builders";
 import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../testing/mockServer";
-import { advanceTime, fillField, pressButton, renderApp } from "../../testing/renderScreen";
+import { fillField, pressButton, renderApp } from "../../testing/renderScreen";
 import { buildDeviceServices, InMemoryTokenStorage } from "../../testing/testDeviceServices";
 
 const EMAIL = "ren@shop.example";
@@ -78,11 +78,17 @@ it("keeps the address and asks to retry when the server is unreachable", async (
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue(EMAIL);
 });
 
-it("sends a new code on request after 30 seconds", async () => {
+it("offers no new code right after one is sent", async () => {
+  await requestCode();
+
+  expect(await screen.findByRole("button", { name: "Send a new code in 0:30" })).toBeDisabled();
+});
+
+it("sends a new code after 30 seconds during which no timer ran", async () => {
   await requestCode();
   await screen.findByText(/^Send a new code in/);
   const requests = mockEndpoint("post", "/auth/code");
-  await advanceTime(30_000);
+  jest.setSystemTime(Date.now() + 30_000);
 
   await pressButton("Send a new code");
 
