@@ -75,6 +75,20 @@ describe("a free group's settings", () => {
     );
   });
 
+  it("let the owner add people", async () => {
+    const person = buildUser({ displayName: "Jonas Lind" });
+    mockEndpoint("get", "/people", buildPage([person]));
+    const requests = mockEndpoint("post", "/groups/group-club/members");
+    await renderSettings({ canAddMembers: true });
+
+    await pressButton("Add people");
+    await userEvent.press(await screen.findByRole("checkbox", { name: /Jonas Lind/ }));
+    await pressButton("Add 1");
+
+    await screen.findByRole("button", { name: "Leave group" });
+    expect(requests).toMatchObject([{ body: { memberIds: [person.id] } }]);
+  });
+
   it("let the owner remove a member", async () => {
     const requests = mockEndpoint("delete", "/groups/group-club/members/user-tom");
     await renderSettings({ canRemoveMembers: true });

@@ -1,13 +1,13 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { addSeconds } from "date-fns/addSeconds";
 
 import { buildGroup, buildPage } from "../../testing/builders";
 import { buildNetworkError, mockEndpoint } from "../../testing/mockServer";
-import { renderApp } from "../../testing/renderScreen";
+import { advanceTime, renderApp } from "../../testing/renderScreen";
 
 let app;
 
-const advancePastExpiry = () => act(() => jest.advanceTimersByTimeAsync(9_000));
+const advancePastExpiry = () => advanceTime(9_000);
 
 beforeEach(async () => {
   const membershipExpiresAt = addSeconds(new Date(), 5).toISOString();

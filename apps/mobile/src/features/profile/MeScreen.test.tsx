@@ -52,6 +52,17 @@ it("stays on Working when private time is refused", async () => {
   expect(screen.getByRole("tab", { name: "Working" })).toBeSelected();
 });
 
+it("refuses an end time in the past", async () => {
+  await renderTab("Me");
+  await selectStatus("Private time");
+  await pressButton("Choose a date and time");
+
+  await fillField("Date and time", "2027-01-09T11:00");
+
+  expect(screen.getByText("Choose a time in the future.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+});
+
 it("keeps the chosen appearance across a restart", async () => {
   const device = buildDeviceServices();
   const { closeApp } = await renderTab("Me", device);
