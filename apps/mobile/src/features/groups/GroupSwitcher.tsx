@@ -1,70 +1,33 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
-import { useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import HandshakeIcon from "lucide-react-native/icons/handshake";
-import PlusIcon from "lucide-react-native/icons/plus";
 import type { PropsWithChildren } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { JoinedGroup } from "../../api/schema";
-import { ListRow } from "../../components/ListRow";
 import { Logo } from "../../components/Logo";
-import { MenuRow } from "../../components/MenuRow";
-import { ListSectionTitle } from "../../components/SectionTitle";
+import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
-import { useAppDispatch } from "../../device/appServices";
-import { formatDay } from "../../lib/dates";
-import { formatCount } from "../../lib/text";
 import { CompactTextProvider } from "../../theme/CompactTextProvider";
-import { createStyles } from "../../theme/createStyles";
-import { COMPACT_FONT_SCALE, radius, spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { useGetCurrentUserQuery } from "../auth/authApi";
-import { groupSelected } from "./currentGroupSlice";
-import { GroupCountBadge } from "./GroupCountBadge";
-import { useListGroupsQuery } from "./groupsApi";
-import { GroupTile } from "./GroupTile";
-import { useCurrentGroup } from "./useCurrentGroup";
-import { useGroupCounts } from "./useGroupCounts";
-import { useMembershipExpiry } from "./useMembershipExpiry";
+import { GroupActions } from "./GroupActions";
+import { GroupSections } from "./GroupSections";
 
-const SECTIONS: { title: string; includesGroup: (group: JoinedGroup) => boolean }[] = [
-  { title: "Your team", includesGroup: (group) => group.type === "hq" },
-  {
-    title: "Your store",
-    includesGroup: (group) => group.type === "store" && group.membershipKind === "home",
-  },
-  { title: "Helping at", includesGroup: (group) => group.membershipKind === "help" },
-  { title: "Free groups", includesGroup: (group) => group.type === "free" },
-];
+/** `children` follow the groups. */
+type GroupSwitcherProps = PropsWithChildren<{ onClose: () => void }>;
 
-/** The content of the drawer. `children` follow the groups. */
-export function GroupSwitcher({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
-  const navigation = useNavigation();
-  const styles = useStyles();
+/** The switcher as the content of the drawer. */
+export function GroupSwitcherPanel({ onClose, children }: GroupSwitcherProps) {
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
   const isOpen = useDrawerStatus() === "open";
   const { data: user } = useGetCurrentUserQuery();
-  const { data: groups = [] } = useListGroupsQuery();
-  useMembershipExpiry();
-
-  function openScreen(name: "JoinHelpStore" | "NewFreeGroup"): void {
-    onClose();
-    navigation.navigate(name);
-  }
-
-  function selectGroup(group: JoinedGroup): void {
-    dispatch(groupSelected(group.id));
-    onClose();
-  }
 
   return (
     <View
       aria-hidden={!isOpen}
-      style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       {isOpen && !dark && <StatusBar style="dark" />}
       <View style={styles.organization}>
@@ -80,63 +43,33 @@ export function GroupSwitcher({ onClose, children }: PropsWithChildren<{ onClose
         </Text>
       </View>
       <ScrollView>
-        {SECTIONS.filter(({ includesGroup }) => groups.some(includesGroup)).map(
-          ({ title, includesGroup }) => (
-            <View key={title}>
-              <ListSectionTitle title={title} />
-              {groups.filter(includesGroup).map((group) => (
-                <GroupRow key={group.id} group={group} onPress={() => selectGroup(group)} />
-              ))}
-            </View>
-          ),
-        )}
+        <GroupSections onSelect={onClose} />
         {children}
       </ScrollView>
-      <View style={styles.footer}>
-        <CompactTextProvider>
-          <MenuRow
-            icon={HandshakeIcon}
-            title="Join a help store"
-            trailingIcon={null}
-            onPress={() => openScreen("JoinHelpStore")}
-          />
-          <MenuRow
-            icon={PlusIcon}
-            title="New free group"
-            trailingIcon={null}
-            onPress={() => openScreen("NewFreeGroup")}
-          />
-        </CompactTextProvider>
-      </View>
+      <CompactTextProvider>
+        <GroupActions onOpen={onClose} />
+      </CompactTextProvider>
     </View>
   );
 }
 
-function GroupRow({ group, onPress }: { group: JoinedGroup; onPress: () => void }) {
-  const styles = useStyles();
-  const isCurrent = useCurrentGroup()?.id === group.id;
-  const counts = useGroupCounts(group.id);
-  const expiresAt = group.membershipExpiresAt;
+/** The switcher as a sheet, shown while the drawer's status is open. */
+export function GroupSwitcherSheet({ onClose, children }: GroupSwitcherProps) {
+  if (useDrawerStatus() === "closed") return null;
 
   return (
-    <View>
-      {isCurrent && <View style={styles.highlight} />}
-      <ListRow
-        title={group.name}
-        subtitle={
-          expiresAt ? `Until ${formatDay(expiresAt)}` : formatCount(group.memberCount, "member")
-        }
-        leading={<GroupTile group={group} size={42} />}
-        trailing={counts && <GroupCountBadge {...counts} />}
-        aria-selected={isCurrent}
-        onPress={onPress}
-      />
-    </View>
+    <Sheet title="Your groups" onClose={onClose}>
+      <View style={styles.sheetGroups}>
+        <GroupSections onSelect={onClose} />
+        {children}
+      </View>
+      <GroupActions onOpen={onClose} />
+    </Sheet>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  drawer: { flex: 1 },
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
   organization: {
     flexDirection: "row",
     alignItems: "center",
@@ -146,14 +79,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.xs,
   },
   organizationName: { flex: 1, fontSize: 20 },
-  footer: { paddingTop: spacing.xs, borderTopWidth: 1, borderColor: colors.outline },
-  highlight: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    left: spacing.sm,
-    right: spacing.sm,
-    borderRadius: radius.control,
-    backgroundColor: colors.primaryContainer,
-  },
-}));
+  sheetGroups: { paddingBottom: spacing.sm },
+});
