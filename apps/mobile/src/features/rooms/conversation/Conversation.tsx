@@ -3,6 +3,9 @@ import { type FlatList, StyleSheet, View } from "react-native";
 
 import type { MessageResponse, RoomResponse } from "../../../api/schema";
 import { QueryFallback } from "../../../components/QueryFallback";
+import { SectionFallback } from "../../../components/SectionFallback";
+import { useQueueItems } from "../../sendQueue/useQueueItems";
+import type { MessageHistory } from "../messageHistory";
 import { useGetMessageHistoryQuery } from "../messagesApi";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
@@ -10,9 +13,15 @@ import { MessageMenu } from "./MessageMenu";
 import { useMarkRoomRead } from "./useMarkRoomRead";
 import { useReplyTarget } from "./useReplyTarget";
 
+const EMPTY_HISTORY: MessageHistory = {
+  pages: [{ items: [], nextCursor: null, lastSequenceNumber: 0 }],
+  pageParams: [null],
+};
+
 export function Conversation({ room }: { room: RoomResponse }) {
   const historyQuery = useGetMessageHistoryQuery(room.id);
   const history = historyQuery.currentData;
+  const hasQueuedMessages = useQueueItems("message", room.id).length > 0;
   const listRef = useRef<FlatList>(null);
   // The divider keeps its initial position while the read marker advances.
   const [initialReadSequenceNumber] = useState(room.readSequenceNumber);
@@ -23,11 +32,14 @@ export function Conversation({ room }: { room: RoomResponse }) {
   return (
     <>
       <View style={styles.messages}>
-        {history ? (
+        {!history && hasQueuedMessages && (
+          <SectionFallback query={historyQuery} contentName="earlier messages" />
+        )}
+        {history || hasQueuedMessages ? (
           <MessageList
             listRef={listRef}
             roomId={room.id}
-            history={history}
+            history={history ?? EMPTY_HISTORY}
             readSequenceNumber={initialReadSequenceNumber}
             onOpenMenu={setMenuMessage}
           />

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildCurrentUser, buildPage } from "../../../testing/builders";
 import { FakePushService } from "../../../testing/FakePushService";
-import { buildErrorResponse, mockEndpoint } from "../../../testing/mockServer";
+import { buildErrorResponse, buildNetworkError, mockEndpoint } from "../../../testing/mockServer";
 import { fillField, pressButton, renderApp } from "../../../testing/renderScreen";
 import {
   buildMessage,
@@ -49,6 +49,18 @@ it("shows a message once, as sent, when its event arrives without an acknowledge
   expect(await screen.findByText("Sent")).toBeOnTheScreen();
   expect(screen.getAllByText("On my way")).toHaveLength(1);
   expect(selectQueueItems(store.getState())).toEqual([]);
+});
+
+it("shows a queued message although the history failed to load", async () => {
+  mockRoom();
+  mockEndpoint("get", `/rooms/${ROOM_ID}/messages`, buildNetworkError);
+  await renderRoom();
+  await screen.findByText("This didn't load");
+
+  await sendText("On my way");
+
+  expect(screen.getByText("On my way")).toBeOnTheScreen();
+  expect(screen.getByText("The earlier messages didn't load.")).toBeOnTheScreen();
 });
 
 describe("a refused message", () => {
