@@ -9,7 +9,7 @@ import { SkeletonRows } from "./Skeleton";
 export interface QueryStatus {
   error?: unknown;
   isFetching: boolean;
-  refetch: () => unknown;
+  refetch: () => Promise<{ error?: unknown }>;
 }
 
 interface QueryFallbackProps {

@@ -4,11 +4,13 @@ import { RefreshControl, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { getErrorMessage } from "../api/apiError";
 import { useTheme } from "../theme/useTheme";
 import { Button } from "./Button";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
 import { ListCell } from "./ListCell";
 import { QueryFallback, type QueryStatus } from "./QueryFallback";
+import { showToast } from "./toast";
 
 // Within this distance of the top, a row inserted above scrolls into view instead of staying hidden.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
@@ -40,8 +42,9 @@ export function QueryList<Item extends { id: string }>({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    const { error } = await query.refetch();
     setIsRefreshing(false);
+    if (error) showToast("error", getErrorMessage(error));
   }
 
   function loadNextPage(): void {

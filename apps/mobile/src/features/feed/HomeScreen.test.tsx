@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { buildGroup, buildPage, buildPost } from "../../testing/builders";
 import { mockFeed } from "../../testing/mockFeed";
@@ -56,6 +57,16 @@ it("loads the feed on Retry after an error", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("Back online")).toBeOnTheScreen();
+});
+
+it("says why a pull to refresh failed", async () => {
+  await renderApp();
+  await screen.findByText("No posts yet – share the first update");
+  mockEndpoint("get", "/groups/:groupId/posts", buildErrorResponse(503, "busy", "Try again soon."));
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText("Try again soon.")).toBeOnTheScreen();
 });
 
 it("keeps the Outbox reachable when the feed fails to load", async () => {

@@ -53,12 +53,14 @@ export function useFeed(groupId: string): Feed {
     ...addUnreadDividers(otherPosts, readUntil, currentUserId),
   ];
 
+  async function refetchFeed(): Promise<{ error?: unknown }> {
+    const queries = [postsQuery, pinnedQuery, countsQuery];
+    const results = await Promise.all(queries.map((query) => query.refetch()));
+    return { error: results.find(({ error }) => error)?.error };
+  }
+
   return {
-    query: {
-      ...postsQuery,
-      refetch: () =>
-        Promise.all([postsQuery.refetch(), pinnedQuery.refetch(), countsQuery.refetch()]),
-    },
+    query: { ...postsQuery, refetch: refetchFeed },
     items: pinnedQuery.isLoading ? undefined : items,
     showMorePinnedPosts: () => (isExpanded ? pinnedQuery.fetchNextPage() : setIsExpanded(true)),
   };
