@@ -10,6 +10,7 @@ import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { radius, spacing } from "../theme/tokens";
+import { useHasLargeText } from "../theme/useHasLargeText";
 import { FieldError } from "./FieldError";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -19,6 +20,8 @@ interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Valu
   extends TextInputProps, Pick<UseControllerProps<Values, Name>, "control" | "name" | "rules"> {
   label: string;
   icon?: LucideIcon;
+  /** An example value. It cannot wrap, so it is omitted with large text. */
+  placeholder?: string;
 }
 
 /** A labelled text field of a react-hook-form form, with its error beneath it. */
@@ -28,9 +31,11 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   rules,
   label,
   icon,
+  placeholder,
   ...inputProps
 }: FormFieldProps<Values, Name>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { field, fieldState } = useController({ control, name, rules });
   const [isFocused, setIsFocused] = useState(false);
 
@@ -51,6 +56,7 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
           {...inputProps}
           ref={field.ref}
           aria-label={label}
+          placeholder={hasLargeText ? undefined : placeholder}
           value={field.value}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}

@@ -1,9 +1,11 @@
 import { render, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
-import { PixelRatio } from "react-native";
+import { useForm } from "react-hook-form";
+import { Dimensions, PixelRatio } from "react-native";
 
 import { ThemeProvider } from "../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE } from "../theme/tokens";
+import { FormField } from "./FormField";
 import { ListRow } from "./ListRow";
 import { TabHeader } from "./TabHeader";
 
@@ -32,4 +34,20 @@ it.each([
   renderInTheme(<ListRow title="Manager" />);
 
   expect(screen.getByText("Manager").props.numberOfLines).toBe(expectedLineCount);
+});
+
+function EmailField() {
+  const { control } = useForm();
+  return <FormField control={control} name="email" label="E-mail" placeholder="name@example.com" />;
+}
+
+it.each([
+  [1, "name@example.com"],
+  [2, undefined],
+])("at font scale %d, gives a form field the placeholder %p", (fontScale, expectedPlaceholder) => {
+  jest.spyOn(Dimensions, "get").mockReturnValue({ width: 320, height: 640, scale: 2, fontScale });
+
+  renderInTheme(<EmailField />);
+
+  expect(screen.getByLabelText("E-mail").props.placeholder).toBe(expectedPlaceholder);
 });

@@ -7,6 +7,7 @@ import { Chip } from "../../components/Chip";
 import { TextInput, type TextInputProps } from "../../components/TextInput";
 import { createStyles } from "../../theme/createStyles";
 import { radius, spacing } from "../../theme/tokens";
+import { useHasLargeText } from "../../theme/useHasLargeText";
 
 interface SelectedPeopleFieldProps extends TextInputProps {
   people: Person[];
@@ -16,6 +17,7 @@ interface SelectedPeopleFieldProps extends TextInputProps {
 /** A search box that holds a chip for each selected person. Beyond a few lines, it scrolls. */
 export function SelectedPeopleField({ people, onRemove, ...inputProps }: SelectedPeopleFieldProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const scrollRef = useRef<ScrollView>(null);
 
   return (
@@ -40,7 +42,7 @@ export function SelectedPeopleField({ people, onRemove, ...inputProps }: Selecte
         {...inputProps}
         role="searchbox"
         aria-label="Search people"
-        placeholder={people.length > 0 ? "Search" : "Search by name or store"}
+        placeholder={people.length > 0 || hasLargeText ? "Search" : "Search by name or store"}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -18,7 +18,7 @@ it("offers an invite while the list is empty", async () => {
 });
 
 it("offers no invite beside a search without results", async () => {
-  await fillField("Search name, store or e-mail", "Zoe");
+  await fillField("Name, store or e-mail", "Zoe");
 
   await screen.findByText("No results");
   expect(screen.queryByRole("button", { name: "Invite" })).not.toBeOnTheScreen();

@@ -75,7 +75,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
         <ScreenHeader
           title="Members"
           subtitle={store?.name}
-          below={<SearchField {...inputProps} label="Search name, store or e-mail" />}
+          below={<SearchField {...inputProps} label="Name, store or e-mail" />}
         />
       }
     >
