@@ -28,8 +28,8 @@ export const CACHE_TAGS = [
 export type CacheTag = TagDescription<(typeof CACHE_TAGS)[number]>;
 
 export interface EndpointOptions {
-  /** Suppresses the toast of a failed mutation, for a form that shows the error itself. */
-  showsErrorInline?: boolean;
+  /** For a mutation whose caller shows the error, or that the user did not start. */
+  suppressErrorToast?: boolean;
 }
 
 type AxiosBaseQuery = BaseQueryFn<

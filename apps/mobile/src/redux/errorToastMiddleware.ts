@@ -10,12 +10,12 @@ interface RequestMeta {
   baseQueryMeta?: EndpointOptions;
 }
 
-/** Shows why a queued item failed, or a mutation whose endpoint lacks `showsErrorInline`. */
+/** Shows why a queued item failed, or a mutation whose endpoint lacks `suppressErrorToast`. */
 export const errorToastMiddleware: Middleware = () => (next) => (action) => {
   if (isRejectedWithValue(action)) {
     // RTK Query does not export the type of its actions' metadata.
     const { arg, baseQueryMeta } = action.meta as RequestMeta;
-    if (arg?.type === "mutation" && !baseQueryMeta?.showsErrorInline) {
+    if (arg?.type === "mutation" && !baseQueryMeta?.suppressErrorToast) {
       showToast("error", getErrorMessage(action.payload));
     }
   }

@@ -13,11 +13,11 @@ export const authApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     sendCode: build.mutation<void, SendCodeRequest>({
       query: (data) => ({ method: "POST", url: "/auth/code", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     verifyCode: build.mutation<TokenResponse, VerifyCodeRequest>({
       query: (data) => ({ method: "POST", url: "/auth/verify", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     revokeSession: build.mutation<void, RefreshTokenRequest>({
       query: (data) => ({
@@ -26,7 +26,7 @@ export const authApi = baseApi.injectEndpoints({
         data,
         timeout: SIGN_OUT_TIMEOUT_MS,
       }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     getCurrentUser: build.query<CurrentUser, void>({
       query: () => ({ url: "/me" }),

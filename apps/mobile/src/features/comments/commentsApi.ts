@@ -22,7 +22,7 @@ export const commentsApi = baseApi.injectEndpoints({
     }),
     createComment: build.mutation<CommentResponse, { postId: string } & CreateCommentRequest>({
       query: ({ postId, ...data }) => ({ method: "POST", url: `/posts/${postId}/comments`, data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: (comment) => (comment ? getCommentChangeTags(comment.postId) : []),
     }),
     deleteComment: build.mutation<void, CommentResponse>({

@@ -21,7 +21,7 @@ const companionApi = baseApi.injectEndpoints({
     }),
     updateLinkSettings: build.mutation<LinkSettingsResponse, UpdateLinkSettingsRequest>({
       query: (data) => ({ method: "PUT", url: "/link-settings", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: (settings) => (settings ? ["Links"] : []),
     }),
     listApiKeys: build.query<ApiKeyPage, void>({
@@ -30,7 +30,7 @@ const companionApi = baseApi.injectEndpoints({
     }),
     createApiKey: build.mutation<CreatedApiKey, CreateApiKeyRequest>({
       query: (data) => ({ method: "POST", url: "/api-keys", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: ["ApiKeys"],
     }),
     revokeApiKey: build.mutation<void, { apiKeyId: string }>({

@@ -21,7 +21,7 @@ export const confirmationsApi = baseApi.injectEndpoints({
     }),
     confirmPost: build.mutation<PostResponse, { postId: string } & ConfirmPostRequest>({
       query: ({ postId, ...data }) => ({ method: "POST", url: `/posts/${postId}/confirm`, data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: (post) => (post ? [{ type: "Post", id: post.id }, "GroupCounts"] : []),
     }),
   }),

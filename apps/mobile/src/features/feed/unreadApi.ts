@@ -5,7 +5,7 @@ const unreadApi = baseApi.injectEndpoints({
     markFeedRead: build.mutation<void, { postId: string }>({
       query: ({ postId }) => ({ method: "POST", url: `/posts/${postId}/read` }),
       // The user did not ask for this call, so a failure only leaves the badge in place.
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: (_, error) => (error ? [] : ["GroupCounts"]),
     }),
   }),

@@ -11,12 +11,12 @@ const groupSettingsApi = baseApi.injectEndpoints({
     createGroup: build.mutation<GroupResponse, CreateGroupRequest>({
       query: (data) => ({ method: "POST", url: "/groups", data }),
       invalidatesTags: GROUP_CHANGE_TAGS,
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     renameGroup: build.mutation<GroupResponse, { groupId: string; name: string }>({
       query: ({ groupId, ...data }) => ({ method: "PATCH", url: `/groups/${groupId}`, data }),
       invalidatesTags: GROUP_CHANGE_TAGS,
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     setGroupArchived: build.mutation<GroupResponse, { groupId: string; archived: boolean }>({
       query: ({ groupId, ...data }) => ({ method: "PATCH", url: `/groups/${groupId}`, data }),

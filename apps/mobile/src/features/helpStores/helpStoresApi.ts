@@ -25,7 +25,7 @@ const helpStoresApi = baseApi.injectEndpoints({
     requestHelpMembership: build.mutation<HelpMembership, JoinHelpStoreRequest>({
       query: (data) => ({ method: "POST", url: "/help-memberships", data }),
       invalidatesTags: ["Groups"],
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     approveHelpRequest: build.mutation<void, MembershipArgument & ApproveHelpRequest>({
       query: ({ membershipId, ...data }) => ({

@@ -37,13 +37,13 @@ const noticesApi = baseApi.injectEndpoints({
       query: ({ noticeId }) => ({ method: "POST", url: `/notices/${noticeId}/read` }),
       invalidatesTags: ["Notices"],
       // The source still opens offline, and the notice keeps its unread mark.
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     markPostNoticesRead: build.mutation<void, { postId: string }>({
       query: ({ postId }) => ({ method: "POST", url: `/posts/${postId}/notices/read` }),
       invalidatesTags: (_, error) => (error ? [] : ["Notices"]),
       // The user did not ask for this call, so a failure only leaves the badge unchanged.
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     markAllNoticesRead: build.mutation<void, void>({
       query: () => ({ method: "POST", url: "/notices/read-all" }),

@@ -69,12 +69,12 @@ export const postsApi = baseApi.injectEndpoints({
     }),
     createPost: build.mutation<PostResponse, CreatePostRequest>({
       query: (data) => ({ method: "POST", url: "/posts", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: getSavedPostTags,
     }),
     createBroadcast: build.mutation<PostResponse, CreateBroadcastRequest>({
       query: (data) => ({ method: "POST", url: "/broadcasts", data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: getSavedPostTags,
     }),
     updatePost: build.mutation<PostResponse, { postId: string } & UpdatePostRequest>({

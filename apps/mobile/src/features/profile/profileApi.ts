@@ -11,7 +11,7 @@ const profileApi = baseApi.injectEndpoints({
     updateProfile: build.mutation<CurrentUser, UpdateProfileRequest>({
       query: (data) => ({ method: "PATCH", url: "/me", data }),
       invalidatesTags: ["CurrentUser"],
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
   }),
 });

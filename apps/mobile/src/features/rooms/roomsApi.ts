@@ -58,7 +58,7 @@ export const roomsApi = baseApi.injectEndpoints({
     }),
     renameRoom: build.mutation<RoomResponse, RoomRequest<RenameRoomRequest>>({
       query: ({ roomId, ...data }) => ({ method: "PATCH", url: `/rooms/${roomId}`, data }),
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
       invalidatesTags: getMutationTags,
     }),
     addRoomMembers: build.mutation<void, RoomRequest<AddRoomMembersRequest>>({
@@ -82,7 +82,7 @@ export const roomsApi = baseApi.injectEndpoints({
         data,
       }),
       // The user did not ask for this request, so its failure needs no toast.
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
   }),
 });

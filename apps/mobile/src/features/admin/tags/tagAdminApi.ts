@@ -16,7 +16,7 @@ const tagAdminApi = baseApi.injectEndpoints({
     updateTag: build.mutation<TagSummary, { tagId: string } & UpdateTagRequest>({
       query: ({ tagId, ...data }) => ({ method: "PATCH", url: `/tags/${tagId}`, data }),
       invalidatesTags: ["Tags", "Post"],
-      extraOptions: { showsErrorInline: true },
+      extraOptions: { suppressErrorToast: true },
     }),
     deleteTag: build.mutation<void, { tagId: string }>({
       query: ({ tagId }) => ({ method: "DELETE", url: `/tags/${tagId}` }),
