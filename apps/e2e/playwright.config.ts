@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import {
@@ -8,11 +10,17 @@ import {
   PREVIEW_URL,
 } from "./support/environment";
 
+const TEST_PROJECT = { testDir: "tests", use: { timezoneId: "Asia/Tokyo" } };
+const ACCEPTANCE_TITLE_PATTERN = /check \d+:/;
+// With an empty cache, minifying doubles the build time. By default Metro leaves a core idle.
+const EXPORT_OPTIONS = `--platform web --no-minify --max-workers ${availableParallelism()}`;
+
 const chromiumPath = findChromiumPath();
 
 export default defineConfig({
   projects: [
-    { name: "acceptance", testDir: "tests", use: { timezoneId: "Asia/Tokyo" } },
+    { ...TEST_PROJECT, name: "acceptance", grep: ACCEPTANCE_TITLE_PATTERN },
+    { ...TEST_PROJECT, name: "flows", grepInvert: ACCEPTANCE_TITLE_PATTERN },
     {
       name: "screenshots",
       testDir: "captures",
@@ -45,7 +53,7 @@ export default defineConfig({
       gracefulShutdown: { signal: "SIGTERM", timeout: 10_000 },
     },
     {
-      command: `npx expo export --platform web && npx sirv dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      command: `npx expo export ${EXPORT_OPTIONS} && npx sirv dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
       cwd: "../../dev/preview",
       env: { EXPO_OFFLINE: "1" },
       url: PREVIEW_URL,
