@@ -1,7 +1,12 @@
 import { openAdmin, openSwitcher } from "../support/admin";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
-import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
+import {
+  allowMotion,
+  captureScreen,
+  pressAndCapture,
+  signInAsDemoUser,
+} from "../support/screenshots";
 import { openPath } from "./screens";
 
 test("members", async ({ openApp }) => {
@@ -66,7 +71,7 @@ test("a manager's invite", async ({ openApp, manager }) => {
 });
 
 test("a help request", async ({ openApp }) => {
-  const page = await openApp(await signInAsDemoUser("omar"));
+  const page = await openApp(await signInAsDemoUser("omar"), allowMotion);
   await openSwitcher(page);
   await captureScreen(page, "group-switcher-waiting");
   await pressAndCapture(page, "Join a help store", "help-join");

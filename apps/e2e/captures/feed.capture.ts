@@ -1,7 +1,12 @@
 import { createPost } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost } from "../support/locators";
-import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
+import {
+  allowMotion,
+  captureScreen,
+  pressAndCapture,
+  signInAsDemoUser,
+} from "../support/screenshots";
 
 const POST_TITLE = "New allergen sheet starts Monday";
 
@@ -17,8 +22,13 @@ test("an employee's feed", async ({ openApp }) => {
 });
 
 test("the group switcher", async ({ openApp }) => {
-  const page = await openApp(await signInAsDemoUser("ren"));
+  const page = await openApp(await signInAsDemoUser("ren"), allowMotion);
   await pressAndCapture(page, "Harbor Street, switch group", "group-switcher");
+});
+
+test("the group switcher with reduced motion", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("ren"));
+  await pressAndCapture(page, "Harbor Street, switch group", "group-switcher-sheet");
 });
 
 test("a manager's post", async ({ openApp }) => {

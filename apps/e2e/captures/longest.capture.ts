@@ -2,7 +2,7 @@ import { openSwitcher } from "../support/admin";
 import { createHqAdmin } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
-import { captureScreen, pressAndCapture } from "../support/screenshots";
+import { allowMotion, captureScreen, pressAndCapture } from "../support/screenshots";
 import { createLongestContent, LONGEST_NAMES } from "./longestContent";
 import { listScreens, openPath, openScreen } from "./screens";
 
@@ -27,7 +27,7 @@ for (const role of ["employee", "manager", "hqAdmin"] as const) {
 }
 
 test("the group switcher and a direct room", async ({ openApp }) => {
-  const page = await openApp(accounts.employee);
+  const page = await openApp(accounts.employee, allowMotion);
   await openSwitcher(page);
   await captureScreen(page, "longest/group-switcher");
 

@@ -1,9 +1,11 @@
 import { callApi, createPost } from "../support/api";
 import { fillPost } from "../support/editor";
+import { API_URL } from "../support/environment";
 import { buildPdf, buildPhoto, pickFiles } from "../support/files";
 import { test } from "../support/fixtures";
 import { getButton, getField, getText, openPost, openTab } from "../support/locators";
 import { goOffline, goOnline } from "../support/network";
+import { openRoom, sendText } from "../support/rooms";
 import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 
 const POST_TITLE = "New allergen sheet starts Monday";
@@ -31,6 +33,16 @@ test("working offline", async ({ openApp }) => {
   await getButton(page, "Back").click();
   await openTab(page, "Me");
   await pressAndCapture(page, "Sign out", "sign-out-unsent");
+});
+
+test("a queued message in a room without saved history", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("ren"), async (newPage) => {
+    await newPage.route(`${API_URL}/rooms/*/messages*`, (route) => route.abort());
+  });
+  await openRoom(page);
+  await goOffline(page);
+  await sendText(page, "Running ten minutes late, sorry!");
+  await captureScreen(page, "room-offline-without-history");
 });
 
 test("a refused comment", async ({ openApp, store, manager, employee }) => {

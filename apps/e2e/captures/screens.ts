@@ -47,6 +47,7 @@ export function listScreens(names: ContentNames): Screen[] {
 
     ["follow-up", "manager", ["Home", "Follow up"], "/me/follow-up-posts"],
     ["post-manager", "manager", ["Home", "Follow up", post], "/posts/*/confirmations"],
+    ["post-edit", "manager", ["Home", "Follow up", post, "Post options", "Edit"], "/posts/*"],
     ["room", "manager", ["Talk", room], "/rooms/*/messages"],
     ["room-details", "manager", roomDetails, "/rooms/*/members"],
     ["room-files", "manager", [...roomDetails, "Photos and files"], "/rooms/*/files"],

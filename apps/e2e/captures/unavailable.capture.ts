@@ -50,6 +50,16 @@ test("an archived store", async ({ openApp, hqAdmin, store, employee }) => {
   await captureScreen(adminPage, "admin-store-archived");
 });
 
+test("no group whose tags to manage", async ({ openApp, hqAdmin }) => {
+  const page = await openApp(hqAdmin);
+  await page.route(`${API_URL}/admin/groups?*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openPath(page, ["Me", "Admin", "Tags"]);
+  await getText(page, "You don't manage any group").waitFor();
+  await captureScreen(page, "admin-tags-no-group");
+});
+
 test("a used invite", async ({ openApp, hqAdmin, store }) => {
   const invite = await callApi(hqAdmin, "POST", "/invites", {
     groupId: store.id,

@@ -44,6 +44,11 @@ async function applyVariant(page: Page, { colorScheme, viewport }: (typeof VARIA
   await page.emulateMedia({ colorScheme });
 }
 
+/** Captures reduce motion, under which the group switcher is a sheet instead of the drawer. */
+export function allowMotion(page: Page) {
+  return page.emulateMedia({ reducedMotion: "no-preference" });
+}
+
 export function getSkeleton(page: Page) {
   return page.getByRole("progressbar", { name: "Loading", exact: true }).first();
 }
@@ -60,6 +65,7 @@ export async function captureVariants(page: Page, name: string, target?: Locator
     }
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.colorScheme}-${variant.viewport.width}/${name}.png`,
+      animations: "disabled",
       style: ".status-bar { display: none }",
     });
   }
