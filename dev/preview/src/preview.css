@@ -8,6 +8,13 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A browser does not pass the weight of an Inter family on to the fallback font for Japanese. */
+[style*="Inter_600SemiBold"],
+[style*="Inter_700Bold"] {
+  font-weight: bold;
+  font-synthesis: none;
+}
+
 .desktop-frame {
   display: flex;
   flex: 1;
