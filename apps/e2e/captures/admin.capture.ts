@@ -1,6 +1,7 @@
 import { openAdmin, openSwitcher } from "../support/admin";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
+import { goOffline } from "../support/network";
 import {
   allowMotion,
   captureScreen,
@@ -76,6 +77,8 @@ test("a help request", async ({ openApp }) => {
   await captureScreen(page, "group-switcher-waiting");
   await pressAndCapture(page, "Join a help store", "help-join");
   await pressAndCapture(page, /Waiting for approval$/, "help-waiting");
+  await goOffline(page);
+  await captureScreen(page, "states/help-membership-offline");
 });
 
 test("free groups", async ({ openApp }) => {

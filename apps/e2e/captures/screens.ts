@@ -43,6 +43,7 @@ export function listScreens(names: ContentNames): Screen[] {
     ["new-room", "employee", ["Talk", "New room"], "/people"],
     ["notifications", "employee", ["Notifications"], "/notices"],
     ["me", "employee", ["Me"]],
+    ["edit-profile", "employee", ["Me", "Edit profile"], "/me"],
     ["survey-summary", "employee", ["Me", "Survey summary"], "/me/external-links"],
 
     ["follow-up", "manager", ["Home", "Follow up"], "/me/follow-up-posts"],
@@ -66,6 +67,7 @@ export function listScreens(names: ContentNames): Screen[] {
     ["admin-free-group", "hqAdmin", [...admin, "Free groups", freeGroup], "/groups/*"],
     ["admin-tags", "hqAdmin", [...admin, "Tags", store], "/admin/groups/*/tags"],
     ["companion-tools", "hqAdmin", [...admin, "Companion tools"], "/link-settings"],
+    ["link-settings", "hqAdmin", [...admin, "Companion tools", "Supervisor site"]],
   ];
   return rows.map(([name, role, path, endpoint, searchText]) => {
     return { name, role, path, endpoint, searchText };
@@ -85,5 +87,10 @@ export async function openPath(page: Page, [tabName, ...labels]: string[]) {
 
 export async function openScreen(page: Page, { path, searchText }: Screen) {
   await openPath(page, path);
-  if (searchText) await page.getByRole("searchbox").fill(searchText);
+  if (!searchText) return;
+
+  // The search is debounced, so its skeleton appears only with the request.
+  const request = page.waitForRequest(new RegExp(`=${searchText}(&|$)`));
+  await page.getByRole("searchbox").fill(searchText);
+  await request;
 }

@@ -10,6 +10,12 @@ declare global {
   }
 }
 
+const SERVER_ERROR = {
+  code: "internal_error",
+  message: "Something went wrong on our side. Try again in a moment.",
+  field: null,
+};
+
 async function setOffline(page: Page, isOffline: boolean) {
   await page.context().setOffline(isOffline);
   await page.waitForFunction((isOffline) => navigator.onLine !== isOffline, isOffline);
@@ -33,4 +39,22 @@ export async function restartOffline(page: Page) {
   await page.reload();
   await goOffline(page);
   await page.unroute(`${API_URL}/**`);
+}
+
+/**
+ * Leaves the requests to `endpoint` pending, and returns a function that answers them with 500.
+ * `endpoint` is an API path with `*` for an identifier, or a pattern for the URL.
+ */
+export async function suspendRequests(page: Page, endpoint: string | RegExp) {
+  let failRequests: () => void;
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  const pattern =
+    typeof endpoint === "string"
+      ? new RegExp(`^${API_URL}${endpoint.replaceAll("*", "[0-9a-f-]{36}")}(\\?|$)`)
+      : endpoint;
+  await page.route(pattern, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, json: SERVER_ERROR });
+  });
+  return () => failRequests();
 }

@@ -49,12 +49,12 @@ export function allowMotion(page: Page) {
   return page.emulateMedia({ reducedMotion: "no-preference" });
 }
 
-export function getSkeleton(page: Page) {
+function getSkeleton(page: Page) {
   return page.getByRole("progressbar", { name: "Loading", exact: true }).first();
 }
 
 /** Saves the screen in each of `VARIANTS`, scrolled to `target`, then restores the first variant. */
-export async function captureVariants(page: Page, name: string, target?: Locator) {
+async function captureVariants(page: Page, name: string, target?: Locator) {
   await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
@@ -85,6 +85,13 @@ export async function captureScreen(page: Page, name: string, target?: Locator) 
 export async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
   await getButton(page, buttonName).click();
   await captureScreen(page, name);
+}
+
+/** Captures the skeleton of a suspended query, then its error after `failRequests`. */
+export async function captureFallbacks(page: Page, name: string, failRequests: () => void) {
+  await captureVariants(page, `states/${name}-loading`, getSkeleton(page));
+  failRequests();
+  await captureVariants(page, `states/${name}-error`, getButton(page, "Retry"));
 }
 
 export async function signInAsDemoUser(firstName: string) {
