@@ -2,7 +2,7 @@ import { openSwitcher } from "../support/admin";
 import { createHqAdmin } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getField } from "../support/locators";
-import { allowMotion, captureScreen, pressAndCapture } from "../support/screenshots";
+import { allowMotion, captureScreen } from "../support/screenshots";
 import { createLongestContent, LONGEST_NAMES } from "./longestContent";
 import { listScreens, openPath, openScreen } from "./screens";
 
@@ -46,7 +46,7 @@ test("a manager's post", async ({ openApp }) => {
   await captureScreen(page, "longest/comments", getField(page, "Your comment"));
 
   await getButton(page, "Post options").click();
-  await pressAndCapture(page, "Edit post", "longest/editor");
+  await getButton(page, "Edit post").click();
   await captureScreen(page, "longest/editor-fields", getButton(page, /^Confirm by/));
 });
 

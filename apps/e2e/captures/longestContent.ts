@@ -35,7 +35,8 @@ const TAG_NAMES = [
   fillText("アレルギー表示", 20),
   fillText("早番から遅番への引き継ぎ", 20),
 ];
-const BODY = `@${LONGEST_NAMES.member} https://intranet.example.com/${"x".repeat(70)} ${"明日は棚卸です。".repeat(8)}`;
+const LONG_URL = `https://intranet.example.com/${"x".repeat(70)}`;
+const BODY = `@${LONGEST_NAMES.member} ${LONG_URL} ${"明日は棚卸です。".repeat(8)}`;
 const DOCUMENT = buildPdf(
   "冬のドリンク レシピと盛り付けの手順（2027年1月 改訂版・全店舗共通）.pdf",
 );
@@ -55,6 +56,11 @@ export async function createLongestContent(hqAdmin: Account) {
     usesLeft: 1000,
   });
   await callApi(hqAdmin, "POST", "/api-keys", { name: LONGEST_NAMES.freeGroup });
+  await callApi(hqAdmin, "PUT", "/link-settings", {
+    mysteryShopperUrl: LONG_URL,
+    supervisorUrl: LONG_URL,
+    surveyResultsUrl: LONG_URL,
+  });
   await callApi(manager, "POST", "/groups", {
     type: "free",
     name: LONGEST_NAMES.freeGroup,
@@ -102,15 +108,13 @@ async function createPosts(
       requiresConfirm: true,
     });
   }
-  await callApi(
-    hqAdmin,
-    "POST",
-    "/broadcasts",
-    await buildPostFields(hqAdmin, LONGEST_NAMES.broadcast),
-  );
-  const post = await createPost(manager, store, await buildPostFields(manager, LONGEST_NAMES.post));
+  const mentionedUserIds = [manager.id];
+  const broadcastFields = await buildPostFields(hqAdmin, LONGEST_NAMES.broadcast);
+  await callApi(hqAdmin, "POST", "/broadcasts", { ...broadcastFields, mentionedUserIds });
+  const postFields = await buildPostFields(manager, LONGEST_NAMES.post);
+  const post = await createPost(manager, store, { ...postFields, mentionedUserIds });
   for (const author of [employee, manager]) {
-    const comment = { clientId: randomUUID(), text: BODY, mentionedUserIds: [manager.id] };
+    const comment = { clientId: randomUUID(), text: BODY, mentionedUserIds };
     await callApi(author, "POST", `/posts/${post.id}/comments`, comment);
   }
 }
@@ -139,6 +143,7 @@ async function createConversation(manager: Account, employee: Account) {
     roomId,
     clientId: randomUUID(),
     text: BODY,
+    mentionedUserIds: [manager.id],
     replyToId: question.id,
     attachmentId: await uploadFile(manager, DOCUMENT),
   });
