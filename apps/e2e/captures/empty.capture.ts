@@ -1,8 +1,10 @@
+import { randomUUID } from "node:crypto";
+
 import { callApi, createPost } from "../support/api";
 import { test } from "../support/fixtures";
 import { getButton, getText, openTab } from "../support/locators";
 import { createRoom, ROOM_NAME } from "../support/rooms";
-import { captureScreen, pressAndCapture } from "../support/screenshots";
+import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 import { openPath } from "./screens";
 
 test("Admin's empty lists", async ({ openApp, hqAdmin }) => {
@@ -65,3 +67,40 @@ test("a tag without posts", async ({ openApp, store, employee }) => {
   await getText(page, "No posts with this tag").waitFor();
   await captureScreen(page, "tag-feed-empty");
 });
+
+test("a store without members", async ({ openApp, hqAdmin, store }) => {
+  const page = await openApp(hqAdmin);
+  await openPath(page, ["Me", "Admin", "Stores", store.name, "Members"]);
+  await getText(page, "Nobody here yet").waitFor();
+  await captureScreen(page, "admin-store-members-empty");
+});
+
+test("empty confirmation lists", async ({ openApp, hqAdmin, manager }) => {
+  // An author in the store counts as confirmed, so the post comes from headquarters.
+  const post = { title: "New aprons", body: "They arrive next week.", requiresConfirm: true };
+  await callApi(hqAdmin, "POST", "/broadcasts", { ...post, clientId: randomUUID() });
+  const page = await openApp(manager);
+  await openPath(page, ["Home", post.title]);
+  await openTab(page, "Confirmed · 0");
+  await captureScreen(page, "confirmed-empty", getText(page, "Nobody has confirmed yet."));
+
+  await getButton(page, "I confirmed").click();
+  await openTab(page, "Pending · 0");
+  await captureScreen(page, "pending-empty", getText(page, "Nobody is pending."));
+});
+
+for (const [name, firstName, ...path] of [
+  ["team", "ren", "Home", "Team"],
+  ["tags", "ren", "Tags"],
+  ["talk", "ren", "Talk"],
+  ["new-room", "ren", "Talk", "New room"],
+  ["admin-stores", "grace", "Me", "Admin", "Stores"],
+]) {
+  test(`no search results in ${name}`, async ({ openApp }) => {
+    const page = await openApp(await signInAsDemoUser(firstName));
+    await openPath(page, path);
+    await page.getByRole("searchbox").fill("Zebra");
+    await getText(page, "No results").waitFor();
+    await captureScreen(page, `${name}-no-results`);
+  });
+}
