@@ -38,4 +38,7 @@ test("a denied permission", async ({ openApp, employee }) => {
   await getButton(page, "Write a post").first().click();
   await getField(page, "Title").fill(TITLE);
   await pressAndCapture(page, "Choose a photo", "permission-denied");
+
+  await getButton(page, "Not now").click();
+  await pressAndCapture(page, "Take a photo", "permission-denied-camera");
 });

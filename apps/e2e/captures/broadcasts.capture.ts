@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { test } from "../support/fixtures";
 import { getButton, getField, getText } from "../support/locators";
-import { goOffline } from "../support/network";
+import { goOffline, suspendRequests } from "../support/network";
 import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
 import { openPath } from "./screens";
 
@@ -46,6 +46,19 @@ test("a new broadcast", async ({ openApp }) => {
   await getButton(page, "Post").click();
   await getText(page, /^This reaches/).waitFor();
   await captureScreen(page, "broadcast-last-step");
+});
+
+test("a broadcast whose audience count fails", async ({ openApp }) => {
+  const page = await openApp(await signInAsDemoUser("grace"));
+  const failRequests = await suspendRequests(page, "/broadcasts/audience");
+  await fillBroadcast(page);
+  await getButton(page, "Post").click();
+  await getText(page, /^Counting stores/).waitFor();
+  await captureScreen(page, "broadcast-counting");
+
+  failRequests();
+  await getText(page, /^We can't count/).waitFor();
+  await captureScreen(page, "broadcast-count-failed");
 });
 
 test("no broadcasts", async ({ openApp, hqAdmin }) => {

@@ -7,6 +7,7 @@ import { getButton, getField, getText, openPost, openTab } from "../support/loca
 import { goOffline, goOnline } from "../support/network";
 import { openRoom, sendText } from "../support/rooms";
 import { captureScreen, pressAndCapture, signInAsDemoUser } from "../support/screenshots";
+import { openPath } from "./screens";
 
 const POST_TITLE = "New allergen sheet starts Monday";
 
@@ -65,6 +66,27 @@ test("a refused comment", async ({ openApp, store, manager, employee }) => {
   await pressAndCapture(page, "Discard", "outbox-discard");
 
   await pressAndCapture(page, "Discard comment", "outbox-empty");
+});
+
+test("editing a post that was already sent", async ({ openApp, employee }) => {
+  const page = await openApp(employee);
+  // The preview uses the browser's history only when a link opens it.
+  await page.goto("/notifications");
+  await openTab(page, "Home");
+  await getButton(page, "Write a post").first().click();
+  await getField(page, "Title").fill("We're low on oat milk");
+  await getField(page, "Post text").fill("Two cartons left.");
+  await goOffline(page);
+  await getButton(page, "Post").click();
+  await openPath(page, ["Home", "Outbox", "Edit"]);
+  await getField(page, "Title").waitFor();
+
+  // On a phone, Edit races the queue. The browser's history reopens the editor without a race.
+  await page.goBack();
+  await Promise.all([page.waitForResponse(`${API_URL}/posts`), goOnline(page)]);
+  await page.goForward();
+  await getText(page, "Already on its way").waitFor();
+  await captureScreen(page, "outbox-not-editable");
 });
 
 test("discarding a draft", async ({ openApp, employee }) => {
