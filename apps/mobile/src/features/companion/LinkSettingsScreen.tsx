@@ -3,12 +3,12 @@ import { useForm } from "react-hook-form";
 
 import type { LinkSettingsResponse } from "../../api/schema";
 import { FormField } from "../../components/FormField";
-import { FormScreen } from "../../components/FormScreen";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Text } from "../../components/Text";
 import { useServerError } from "../../components/useServerError";
+import { FormScreen } from "../connectivity/FormScreen";
 import { useGetLinkSettingsQuery, useUpdateLinkSettingsMutation } from "./companionApi";
 import { COMPANION_TOOLS, type LinkField } from "./companionTools";
 

@@ -5,12 +5,12 @@ import { useForm } from "react-hook-form";
 import { fieldLimits } from "../../api/fieldLimits";
 import type { CreatedApiKey } from "../../api/schema";
 import { FormField } from "../../components/FormField";
-import { FormScreen } from "../../components/FormScreen";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Text } from "../../components/Text";
 import { useServerError } from "../../components/useServerError";
 import { buildRequiredTextRules } from "../../lib/validation";
+import { FormScreen } from "../connectivity/FormScreen";
 import { ApiKeySecretView } from "./ApiKeySecretView";
 import { useCreateApiKeyMutation } from "./companionApi";
 

@@ -13,6 +13,7 @@ import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
 import { deleteLocalFiles } from "../attachments/localFiles";
 import { uploadFiles } from "../attachments/uploadThunks";
+import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import { describeBroadcastScope } from "../posts/broadcastTarget";
 import { useGetPostQuery, useUpdatePostMutation } from "../posts/postsApi";
@@ -28,6 +29,7 @@ export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>)
 
   return (
     <Screen header={<ScreenHeader title="Edit post" dismissButton="close" />}>
+      <ReadOnlyBanner />
       <QueryFallback query={postQuery} />
     </Screen>
   );
@@ -85,6 +87,7 @@ function EditPostForm({ post }: { post: PostResponse }) {
           />
         }
       >
+        <ReadOnlyBanner />
         <EditorFields form={form}>
           <Card>{post.requiresConfirm && <DueTimeField />}</Card>
         </EditorFields>

@@ -7,7 +7,6 @@ import { fieldLimits } from "../../api/fieldLimits";
 import { Card } from "../../components/Card";
 import { FieldError } from "../../components/FieldError";
 import { FormField } from "../../components/FormField";
-import { FormScreen } from "../../components/FormScreen";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
 import { useServerError } from "../../components/useServerError";
@@ -15,6 +14,7 @@ import { useStackNavigation } from "../../components/useStackNavigation";
 import { useAppDispatch } from "../../device/appServices";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { INVITE_CODE_FIELD } from "../auth/inviteCodeField";
+import { FormScreen } from "../connectivity/FormScreen";
 import {
   cacheOwnHelpMembership,
   useListOwnHelpMembershipsQuery,

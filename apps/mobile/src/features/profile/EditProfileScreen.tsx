@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
 import { FormField } from "../../components/FormField";
-import { FormScreen } from "../../components/FormScreen";
 import { IconText } from "../../components/IconText";
 import { QueryFallback } from "../../components/QueryFallback";
 import { Text } from "../../components/Text";
@@ -13,6 +12,7 @@ import { useServerError } from "../../components/useServerError";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
+import { FormScreen } from "../connectivity/FormScreen";
 import { useUpdateProfileMutation } from "./profileApi";
 import { ProfilePhotoField } from "./ProfilePhotoField";
 

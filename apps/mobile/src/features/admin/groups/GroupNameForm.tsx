@@ -2,9 +2,9 @@ import { useForm } from "react-hook-form";
 
 import type { GroupResponse } from "../../../api/schema";
 import { FormField } from "../../../components/FormField";
-import { FormScreen } from "../../../components/FormScreen";
 import { Text } from "../../../components/Text";
 import { useServerError } from "../../../components/useServerError";
+import { FormScreen } from "../../connectivity/FormScreen";
 import { GROUP_NAME_FIELD } from "../../groups/groupNameField";
 
 interface GroupNameFormProps {

@@ -7,13 +7,13 @@ import { fieldLimits } from "../../../api/fieldLimits";
 import type { AdministeredTag } from "../../../api/schema";
 import { Card } from "../../../components/Card";
 import { FormField } from "../../../components/FormField";
-import { FormScreen } from "../../../components/FormScreen";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { PromptRow } from "../../../components/PromptRow";
 import { useServerError } from "../../../components/useServerError";
 import { formatCount } from "../../../lib/text";
 import { buildRequiredTextRules } from "../../../lib/validation";
+import { FormScreen } from "../../connectivity/FormScreen";
 import { useDeleteTagMutation, useUpdateTagMutation } from "./tagAdminApi";
 import { TagColorPicker } from "./TagColorPicker";
 

@@ -2,8 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useForm } from "react-hook-form";
 
 import { FormField } from "../../../components/FormField";
-import { FormScreen } from "../../../components/FormScreen";
 import { useServerError } from "../../../components/useServerError";
+import { FormScreen } from "../../connectivity/FormScreen";
 import { ROOM_NAME_FIELD } from "../roomNameField";
 import { useRenameRoomMutation } from "../roomsApi";
 

@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from "react";
 
-import { BottomBar } from "./BottomBar";
-import { Button } from "./Button";
-import { FieldError } from "./FieldError";
-import { Screen } from "./Screen";
-import { ScreenHeader } from "./ScreenHeader";
-import { ScrollContent } from "./ScrollContent";
-import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
+import { BottomBar } from "../../components/BottomBar";
+import { Button } from "../../components/Button";
+import { FieldError } from "../../components/FieldError";
+import { Screen } from "../../components/Screen";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScrollContent } from "../../components/ScrollContent";
+import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
+import { ReadOnlyBanner } from "./OfflineBanner";
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
@@ -19,7 +20,7 @@ interface FormScreenProps extends PropsWithChildren {
   onSubmit: () => void;
 }
 
-/** A short form with its submit button in reach of the thumb. */
+/** A short form that needs a connection to save, with its submit button in reach of the thumb. */
 export function FormScreen({
   title,
   submitLabel,
@@ -31,6 +32,7 @@ export function FormScreen({
 }: FormScreenProps) {
   return (
     <Screen header={<ScreenHeader title={title} dismissButton="close" />}>
+      <ReadOnlyBanner />
       <ScrollContent>{children}</ScrollContent>
       <BottomBar>
         <FieldError message={errorMessage} />
