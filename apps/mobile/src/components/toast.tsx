@@ -11,7 +11,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 // Below the header, a toast is clear of the keyboard, the tab bar and the main action.
-const HEADER_CLEARANCE = 60;
+// The tallest header, which has a search field, is 112 pt high.
+const HEADER_CLEARANCE = 112 + spacing.sm;
 
 export function showToast(type: "success" | "error", message: string): void {
   // `Toast` is undefined until its provider mounts, and the store starts before that.
@@ -53,12 +54,10 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    width: "92%",
+    alignSelf: "stretch",
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    // Sets it off from a header with a search field, which reaches below `HEADER_CLEARANCE`.
-    borderWidth: 1,
-    borderColor: colors.onSurfaceMuted,
     borderRadius: radius.control,
     backgroundColor: colors.onSurface,
   },
