@@ -6,7 +6,13 @@ import { PostRow } from "../posts/PostRow";
 import type { FeedFilter } from "../posts/postsApi";
 import { useSearchPostsInfiniteQuery } from "./searchApi";
 
-export function SearchResults({ filter, onClear }: { filter: FeedFilter; onClear: () => void }) {
+interface SearchResultsProps {
+  filter: FeedFilter;
+  hasFilters?: boolean;
+  onClear: () => void;
+}
+
+export function SearchResults({ filter, hasFilters, onClear }: SearchResultsProps) {
   const query = useSearchPostsInfiniteQuery(filter);
   // `data` keeps the previous results on screen while the next ones load.
   const posts = usePageItems({ currentData: query.isFetching ? query.data : query.currentData });
@@ -22,7 +28,7 @@ export function SearchResults({ filter, onClear }: { filter: FeedFilter; onClear
       renderItem={({ item }) => <PostRow post={item} searchText={searchText} />}
       emptyView={
         query.currentData ? (
-          <NoResultsView searchText={searchText} onClear={onClear} />
+          <NoResultsView searchText={searchText} hasFilters={hasFilters} onClear={onClear} />
         ) : (
           <SkeletonRows />
         )

@@ -18,6 +18,7 @@ export function SearchScreen({ route }: StaticScreenProps<{ groupId: string }>) 
   const group = useJoinedGroup(groupId);
   const { searchText, inputProps, clearSearch } = useSearchField(MAX_SEARCH_LENGTH);
   const [filters, setFilters] = useState<SearchFilters>({});
+  const hasFilters = Object.values(filters).some(Boolean);
 
   function resetSearch(): void {
     clearSearch();
@@ -36,8 +37,12 @@ export function SearchScreen({ route }: StaticScreenProps<{ groupId: string }>) 
     >
       <OfflineBanner text="Offline – search needs a connection" />
       <SearchFilterChips groupId={groupId} filters={filters} onChange={setFilters} />
-      {searchText || Object.values(filters).some(Boolean) ? (
-        <SearchResults filter={{ groupId, searchText, ...filters }} onClear={resetSearch} />
+      {searchText || hasFilters ? (
+        <SearchResults
+          filter={{ groupId, searchText, ...filters }}
+          hasFilters={hasFilters}
+          onClear={resetSearch}
+        />
       ) : (
         <EmptyView
           icon={SearchIcon}

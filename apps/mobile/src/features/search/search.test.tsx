@@ -45,6 +45,14 @@ it("names the text that matched nothing", async () => {
   expect(await screen.findByText(/Nothing matches “espresso”/)).toBeOnTheScreen();
 });
 
+it("names the filters instead of the spelling when they narrow a search", async () => {
+  await searchFor("espresso", []);
+
+  await userEvent.press(screen.getByRole("checkbox", { name: "Files" }));
+
+  expect(await screen.findByText(/“espresso” with these filters/)).toBeOnTheScreen();
+});
+
 it("sends the chosen filters", async () => {
   const requests = await searchFor("", []);
 

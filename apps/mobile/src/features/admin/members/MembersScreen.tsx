@@ -46,8 +46,18 @@ export function MembersScreen({ route }: StaticScreenProps<{ store?: StoreRefere
     onPress: () => navigation.navigate("NewInvite", { store }),
   };
 
+  function resetSearch(): void {
+    clearSearch();
+    setFilterName("Active");
+  }
+
   function renderEmptyView(): ReactElement {
-    if (searchText) return <NoResultsView searchText={searchText} onClear={clearSearch} />;
+    if (searchText) {
+      const hasFilters = filterName !== "Active";
+      return (
+        <NoResultsView searchText={searchText} hasFilters={hasFilters} onClear={resetSearch} />
+      );
+    }
     if (filterName === "Deactivated") {
       return (
         <EmptyView
