@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import MegaphoneIcon from "lucide-react-native/icons/megaphone";
 import StoreIcon from "lucide-react-native/icons/store";
 
@@ -18,6 +19,7 @@ interface SendBroadcastSheetProps {
 /** The last step of a broadcast, which says how many stores and people it reaches. */
 export function SendBroadcastSheet(props: SendBroadcastSheetProps) {
   const { target, requiresConfirm, onSend, onChooseStores, onClose } = props;
+  const navigation = useNavigation();
   const { data: audience, error } = useGetBroadcastAudienceQuery(getStoreSelection(target));
 
   function describeAudience(): string {
@@ -29,16 +31,23 @@ export function SendBroadcastSheet(props: SendBroadcastSheetProps) {
   }
 
   if (isApiError(error) && error.field === "storeIds") {
+    // The server refuses "allStores" only if the organization has no store.
+    const prompt =
+      target === "allStores"
+        ? {
+            title: "There are no stores yet",
+            message: "Create your first store, then come back here to send this broadcast.",
+            acceptLabel: "Create a store",
+            onAccept: () => navigation.navigate("NewStore"),
+          }
+        : {
+            title: "Check the stores",
+            message: error.message,
+            acceptLabel: "Choose stores",
+            onAccept: onChooseStores,
+          };
     return (
-      <PromptSheet
-        icon={StoreIcon}
-        title="Check the stores"
-        message={error.message}
-        acceptLabel="Choose stores"
-        cancelLabel="Keep editing"
-        onAccept={onChooseStores}
-        onClose={onClose}
-      />
+      <PromptSheet {...prompt} icon={StoreIcon} cancelLabel="Keep editing" onClose={onClose} />
     );
   }
 

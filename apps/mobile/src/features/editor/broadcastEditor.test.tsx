@@ -81,11 +81,25 @@ it("lists a broadcast once when its response is lost", async () => {
 });
 
 it("shows why the stores were refused instead of offering to send", async () => {
-  const refusal = buildErrorResponse(422, "invalid_field", "There are no stores yet.", "storeIds");
+  const refusal = buildErrorResponse(422, "invalid_field", "A store is unavailable.", "storeIds");
   mockEndpoint("post", "/broadcasts/audience", refusal);
+  await pressButton("Post to: All stores");
+  await pressButton("Choose stores");
+  await userEvent.press(await screen.findByRole("checkbox", { name: /Airport/ }));
+  await pressButton("Done");
 
   await pressButton("Post");
 
-  await screen.findByText("There are no stores yet.");
+  await screen.findByText("A store is unavailable.");
   expect(screen.queryByRole("button", { name: "Send" })).not.toBeOnTheScreen();
+});
+
+it("offers to create a store when there is none", async () => {
+  const refusal = buildErrorResponse(422, "invalid_field", "There are no stores yet.", "storeIds");
+  mockEndpoint("post", "/broadcasts/audience", refusal);
+  await pressButton("Post");
+
+  await pressButton("Create a store");
+
+  expect(await screen.findByLabelText("Store name")).toBeOnTheScreen();
 });
