@@ -69,7 +69,7 @@ export function GroupHeader({ below }: { below?: ReactNode }) {
           hitSlop={spacing.xs}
           onPress={() => navigation.navigate("Main", { screen: "Tabs", params: { screen: "Me" } })}
         >
-          <UserAvatar user={user} />
+          <UserAvatar user={user} ringColor="header" />
         </Touchable>
       )}
     </HeaderBar>

@@ -57,7 +57,7 @@ function describeCandidate({ role, homeStoreName }: Candidate): string {
   return homeStoreName ? `${ROLE_NAMES[role]} · ${homeStoreName}` : ROLE_NAMES[role];
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, dark }) => ({
   list: {
     flexGrow: 0,
     flexShrink: 0,
@@ -67,7 +67,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: radius.card,
     boxShadow: `0 2px 12px -4px ${colors.shadow}`,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    // The shadow is invisible on a dark surface.
+    borderColor: dark ? colors.onSurfaceMuted : colors.outline,
+    backgroundColor: dark ? colors.surfaceVariant : colors.surface,
   },
 }));

@@ -17,7 +17,7 @@ export function ProfileHeader() {
   return (
     <HeaderBar>
       <View style={styles.profile}>
-        {user && <UserAvatar user={user} size={56} />}
+        {user && <UserAvatar user={user} ringColor="header" size={56} />}
         <View style={styles.texts}>
           <Text role="heading" variant="headline" color="onHeader" numberOfLines={2}>
             {user?.displayName ?? "Me"}

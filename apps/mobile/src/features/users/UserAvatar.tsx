@@ -7,7 +7,7 @@ import { Tile } from "../../components/Tile";
 import { getInitials } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { pickAccent } from "../../theme/pickAccent";
-import { radius } from "../../theme/tokens";
+import { type ColorName, radius } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { AttachmentImage } from "../attachments/AttachmentImage";
 
@@ -16,9 +16,11 @@ const INITIALS_RATIO = 0.38;
 interface UserAvatarProps {
   user: UserSummary;
   size?: number;
+  /** The color behind the avatar, for the ring around the private-time badge. */
+  ringColor?: ColorName;
 }
 
-export function UserAvatar({ user, size = 36 }: UserAvatarProps) {
+export function UserAvatar({ user, size = 36, ringColor = "surface" }: UserAvatarProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const accent = pickAccent(user.displayName);
@@ -37,7 +39,12 @@ export function UserAvatar({ user, size = 36 }: UserAvatarProps) {
         {user.avatarKey && <AttachmentImage attachmentId={user.avatarKey} />}
       </Tile>
       {user.status === "private" && (
-        <View accessible role="img" aria-label="On private time" style={styles.moon}>
+        <View
+          accessible
+          role="img"
+          aria-label="On private time"
+          style={[styles.moon, { borderColor: colors[ringColor] }]}
+        >
           <MoonIcon size={size / 4} color={colors.surface} fill={colors.surface} />
         </View>
       )}
@@ -52,7 +59,6 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: -5,
     padding: 3,
     borderWidth: 2,
-    borderColor: colors.surface,
     borderRadius: radius.pill,
     backgroundColor: colors.privateTime,
   },
