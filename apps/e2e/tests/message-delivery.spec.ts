@@ -41,7 +41,7 @@ test("check 10: a message sent offline shows as sending, then as sent after reco
   await goOffline(page);
 
   await sendText(page, "Running late");
-  await expect(getText(page, "Sending…")).toBeVisible();
+  await expect(getText(page, "Sending when you're back online")).toBeVisible();
   await goOnline(page);
 
   await expect(getText(page, "Sent")).toBeVisible();

@@ -27,6 +27,7 @@ export function CommentRow({ comment, canManage }: CommentRowProps) {
       <CommentLayout comment={comment} onOpenMenu={() => setOpenSheet("menu")} />
       {openSheet === "menu" && (
         <ActionSheet
+          quote={{ authorName: comment.author.displayName, text: comment.text }}
           actions={[
             { icon: CopyIcon, title: "Copy text", onPress: () => copyText(comment.text) },
             (isAuthor || canManage) && {

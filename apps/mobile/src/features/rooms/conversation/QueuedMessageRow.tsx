@@ -4,6 +4,7 @@ import ClockIcon from "lucide-react-native/icons/clock";
 import CopyIcon from "lucide-react-native/icons/copy";
 import SendIcon from "lucide-react-native/icons/send";
 import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import { ActionSheet } from "../../../components/ActionSheet";
 import { copyText } from "../../../components/copyText";
@@ -13,8 +14,10 @@ import { Touchable } from "../../../components/Touchable";
 import { useAppDispatch } from "../../../device/appServices";
 import { spacing } from "../../../theme/tokens";
 import { useGetCurrentUserQuery } from "../../auth/authApi";
+import { selectIsOnline } from "../../connectivity/connectivitySlice";
 import type { QueueItem } from "../../sendQueue/queueItem";
 import { itemRetried } from "../../sendQueue/sendQueueSlice";
+import { summarizeContent } from "../roomTexts";
 import { MessageLayout } from "./MessageLayout";
 import { MessageQuote } from "./MessageQuote";
 
@@ -27,10 +30,12 @@ export function QueuedMessageRow({ item, startsGroup }: QueuedMessageRowProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { data: sender } = useGetCurrentUserQuery();
+  const isOnline = useSelector(selectIsOnline);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!sender) return null;
 
   const { text, createdAt, files, payload } = item;
+  const file = files[0] ?? null;
   const hasFailed = item.status === "failed";
   const retryItem = () => dispatch(itemRetried(item.id));
 
@@ -38,7 +43,7 @@ export function QueuedMessageRow({ item, startsGroup }: QueuedMessageRowProps) {
     <>
       <MessageLayout
         message={{ sender, text, sentAt: createdAt, mentions: payload.mentions }}
-        file={files[0] ?? null}
+        file={file}
         startsGroup={startsGroup}
         quote={payload.replyTo && <MessageQuote message={payload.replyTo} />}
         textColor="onSurfaceMuted"
@@ -50,7 +55,10 @@ export function QueuedMessageRow({ item, startsGroup }: QueuedMessageRowProps) {
             <IconText icon={CircleAlertIcon} text="Not sent. Tap to retry" color="error" />
           </Touchable>
         ) : (
-          <IconText icon={ClockIcon} text="Sending…" />
+          <IconText
+            icon={ClockIcon}
+            text={isOnline ? "Sending…" : "Sending when you're back online"}
+          />
         )}
         {hasFailed && !item.mayBeDelivered && (
           <Text variant="caption" color="error">
@@ -60,6 +68,7 @@ export function QueuedMessageRow({ item, startsGroup }: QueuedMessageRowProps) {
       </MessageLayout>
       {isMenuOpen && (
         <ActionSheet
+          quote={{ authorName: sender.displayName, text: summarizeContent(text, file) }}
           actions={[
             text !== "" && { icon: CopyIcon, title: "Copy text", onPress: () => copyText(text) },
             {
