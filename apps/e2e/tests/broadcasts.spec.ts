@@ -72,7 +72,7 @@ test("an edit from the report reaches a store", async ({ openApp, hqAdmin, emplo
   await getButton(hqPage, /^Winter drinks/).click();
 
   await getButton(hqPage, "Broadcast options").click();
-  await getButton(hqPage, "Edit in every store").click();
+  await getButton(hqPage, "Edit broadcast").click();
   await getField(hqPage, "Post text").fill("From Monday.");
   await getButton(hqPage, "Save").click();
 

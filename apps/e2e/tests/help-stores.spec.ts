@@ -104,7 +104,7 @@ test("a help store and its posts expire while the phone is offline", async ({
 }) => {
   await createPost(manager, store, { title: "Door code" });
   await approveRequest(manager, DAY_MS);
-  await getButton(helperPage, "Open the store").click();
+  await getButton(helperPage, "See its posts").click();
   await getText(helperPage, "Door code").waitFor();
   await goOffline(helperPage);
 
@@ -120,7 +120,7 @@ test("a helper's open feed closes when the manager ends the help", async ({
   manager,
 }) => {
   await approveRequest(manager, DAY_MS);
-  await getButton(helperPage, "Open the store").click();
+  await getButton(helperPage, "See its posts").click();
   await getButton(helperPage, "Harbor Street, switch group").waitFor();
 
   const managerPage = await openApp(manager);

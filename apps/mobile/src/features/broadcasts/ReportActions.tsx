@@ -50,12 +50,12 @@ export function ReportActions({ report: { id, post } }: { report: BroadcastRepor
             },
             {
               icon: PencilIcon,
-              title: "Edit in every store",
+              title: "Edit broadcast",
               onPress: () => navigation.navigate("EditPost", { postId: post.id }),
             },
             {
               icon: TrashIcon,
-              title: "Delete from every store",
+              title: "Delete broadcast",
               isDestructive: true,
               onPress: () => setOpenSheet("delete"),
             },

@@ -63,10 +63,10 @@ it("closes once the user has deleted the broadcast", async () => {
   await renderReport(report);
 
   await pressButton("Broadcast options");
-  await pressButton("Delete from every store");
+  await pressButton("Delete broadcast");
   await pressButton("Delete for everyone");
 
-  expect(await screen.findByText("Deleted from every store")).toBeOnTheScreen();
+  expect(await screen.findByText("Broadcast deleted")).toBeOnTheScreen();
   expect(screen.queryByText(report.post.title)).not.toBeOnTheScreen();
 });
 

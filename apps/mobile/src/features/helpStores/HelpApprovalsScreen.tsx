@@ -25,7 +25,7 @@ export function HelpApprovalsScreen() {
           label: "Show the help code",
           onPress: () => navigation.navigate("GroupSettings", { groupId: user.homeStoreId }),
         }
-      : { label: "Open stores", onPress: () => navigation.navigate("Stores") };
+      : { label: "See stores", onPress: () => navigation.navigate("Stores") };
 
   return (
     <Screen header={<ScreenHeader title="Help approvals" />}>

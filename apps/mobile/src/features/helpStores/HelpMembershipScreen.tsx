@@ -26,8 +26,8 @@ const END_PROMPTS = {
   },
   active: {
     title: "Stop helping here?",
-    message: "The store and its posts leave your phone. What you posted stays with the store.",
-    acceptLabel: "Leave the store",
+    message: "You won't see this store's posts any more. What you posted stays with the store.",
+    acceptLabel: "Stop helping",
   },
 };
 
@@ -82,7 +82,7 @@ function OpenMembership({ membership }: { membership: HelpMembership }) {
           icon={HandshakeIcon}
           title={`You're helping at ${membership.groupName}`}
           message={`You can read and post there until ${lastDay}.`}
-          action={{ label: "Open the store", onPress: () => openGroup(membership.groupId) }}
+          action={{ label: "See its posts", onPress: () => openGroup(membership.groupId) }}
         />
       )}
 

@@ -10,7 +10,7 @@ export function PendingHelpStores({ onOpen }: { onOpen: () => void }) {
 
   return (
     <>
-      <ListSectionTitle title="Asked to help at" />
+      <ListSectionTitle title="You asked to help at" />
       {requests.map((request) => (
         <OwnHelpMembershipRow key={request.id} membership={request} onOpen={onOpen} />
       ))}

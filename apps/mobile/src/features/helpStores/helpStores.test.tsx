@@ -45,7 +45,8 @@ describe("joining a help store", () => {
     await renderScreen("HelpMembership", { membershipId: "membership-1" });
 
     await pressButton("Stop helping");
-    await pressButton("Leave the store");
+    await screen.findByText("Stop helping here?");
+    await pressButton("Stop helping");
 
     await waitFor(() => expect(requests).toHaveLength(1));
   });
