@@ -8,7 +8,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const VARIANT_COLORS = {
+export const VARIANT_COLORS = {
   primary: { foreground: "onPrimary", background: "primary" },
   secondary: { foreground: "onSurface", background: "surfaceVariant" },
   tonal: { foreground: "primary", background: "primaryContainer" },
@@ -17,7 +17,7 @@ const VARIANT_COLORS = {
   disabled: { foreground: "onSurfaceMuted", background: "surfaceVariant" },
 } satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

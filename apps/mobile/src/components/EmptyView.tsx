@@ -5,7 +5,7 @@ import { createStyles } from "../theme/createStyles";
 import type { ToneName } from "../theme/themes";
 import { radius, spacing } from "../theme/tokens";
 import { useIsNarrowScreen } from "../theme/useIsNarrowScreen";
-import { Button } from "./Button";
+import { Button, type ButtonProps } from "./Button";
 import { IconTile } from "./IconTile";
 import { SkeletonLine } from "./Skeleton";
 import { Text } from "./Text";
@@ -16,7 +16,7 @@ interface EmptyViewProps {
   tone?: ToneName;
   title: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  action?: Pick<ButtonProps, "label" | "variant" | "onPress">;
 }
 
 /** Fills a screen that has no content with a picture, a line and the next action. */

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../theme/createStyles";
 import { COMPACT_FONT_SCALE, spacing } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
+import { VARIANT_COLORS } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -18,20 +20,34 @@ interface FloatingButtonProps {
   icon: LucideIcon;
   label: string;
   showsLabel?: boolean;
+  /** "tonal" while another button is the main action. */
+  variant?: "primary" | "tonal";
   onPress: () => void;
 }
 
-export function FloatingButton({ icon, label, showsLabel = false, onPress }: FloatingButtonProps) {
+export function FloatingButton({
+  icon,
+  label,
+  showsLabel = false,
+  variant = "primary",
+  onPress,
+}: FloatingButtonProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const marginBottom = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, { marginBottom }]}>
-      <Icon icon={icon} size={22} color="onPrimary" />
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, { marginBottom, backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} size={22} color={foreground} />
       {showsLabel && (
-        <Text weight="semibold" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text weight="semibold" color={foreground} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {label}
         </Text>
       )}
@@ -50,7 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: BUTTON_SIZE,
     paddingHorizontal: spacing.lg,
     borderRadius: 18,
-    backgroundColor: colors.primary,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
 }));

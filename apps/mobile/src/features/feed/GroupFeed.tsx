@@ -7,10 +7,12 @@ import type { JoinedGroup } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
 import { FloatingButton } from "../../components/FloatingButton";
 import { LabeledDivider } from "../../components/LabeledDivider";
+import { QueryFallback } from "../../components/QueryFallback";
 import { QueryList } from "../../components/QueryList";
 import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatNumber } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
+import { useGetAdminOverviewQuery } from "../admin/adminApi";
 import { SetupCallout } from "../admin/SetupCallout";
 import { PinnedPostCard } from "../posts/PinnedPostCard";
 import { PostRow } from "../posts/PostRow";
@@ -21,6 +23,9 @@ import { type FeedItem, useFeed } from "./useFeed";
 export function GroupFeed({ group }: { group: JoinedGroup }) {
   const navigation = useNavigation();
   const { query, items, showMorePinnedPosts } = useFeed(group.id);
+  const { data: overview } = useGetAdminOverviewQuery(undefined, { skip: group.type !== "hq" });
+  const needsSetup = overview?.storeCount === 0 || !!overview?.unstaffedStore;
+  const hasLoadError = !items && !!query.error;
   const writeAction = {
     label: "Write a post",
     onPress: () => navigation.navigate("NewPost", { groupId: group.id }),
@@ -49,28 +54,38 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
 
   return (
     <>
-      {!items && !!query.error && <ShortcutCards />}
       <QueryList
         query={query}
-        items={items}
+        // An empty list keeps the shortcut cards mounted above the loading and error states.
+        items={items ?? []}
         renderItem={renderItem}
         getItemType={(item) => item.type}
         ListHeaderComponent={
           <>
             <ShortcutCards />
-            {group.type === "hq" && <SetupCallout style={styles.setupCallout} />}
+            {needsSetup && <SetupCallout style={styles.setupCallout} />}
           </>
         }
         emptyView={
-          <EmptyView
-            icon={PencilLineIcon}
-            title="No posts yet – share the first update"
-            message="Posts stay here, so the next shift can catch up in their own time."
-            action={writeAction}
-          />
+          items ? (
+            <EmptyView
+              icon={PencilLineIcon}
+              title="No posts yet – share the first update"
+              message="Posts stay here, so the next shift can catch up in their own time."
+              action={{ ...writeAction, variant: needsSetup ? "secondary" : "primary" }}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )
         }
       />
-      {items?.length !== 0 && <FloatingButton icon={PencilLineIcon} {...writeAction} />}
+      {items?.length !== 0 && (
+        <FloatingButton
+          icon={PencilLineIcon}
+          variant={hasLoadError ? "tonal" : "primary"}
+          {...writeAction}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { isToday } from "date-fns/isToday";
 import AtSignIcon from "lucide-react-native/icons/at-sign";
 import BellIcon from "lucide-react-native/icons/bell";
 import CheckCheckIcon from "lucide-react-native/icons/check-check";
+import { useSelector } from "react-redux";
 
 import { usePageItems } from "../../api/pagination";
 import type { NoticeFilter, NoticeResponse } from "../../api/schema";
@@ -11,6 +12,7 @@ import { QueryList } from "../../components/QueryList";
 import { ListSectionTitle } from "../../components/SectionTitle";
 import { openHome } from "../groups/useOpenGroup";
 import { PushPromptCard } from "../push/PushPromptCard";
+import { selectShowsPushPrompt } from "../push/pushSlice";
 import { NoticeRow } from "./NoticeRow";
 import { useListNoticesInfiniteQuery } from "./noticesApi";
 import { useOpenNotice } from "./useOpenNotice";
@@ -43,6 +45,7 @@ export function NoticeList({ filter, onClearFilter }: NoticeListProps) {
   const noticesQuery = useListNoticesInfiniteQuery(filter);
   const notices = usePageItems(noticesQuery);
   const openNotice = useOpenNotice();
+  const showsPushPrompt = useSelector(selectShowsPushPrompt);
   const emptyAction =
     filter === "all"
       ? { label: "Go to Home", onPress: () => openHome(navigation) }
@@ -64,7 +67,12 @@ export function NoticeList({ filter, onClearFilter }: NoticeListProps) {
           </>
         );
       }}
-      emptyView={<EmptyView {...EMPTY_VIEWS[filter]} action={emptyAction} />}
+      emptyView={
+        <EmptyView
+          {...EMPTY_VIEWS[filter]}
+          action={{ ...emptyAction, variant: showsPushPrompt ? "secondary" : "primary" }}
+        />
+      }
     />
   );
 }
