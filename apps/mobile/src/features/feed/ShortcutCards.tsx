@@ -3,6 +3,7 @@ import CircleCheckBigIcon from "lucide-react-native/icons/circle-check-big";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../theme/tokens";
+import { useIsNarrowScreen } from "../../theme/useIsNarrowScreen";
 import { useGetCurrentUserQuery } from "../auth/authApi";
 import { useTotalUnconfirmedCount } from "../groups/useGroupCounts";
 import { BroadcastsCard } from "./BroadcastsCard";
@@ -15,6 +16,7 @@ import { TeamCard } from "./TeamCard";
 
 export function ShortcutCards() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const role = useGetCurrentUserQuery().data?.role;
   const unconfirmedCount = useTotalUnconfirmedCount();
 
@@ -23,7 +25,7 @@ export function ShortcutCards() {
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isNarrow && styles.narrowRow]}
     >
       <ShortcutCard
         icon={CircleCheckBigIcon}
@@ -44,4 +46,5 @@ export function ShortcutCards() {
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  narrowRow: { gap: spacing.xs },
 });
