@@ -61,7 +61,7 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
       </View>
       <FieldError message={fieldState.error?.message} />
@@ -84,4 +84,5 @@ const useStyles = createStyles(({ colors }) => ({
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.error },
   input: { flex: 1, minHeight: 48 },
+  multilineInput: { height: 168, paddingVertical: spacing.md, textAlignVertical: "top" },
 }));

@@ -1,10 +1,9 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 
 import { fieldLimits } from "../../api/fieldLimits";
 import { Button } from "../../components/Button";
-import { FieldError } from "../../components/FieldError";
-import { GrowingTextInput } from "../../components/GrowingTextInput";
+import { FormField } from "../../components/FormField";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScrollContent } from "../../components/ScrollContent";
@@ -31,11 +30,6 @@ function QueuedTextForm({ item }: { item: QueueItem }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { text: item.text } });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: "text",
-    rules: item.files.length > 0 ? CAPTION_RULES : TEXT_RULES,
-  });
   const { isDirty, isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(({ text }) => {
@@ -57,13 +51,14 @@ function QueuedTextForm({ item }: { item: QueueItem }) {
       }
     >
       <ScrollContent>
-        <GrowingTextInput
+        <FormField
+          control={form.control}
+          name="text"
+          rules={item.files.length > 0 ? CAPTION_RULES : TEXT_RULES}
+          label={item.kind === "comment" ? "Comment text" : "Message text"}
           autoFocus
-          aria-label="Text"
-          value={field.value}
-          onChangeText={field.onChange}
+          multiline
         />
-        <FieldError message={fieldState.error?.message} />
       </ScrollContent>
       <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
     </Screen>

@@ -148,7 +148,7 @@ it("edits the text of an unsent comment", async () => {
   await act(async () => app.store.dispatch(itemQueued(buildQueueItem("1", { kind: "comment" }))));
   await pressButton(/^Outbox/);
   await pressButton("Edit");
-  await fillField("Text", "See you at seven");
+  await fillField("Comment text", "See you at seven");
 
   await pressButton("Send");
 
@@ -180,7 +180,7 @@ it("removes the text of an unsent message that has a file", async () => {
   await pressButton(/^Outbox/);
   await pressButton("Edit");
 
-  await fillField("Text", "");
+  await fillField("Message text", "");
   await pressButton("Send");
 
   expect(selectQueueItem(app.store.getState(), item.id).text).toBe("");

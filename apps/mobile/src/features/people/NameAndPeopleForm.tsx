@@ -41,7 +41,6 @@ export function NameAndPeopleForm({
     rules: { required: noPeopleMessage },
   });
   const { errors, isDirty, isSubmitting } = useFormState({ control });
-  const errorMessage = errors.people?.message ?? errors.root?.message;
 
   return (
     <Screen
@@ -68,7 +67,8 @@ export function NameAndPeopleForm({
         scope={scope}
         selectedPeople={field.value}
         onChange={field.onChange}
-        note={errorMessage ? <FieldError message={errorMessage} /> : note}
+        note={errors.root ? <FieldError message={errors.root.message} /> : note}
+        errorMessage={errors.people?.message}
       />
       <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
     </Screen>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { usePageItems } from "../../api/pagination";
 import type { Person } from "../../api/schema";
 import { EmptyView } from "../../components/EmptyView";
+import { FieldError } from "../../components/FieldError";
 import { NoResultsView } from "../../components/NoResultsView";
 import { QueryList } from "../../components/QueryList";
 import { RoundCheck } from "../../components/RoundCheck";
@@ -23,8 +24,10 @@ interface PeoplePickerProps {
   onChange: (people: Person[]) => void;
   /** People who are members already. They are listed, but cannot be selected. */
   memberIds?: string[];
-  /** A hint or an error, shown under the search box. */
+  /** A hint, shown under the search box. */
   note?: ReactNode;
+  /** An error in the selection. Replaces `note`. */
+  errorMessage?: string;
 }
 
 /** Fills the rest of a screen with a searchable list from which several people are selected. */
@@ -34,6 +37,7 @@ export function PeoplePicker({
   onChange,
   memberIds = [],
   note,
+  errorMessage,
 }: PeoplePickerProps) {
   const { searchText, inputProps, clearSearch } = useNameSearch();
   const peopleQuery = useSearchPeopleInfiniteQuery({ scope, searchText });
@@ -76,8 +80,18 @@ export function PeoplePicker({
   return (
     <>
       <View style={styles.header}>
-        <SelectedPeopleField {...inputProps} people={selectedPeople} onRemove={removePerson} />
-        <CompactTextProvider>{note}</CompactTextProvider>
+        <Text aria-hidden variant="label" color="onSurfaceVariant">
+          People
+        </Text>
+        <SelectedPeopleField
+          {...inputProps}
+          people={selectedPeople}
+          isInvalid={!!errorMessage}
+          onRemove={removePerson}
+        />
+        <CompactTextProvider>
+          {errorMessage ? <FieldError message={errorMessage} /> : note}
+        </CompactTextProvider>
       </View>
       <QueryList
         key={searchText}

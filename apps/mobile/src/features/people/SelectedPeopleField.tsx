@@ -11,11 +11,17 @@ import { useHasLargeText } from "../../theme/useHasLargeText";
 
 interface SelectedPeopleFieldProps extends TextInputProps {
   people: Person[];
+  isInvalid: boolean;
   onRemove: (person: Person) => void;
 }
 
 /** A search box that holds a chip for each selected person. Beyond a few lines, it scrolls. */
-export function SelectedPeopleField({ people, onRemove, ...inputProps }: SelectedPeopleFieldProps) {
+export function SelectedPeopleField({
+  people,
+  isInvalid,
+  onRemove,
+  ...inputProps
+}: SelectedPeopleFieldProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const scrollRef = useRef<ScrollView>(null);
@@ -25,7 +31,7 @@ export function SelectedPeopleField({ people, onRemove, ...inputProps }: Selecte
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
-      style={styles.box}
+      style={[styles.box, isInvalid && styles.invalidBox]}
       contentContainerStyle={styles.content}
     >
       {people.map((person) => (
@@ -60,6 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     borderRadius: radius.control,
   },
+  invalidBox: { borderColor: colors.error },
   content: {
     flexDirection: "row",
     flexWrap: "wrap",
