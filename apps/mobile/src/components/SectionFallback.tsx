@@ -1,4 +1,7 @@
+import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
+
 import { Button } from "./Button";
+import { IconTile } from "./IconTile";
 import { ListRow } from "./ListRow";
 import type { QueryStatus } from "./QueryFallback";
 import { SkeletonRows } from "./Skeleton";
@@ -16,7 +19,8 @@ export function SectionFallback({ query, contentName }: SectionFallbackProps) {
   return (
     <ListRow
       title={`The ${contentName} didn't load.`}
-      titleWeight="regular"
+      titleWeight="medium"
+      leading={<IconTile icon={CloudAlertIcon} tone="error" size={36} />}
       trailing={<Button label="Retry" variant="secondary" size="small" onPress={query.refetch} />}
     />
   );
