@@ -12,6 +12,7 @@ export interface TileRowProps extends PropsWithChildren {
   icon: LucideIcon;
   tone: ToneName;
   title: ReactNode;
+  maxTitleLineCount?: number;
   subtitle: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +24,7 @@ export function TileRow({
   icon,
   tone,
   title,
+  maxTitleLineCount,
   subtitle,
   trailing,
   style,
@@ -34,7 +36,9 @@ export function TileRow({
       <IconTile icon={icon} tone={tone} />
       <View style={styles.content}>
         <View>
-          <Text weight="semibold">{title}</Text>
+          <Text weight="semibold" numberOfLines={maxTitleLineCount}>
+            {title}
+          </Text>
           <Text variant="bodySmall" color="onSurfaceMuted" numberOfLines={2}>
             {subtitle}
           </Text>

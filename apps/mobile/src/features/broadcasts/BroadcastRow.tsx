@@ -42,7 +42,15 @@ export function QueuedBroadcastRow({ item }: { item: QueueItem<"post"> }) {
 
 function RowLayout(props: Omit<TileRowProps, "icon" | "tone">) {
   const styles = useStyles();
-  return <TileRow {...props} icon={MegaphoneIcon} tone="violet" style={styles.row} />;
+  return (
+    <TileRow
+      {...props}
+      icon={MegaphoneIcon}
+      tone="violet"
+      maxTitleLineCount={3}
+      style={styles.row}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

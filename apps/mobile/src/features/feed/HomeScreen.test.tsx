@@ -29,6 +29,17 @@ it("shows three pinned posts until the rest are expanded", async () => {
   expect(screen.getAllByText("Please confirm")).toHaveLength(5);
 });
 
+it("shows two tags of a post and counts the rest", async () => {
+  const names = ["Menu", "Safety", "Training", "Handover"];
+  const tags = names.map((name) => ({ id: name, name, color: "green" as const }));
+  mockFeed({ posts: [buildPost({ tags })] });
+
+  await renderApp();
+
+  expect(await screen.findByLabelText("2 more tags")).toHaveTextContent("+2");
+  expect(screen.getAllByRole("button", { name: /^Posts tagged/ })).toHaveLength(2);
+});
+
 it("shows a new post when the server announces it", async () => {
   const { emitServerEvent } = await renderApp();
   await screen.findByText("No posts yet – share the first update");

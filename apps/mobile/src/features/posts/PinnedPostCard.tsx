@@ -11,7 +11,7 @@ import { radius, spacing } from "../../theme/tokens";
 import { UserAvatarButton } from "../users/UserAvatarButton";
 import { ConfirmRequestLine } from "./ConfirmRequestLine";
 import { PostPreview } from "./PostPreview";
-import { TagLabels } from "./TagLabels";
+import { PREVIEW_TAG_COUNT, TagLabels } from "./TagLabels";
 
 interface PinnedPostCardProps {
   post: PostResponse;
@@ -40,7 +40,7 @@ export const PinnedPostCard = memo(function PinnedPostCard({
             {post.author.displayName} · {detail}
           </Text>
         </View>
-        <TagLabels post={post} />
+        <TagLabels post={post} maxCount={PREVIEW_TAG_COUNT} />
       </SplitRow>
     </PostPreview>
   );

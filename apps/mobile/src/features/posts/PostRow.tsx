@@ -19,7 +19,7 @@ import { MatchingFileNames } from "./MatchingFileNames";
 import { PostByline } from "./PostByline";
 import { PostPreview } from "./PostPreview";
 import { ProgressLine } from "./ProgressLine";
-import { TagLabels } from "./TagLabels";
+import { PREVIEW_TAG_COUNT, TagLabels } from "./TagLabels";
 
 interface PostRowProps {
   post: PostResponse;
@@ -49,7 +49,7 @@ export const PostRow = memo(function PostRow({ searchText, ...props }: PostRowPr
       {!!searchText && <MatchingFileNames post={post} searchText={searchText} />}
       <ImageGrid files={post.attachments} />
       <SplitRow>
-        <TagLabels post={post} />
+        <TagLabels post={post} maxCount={PREVIEW_TAG_COUNT} />
         <View style={styles.marks}>
           <DocumentCount files={post.attachments} />
           {post.commentCount > 0 && (
