@@ -27,15 +27,23 @@ interface AttachmentStripProps {
   onAdd?: () => void;
 }
 
-/** The files of a form, in a row that scrolls to the newest one. */
+/** The files of a form, in a row that scrolls to its end when a file is added. */
 export function AttachmentStrip({ files, onRemove, onAdd }: AttachmentStripProps) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const previousFileCountRef = useRef(files.length);
+
+  function scrollToAddedFile(): void {
+    if (files.length > previousFileCountRef.current) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+    previousFileCountRef.current = files.length;
+  }
 
   return (
     <ScrollView
       ref={scrollRef}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToAddedFile}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import type { PickedFile } from "../../device/FileServices";
 import { buildAttachment, buildPost, HOME_STORE_ID } from "../../testing/builders";
@@ -40,6 +41,20 @@ it.each([
   await pressButton(buttonName);
 
   expect(services.device.filePicker.pickFiles).toHaveBeenCalledWith(expectedSource, 10);
+});
+
+it("scrolls to an added file, but not after a removal", async () => {
+  const scrollToEnd = jest.spyOn(ScrollView.prototype, "scrollToEnd").mockClear();
+  await pickInEditor([buildPickedFile()]);
+  const emitContentSizeChange = () =>
+    fireEvent(screen.getByLabelText("Add a photo or document"), "contentSizeChange");
+  await screen.findByText("2 of 10");
+
+  emitContentSizeChange();
+  await pressButton("Remove shelf.jpg");
+  emitContentSizeChange();
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 it("removes a file", async () => {
