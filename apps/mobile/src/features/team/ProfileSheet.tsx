@@ -3,8 +3,10 @@ import CalendarIcon from "lucide-react-native/icons/calendar";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { getErrorMessage, isNotFoundError } from "../../api/apiError";
 import { IconText } from "../../components/IconText";
-import { QueryFallback } from "../../components/QueryFallback";
+import type { QueryStatus } from "../../components/QueryFallback";
+import { SectionFallback } from "../../components/SectionFallback";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { useAppDispatch } from "../../device/appServices";
@@ -35,28 +37,26 @@ function ProfileContent({ subject, onClose }: { subject: ProfileSubject; onClose
   const profile = profileQuery.currentData;
   const user = profile ?? ("role" in subject ? subject : undefined);
   const isActive = profile?.isActive ?? true;
-  if (!user) return <QueryFallback query={profileQuery} onClose={onClose} />;
+  if (!user) return <ProfileFallback displayName={subject.displayName} query={profileQuery} />;
 
   return (
     <View style={styles.content}>
       <View style={styles.identity}>
         <UserAvatar user={user} size={72} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="headline">
-            {user.displayName}
-          </Text>
-          <Text color="onSurfaceVariant">
-            {isActive
-              ? [ROLE_NAMES[user.role], profile?.homeStoreName].filter(Boolean).join(" · ")
-              : "No longer on the team"}
-          </Text>
-          {profile?.isActive && (
-            <IconText
-              icon={CalendarIcon}
-              text={`Joined in ${format(profile.createdAt, "MMMM yyyy")}`}
-            />
-          )}
-        </View>
+        <Text role="heading" variant="headline" align="center">
+          {user.displayName}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {isActive
+            ? [ROLE_NAMES[user.role], profile?.homeStoreName].filter(Boolean).join(" · ")
+            : "No longer on the team"}
+        </Text>
+        {profile?.isActive && (
+          <IconText
+            icon={CalendarIcon}
+            text={`Joined in ${format(profile.createdAt, "MMMM yyyy")}`}
+          />
+        )}
       </View>
       {isActive && <AvailabilityCard user={user} />}
       {isActive && <ProfileAction user={user} onClose={onClose} />}
@@ -64,8 +64,28 @@ function ProfileContent({ subject, onClose }: { subject: ProfileSubject; onClose
   );
 }
 
+/** Stands in for a profile that was opened from a mention, which holds only `displayName`. */
+function ProfileFallback({ displayName, query }: { displayName: string; query: QueryStatus }) {
+  const isNotFound = isNotFoundError(query.error);
+  return (
+    <>
+      <View style={styles.fallbackHeader}>
+        <Text role="heading" variant="headline" align="center">
+          {displayName}
+        </Text>
+        {isNotFound && (
+          <Text color="onSurfaceVariant" align="center">
+            {getErrorMessage(query.error)}
+          </Text>
+        )}
+      </View>
+      {!isNotFound && <SectionFallback query={query} contentName="profile" />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
+  identity: { alignItems: "center", gap: spacing.xs + 2 },
+  fallbackHeader: { gap: spacing.sm, padding: spacing.lg },
 });

@@ -3,8 +3,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { UserSummary } from "../../api/schema";
 import { sessionEnded } from "../auth/authSlice";
 
-/** A summary is shown until the profile loads. A mention has only the id. */
-export type ProfileSubject = UserSummary | Pick<UserSummary, "id">;
+/** A summary is shown until the profile loads. A mention has only the id and name. */
+export type ProfileSubject = UserSummary | Pick<UserSummary, "id" | "displayName">;
 
 const initialState: { user: ProfileSubject | null } = { user: null };
 
