@@ -3,11 +3,9 @@ import { useForm } from "react-hook-form";
 
 import type { LinkSettingsResponse } from "../../api/schema";
 import { FormField } from "../../components/FormField";
-import { QueryFallback } from "../../components/QueryFallback";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
 import { Text } from "../../components/Text";
 import { useServerError } from "../../components/useServerError";
+import { FormFallbackScreen } from "../connectivity/FormFallbackScreen";
 import { FormScreen } from "../connectivity/FormScreen";
 import { useGetLinkSettingsQuery, useUpdateLinkSettingsMutation } from "./companionApi";
 import { COMPANION_TOOLS, type LinkField } from "./companionTools";
@@ -23,11 +21,7 @@ export function LinkSettingsScreen({ route }: StaticScreenProps<{ focusedField: 
     );
   }
 
-  return (
-    <Screen header={<ScreenHeader title={TITLE} dismissButton="close" />}>
-      <QueryFallback query={settingsQuery} />
-    </Screen>
-  );
+  return <FormFallbackScreen title={TITLE} query={settingsQuery} />;
 }
 
 interface LinkSettingsFormProps {

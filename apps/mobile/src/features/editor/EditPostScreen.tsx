@@ -5,7 +5,6 @@ import { getErrorMessage } from "../../api/apiError";
 import type { PostResponse } from "../../api/schema";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { QueryFallback } from "../../components/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { showToast } from "../../components/toast";
@@ -13,6 +12,7 @@ import { UnsavedChangesGuard } from "../../components/UnsavedChangesGuard";
 import { useAppDispatch } from "../../device/appServices";
 import { deleteLocalFiles } from "../attachments/localFiles";
 import { uploadFiles } from "../attachments/uploadThunks";
+import { FormFallbackScreen } from "../connectivity/FormFallbackScreen";
 import { ReadOnlyBanner } from "../connectivity/OfflineBanner";
 import { getMentionedUserIds } from "../mentions/mentionRanges";
 import { describeBroadcastScope } from "../posts/broadcastTarget";
@@ -27,12 +27,7 @@ export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>)
   const post = postQuery.fulfilledTimeStamp ? postQuery.currentData : undefined;
   if (post) return <EditPostForm post={post} />;
 
-  return (
-    <Screen header={<ScreenHeader title="Edit post" dismissButton="close" />}>
-      <ReadOnlyBanner />
-      <QueryFallback query={postQuery} />
-    </Screen>
-  );
+  return <FormFallbackScreen title="Edit post" query={postQuery} />;
 }
 
 function EditPostForm({ post }: { post: PostResponse }) {

@@ -4,28 +4,35 @@ import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { fieldLimits } from "../../api/fieldLimits";
+import type { CurrentUser } from "../../api/schema";
 import { FormField } from "../../components/FormField";
 import { IconText } from "../../components/IconText";
-import { QueryFallback } from "../../components/QueryFallback";
 import { Text } from "../../components/Text";
 import { useServerError } from "../../components/useServerError";
 import { buildRequiredTextRules } from "../../lib/validation";
 import { spacing } from "../../theme/tokens";
 import { useGetCurrentUserQuery } from "../auth/authApi";
+import { FormFallbackScreen } from "../connectivity/FormFallbackScreen";
 import { FormScreen } from "../connectivity/FormScreen";
 import { useUpdateProfileMutation } from "./profileApi";
 import { ProfilePhotoField } from "./ProfilePhotoField";
 
+const TITLE = "Edit profile";
 const NAME_RULES = buildRequiredTextRules(
   fieldLimits.UpdateProfileRequest.displayName,
   "Enter the name your team knows you by.",
 );
 
 export function EditProfileScreen() {
-  const navigation = useNavigation();
   const userQuery = useGetCurrentUserQuery();
-  const user = userQuery.data;
-  const form = useForm({ values: { displayName: user?.displayName ?? "" } });
+  if (userQuery.data) return <ProfileForm user={userQuery.data} />;
+
+  return <FormFallbackScreen title={TITLE} query={userQuery} />;
+}
+
+function ProfileForm({ user }: { user: CurrentUser }) {
+  const navigation = useNavigation();
+  const form = useForm({ values: { displayName: user.displayName } });
   const showServerError = useServerError(form);
   const [updateProfile] = useUpdateProfileMutation();
   const { errors, isDirty, isSubmitting } = form.formState;
@@ -38,40 +45,34 @@ export function EditProfileScreen() {
 
   return (
     <FormScreen
-      title="Edit profile"
+      title={TITLE}
       submitLabel="Save"
       isSubmitting={isSubmitting}
       hasChanges={isDirty}
       errorMessage={errors.root?.message}
       onSubmit={submitForm}
     >
-      {user ? (
-        <>
-          <ProfilePhotoField user={user} />
-          <FormField
-            control={form.control}
-            name="displayName"
-            rules={NAME_RULES}
-            label="Your name"
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={() => submitForm()}
-          />
-          <View style={styles.address}>
-            <Text variant="label" color="onSurfaceVariant">
-              E-mail address
-            </Text>
-            <Text variant="bodyLarge">{user.email}</Text>
-            <IconText
-              icon={LockIcon}
-              text="Only you, your store's managers and headquarters can see your address."
-            />
-          </View>
-        </>
-      ) : (
-        <QueryFallback query={userQuery} />
-      )}
+      <ProfilePhotoField user={user} />
+      <FormField
+        control={form.control}
+        name="displayName"
+        rules={NAME_RULES}
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <View style={styles.address}>
+        <Text variant="label" color="onSurfaceVariant">
+          E-mail address
+        </Text>
+        <Text variant="bodyLarge">{user.email}</Text>
+        <IconText
+          icon={LockIcon}
+          text="Only you, your store's managers and headquarters can see your address."
+        />
+      </View>
     </FormScreen>
   );
 }
