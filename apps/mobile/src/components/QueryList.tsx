@@ -5,11 +5,13 @@ import { ActivityIndicator } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getErrorMessage } from "../api/apiError";
+import { spacing } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { Button } from "./Button";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
 import { ListCell } from "./ListCell";
 import { QueryFallback, type QueryStatus } from "./QueryFallback";
+import { Text } from "./Text";
 import { showToast } from "./toast";
 
 // Within this distance of the top, a row inserted above scrolls into view instead of staying hidden.
@@ -74,10 +76,15 @@ export function QueryList<Item extends { id: string }>({
       ListEmptyComponent={emptyView}
       ListFooterComponent={
         items.length === 0 && !query.hasNextPage ? null : (
-          <View style={[styles.footer, { height: footerHeight }]}>
+          <View style={[styles.footer, { minHeight: footerHeight }]}>
             {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
             {query.isFetchNextPageError && (
-              <Button label="Load more" variant="secondary" size="small" onPress={loadNextPage} />
+              <>
+                <Text variant="bodySmall" color="onSurfaceMuted">
+                  The rest didn't load.
+                </Text>
+                <Button label="Load more" variant="secondary" size="small" onPress={loadNextPage} />
+              </>
             )}
           </View>
         )
@@ -89,5 +96,5 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  footer: { alignItems: "center", justifyContent: "center" },
+  footer: { alignItems: "center", justifyContent: "center", gap: spacing.sm },
 });

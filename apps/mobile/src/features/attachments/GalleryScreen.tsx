@@ -106,7 +106,12 @@ function GalleryImage({ image, viewport }: GalleryImageProps) {
     >
       <AttachmentImage
         attachmentId={image.id}
-        fallback={<IconText icon={ImageOffIcon} text="We couldn't load this photo." />}
+        fallback={
+          <IconText
+            icon={ImageOffIcon}
+            text="We couldn't load this photo. Open it again to retry."
+          />
+        }
       />
       <AttachmentImage
         attachmentId={image.id}
