@@ -70,7 +70,7 @@ test("a broadcast without stores", async ({ openApp, hqAdmin }) => {
   const page = await openApp(hqAdmin);
   await fillBroadcast(page);
   await getButton(page, "Post").click();
-  await getText(page, "Check the stores").waitFor();
+  await getText(page, "There are no stores yet").waitFor();
   await captureScreen(page, "broadcast-without-stores");
 });
 

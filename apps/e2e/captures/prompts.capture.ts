@@ -60,9 +60,9 @@ test("a free group's prompts", async ({ openApp }) => {
 test("editing and deleting a broadcast", async ({ openApp }) => {
   const page = await openApp(await signInAsDemoUser("grace"));
   await openPath(page, ["Home", "Broadcasts", "Winter drinks", "Broadcast options"]);
-  await capturePrompt(page, "Delete from every store", "broadcast-delete");
+  await capturePrompt(page, "Delete broadcast", "broadcast-delete");
   await getButton(page, "Broadcast options").click();
-  await pressAndCapture(page, "Edit in every store", "broadcast-edit");
+  await pressAndCapture(page, "Edit broadcast", "broadcast-edit");
 });
 
 test("a deactivated member", async ({ openApp, hqAdmin, employee }) => {

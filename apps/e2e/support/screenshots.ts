@@ -89,7 +89,8 @@ export async function pressAndCapture(page: Page, buttonName: string | RegExp, n
 
 /** Captures the skeleton of a suspended query, then its error after `failRequests`. */
 export async function captureFallbacks(page: Page, name: string, failRequests: () => void) {
-  await captureVariants(page, `states/${name}-loading`, getSkeleton(page));
+  const firstSkeletonRow = getSkeleton(page).locator("> *").first();
+  await captureVariants(page, `states/${name}-loading`, firstSkeletonRow);
   failRequests();
   await captureVariants(page, `states/${name}-error`, getButton(page, "Retry"));
 }
