@@ -8,10 +8,15 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A phone breaks a word that is wider than its container. */
+[role="heading"] {
+  max-width: 100%;
+}
+
 /* A browser does not pass the weight of an Inter family on to the fallback font for Japanese. */
 [style*="Inter_600SemiBold"],
 [style*="Inter_700Bold"] {
-  font-weight: bold;
+  font-weight: bold !important;
   font-synthesis: none;
 }
 
