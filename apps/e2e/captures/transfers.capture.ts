@@ -62,6 +62,6 @@ test("a photo that fails to load", async ({ openApp, employee }) => {
   await captureScreen(page, "post-thumbnail-error");
 
   await getButton(page, "Photo").click();
-  await getText(page, "We couldn't load this photo. Open it again to retry.").waitFor();
+  await getText(page, "This photo didn't load. Open it again.").waitFor();
   await captureScreen(page, "gallery-error");
 });

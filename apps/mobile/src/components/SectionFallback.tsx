@@ -1,5 +1,6 @@
 import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
 
+import { useHasLargeText } from "../theme/useHasLargeText";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
 import { ListRow } from "./ListRow";
@@ -14,13 +15,14 @@ interface SectionFallbackProps {
 
 /** The compact `QueryFallback`, for one section of a screen whose other content has loaded. */
 export function SectionFallback({ query, contentName }: SectionFallbackProps) {
+  const hasLargeText = useHasLargeText();
   if (!query.error || query.isFetching) return <SkeletonRows maxRowCount={2} />;
 
   return (
     <ListRow
       title={`The ${contentName} didn't load.`}
       titleWeight="medium"
-      leading={<IconTile icon={CloudAlertIcon} tone="error" size={36} />}
+      leading={!hasLargeText && <IconTile icon={CloudAlertIcon} tone="error" size={36} />}
       trailing={<Button label="Retry" variant="secondary" size="small" onPress={query.refetch} />}
     />
   );

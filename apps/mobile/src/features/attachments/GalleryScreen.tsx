@@ -106,12 +106,7 @@ function GalleryImage({ image, viewport }: GalleryImageProps) {
     >
       <AttachmentImage
         attachmentId={image.id}
-        fallback={
-          <IconText
-            icon={ImageOffIcon}
-            text="We couldn't load this photo. Open it again to retry."
-          />
-        }
+        fallback={<IconText icon={ImageOffIcon} text="This photo didn't load. Open it again." />}
       />
       <AttachmentImage
         attachmentId={image.id}

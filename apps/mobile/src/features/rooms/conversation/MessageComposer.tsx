@@ -12,6 +12,7 @@ import { IconButton } from "../../../components/IconButton";
 import { TileButton } from "../../../components/TileButton";
 import { useAppDispatch } from "../../../device/appServices";
 import { validateTextLength } from "../../../lib/validation";
+import { CompactTextProvider } from "../../../theme/CompactTextProvider";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/tokens";
 import { AttachmentStrip } from "../../attachments/AttachmentStrip";
 import { ComposerField } from "../../mentions/ComposerField";
@@ -50,7 +51,9 @@ export function MessageComposer({ room, replyTo, onClearReply, onSend }: Message
 
   return (
     <>
-      <AvailabilityLine members={members} />
+      <CompactTextProvider>
+        <AvailabilityLine members={members} />
+      </CompactTextProvider>
       <MentionPicker
         controller={controller}
         candidates={members.filter((member) => member.isActive)}
