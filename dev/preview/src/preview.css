@@ -13,13 +13,6 @@ textarea {
   max-width: 100%;
 }
 
-/* A browser does not pass the weight of an Inter family on to the fallback font for Japanese. */
-[style*="Inter_600SemiBold"],
-[style*="Inter_700Bold"] {
-  font-weight: bold !important;
-  font-synthesis: none;
-}
-
 .desktop-frame {
   display: flex;
   flex: 1;
