@@ -1,5 +1,6 @@
 import CloudAlertIcon from "lucide-react-native/icons/cloud-alert";
 
+import { CompactTextProvider } from "../theme/CompactTextProvider";
 import { useHasLargeText } from "../theme/useHasLargeText";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
@@ -19,11 +20,13 @@ export function SectionFallback({ query, contentName }: SectionFallbackProps) {
   if (!query.error || query.isFetching) return <SkeletonRows maxRowCount={2} />;
 
   return (
-    <ListRow
-      title={`The ${contentName} didn't load.`}
-      titleWeight="medium"
-      leading={!hasLargeText && <IconTile icon={CloudAlertIcon} tone="error" size={36} />}
-      trailing={<Button label="Retry" variant="secondary" size="small" onPress={query.refetch} />}
-    />
+    <CompactTextProvider>
+      <ListRow
+        title={`The ${contentName} didn't load.`}
+        titleWeight="medium"
+        leading={!hasLargeText && <IconTile icon={CloudAlertIcon} tone="error" size={36} />}
+        trailing={<Button label="Retry" variant="secondary" size="small" onPress={query.refetch} />}
+      />
+    </CompactTextProvider>
   );
 }

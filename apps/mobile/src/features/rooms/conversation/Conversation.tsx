@@ -4,7 +4,6 @@ import { type FlatList, StyleSheet, View } from "react-native";
 import type { MessageResponse, RoomResponse } from "../../../api/schema";
 import { QueryFallback } from "../../../components/QueryFallback";
 import { SectionFallback } from "../../../components/SectionFallback";
-import { CompactTextProvider } from "../../../theme/CompactTextProvider";
 import { useQueueItems } from "../../sendQueue/useQueueItems";
 import type { MessageHistory } from "../messageHistory";
 import { useGetMessageHistoryQuery } from "../messagesApi";
@@ -34,9 +33,7 @@ export function Conversation({ room }: { room: RoomResponse }) {
     <>
       <View style={styles.messages}>
         {!history && hasQueuedMessages && (
-          <CompactTextProvider>
-            <SectionFallback query={historyQuery} contentName="earlier messages" />
-          </CompactTextProvider>
+          <SectionFallback query={historyQuery} contentName="earlier messages" />
         )}
         {history || hasQueuedMessages ? (
           <MessageList
