@@ -7,6 +7,7 @@ import { SectionFallback } from "../../../components/SectionFallback";
 import { useQueueItems } from "../../sendQueue/useQueueItems";
 import type { MessageHistory } from "../messageHistory";
 import { useGetMessageHistoryQuery } from "../messagesApi";
+import { DeleteMessageSheet } from "./DeleteMessageSheet";
 import { MessageComposer } from "./MessageComposer";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
@@ -21,11 +22,13 @@ const EMPTY_HISTORY: MessageHistory = {
 export function Conversation({ room }: { room: RoomResponse }) {
   const historyQuery = useGetMessageHistoryQuery(room.id);
   const history = historyQuery.currentData;
-  const hasQueuedMessages = useQueueItems("message", room.id).length > 0;
+  const queueItems = useQueueItems("message", room.id);
+  const hasQueuedMessages = queueItems.length > 0;
   const listRef = useRef<FlatList>(null);
   // The divider keeps its initial position while the read marker advances.
   const [initialReadSequenceNumber] = useState(room.readSequenceNumber);
   const [menuMessage, setMenuMessage] = useState<MessageResponse | null>(null);
+  const [messageToDelete, setMessageToDelete] = useState<MessageResponse | null>(null);
   const { replyTo, setReplyTo } = useReplyTarget(room.id, history);
   useMarkRoomRead(room, history);
 
@@ -40,6 +43,7 @@ export function Conversation({ room }: { room: RoomResponse }) {
             listRef={listRef}
             roomId={room.id}
             history={history ?? EMPTY_HISTORY}
+            queueItems={queueItems}
             readSequenceNumber={initialReadSequenceNumber}
             onOpenMenu={setMenuMessage}
           />
@@ -57,8 +61,12 @@ export function Conversation({ room }: { room: RoomResponse }) {
         <MessageMenu
           message={menuMessage}
           onReply={() => setReplyTo(menuMessage)}
+          onDelete={() => setMessageToDelete(menuMessage)}
           onClose={() => setMenuMessage(null)}
         />
+      )}
+      {messageToDelete && (
+        <DeleteMessageSheet message={messageToDelete} onClose={() => setMessageToDelete(null)} />
       )}
     </>
   );

@@ -11,7 +11,7 @@ import { EmptyView } from "../../../components/EmptyView";
 import { FloatingButton } from "../../../components/FloatingButton";
 import { spacing } from "../../../theme/tokens";
 import { selectCurrentUserId } from "../../auth/authSlice";
-import { useQueueItems } from "../../sendQueue/useQueueItems";
+import type { QueueItem } from "../../sendQueue/queueItem";
 import { listMessages, type MessageHistory } from "../messageHistory";
 import { buildTimeline } from "./timeline";
 import { TimelineRow } from "./TimelineRow";
@@ -22,6 +22,7 @@ interface MessageListProps {
   listRef: RefObject<FlatList | null>;
   roomId: string;
   history: MessageHistory;
+  queueItems: QueueItem<"message">[];
   readSequenceNumber: number;
   onOpenMenu: (message: MessageResponse) => void;
 }
@@ -31,11 +32,11 @@ export function MessageList({
   listRef,
   roomId,
   history,
+  queueItems,
   readSequenceNumber,
   onOpenMenu,
 }: MessageListProps) {
   const currentUserId = useSelector(selectCurrentUserId);
-  const queueItems = useQueueItems("message", roomId);
   const items = useMemo(() => {
     const messages = listMessages(history);
     return buildTimeline({ messages, queueItems, currentUserId, readSequenceNumber }).reverse();

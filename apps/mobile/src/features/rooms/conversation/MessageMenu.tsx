@@ -1,85 +1,34 @@
 import CopyIcon from "lucide-react-native/icons/copy";
 import ReplyIcon from "lucide-react-native/icons/reply";
 import TrashIcon from "lucide-react-native/icons/trash";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import type { MessageResponse } from "../../../api/schema";
+import { ActionSheet } from "../../../components/ActionSheet";
 import { copyText } from "../../../components/copyText";
-import { MenuRow } from "../../../components/MenuRow";
-import { MutationPrompt } from "../../../components/MutationPrompt";
-import { Sheet } from "../../../components/Sheet";
-import { useAppDispatch } from "../../../device/appServices";
-import { spacing } from "../../../theme/tokens";
 import { selectCurrentUserId } from "../../auth/authSlice";
-import { clearCachedMessage, useDeleteMessageMutation } from "../messagesApi";
-import { MessageQuote } from "./MessageQuote";
+import { summarizeContent } from "../roomTexts";
 
 interface MessageMenuProps {
   message: MessageResponse;
   onReply: () => void;
+  onDelete: () => void;
   onClose: () => void;
 }
 
-export function MessageMenu({ message, onReply, onClose }: MessageMenuProps) {
-  const dispatch = useAppDispatch();
+export function MessageMenu({ message, onReply, onDelete, onClose }: MessageMenuProps) {
   const isOwn = useSelector(selectCurrentUserId) === message.senderId;
-  const [deleteMessage] = useDeleteMessageMutation();
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
-  const { text } = message;
+  const { sender, text, attachment } = message;
 
-  function runAndClose(action: () => void): void {
-    onClose();
-    action();
-  }
-
-  if (isPromptOpen) {
-    return (
-      <MutationPrompt
-        icon={TrashIcon}
-        tone="error"
-        title="Delete this message?"
-        message="It will be gone for everyone in the room. This can't be undone."
-        acceptLabel="Delete message"
-        sendMutation={() => deleteMessage(message)}
-        onSuccess={() => dispatch(clearCachedMessage(message))}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet onClose={onClose}>
-      <View style={styles.quote}>
-        <MessageQuote message={message} />
-      </View>
-      <MenuRow
-        icon={ReplyIcon}
-        title="Reply"
-        trailingIcon={null}
-        onPress={() => runAndClose(onReply)}
-      />
-      {!!text && (
-        <MenuRow
-          icon={CopyIcon}
-          title="Copy text"
-          trailingIcon={null}
-          onPress={() => runAndClose(() => copyText(text))}
-        />
-      )}
-      {isOwn && (
-        <MenuRow
-          icon={TrashIcon}
-          title="Delete"
-          trailingIcon={null}
-          isDestructive
-          onPress={() => setIsPromptOpen(true)}
-        />
-      )}
-    </Sheet>
+    <ActionSheet
+      quote={{ authorName: sender.displayName, text: summarizeContent(text, attachment) }}
+      actions={[
+        { icon: ReplyIcon, title: "Reply", onPress: onReply },
+        !!text && { icon: CopyIcon, title: "Copy text", onPress: () => copyText(text) },
+        isOwn && { icon: TrashIcon, title: "Delete", isDestructive: true, onPress: onDelete },
+      ]}
+      onClose={onClose}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  quote: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
