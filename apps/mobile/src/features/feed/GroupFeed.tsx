@@ -13,7 +13,7 @@ import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { formatNumber } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { useGetAdminOverviewQuery } from "../admin/adminApi";
-import { SetupCallout } from "../admin/SetupCallout";
+import { isSetupIncomplete, SetupCallout } from "../admin/SetupCallout";
 import { PinnedPostCard } from "../posts/PinnedPostCard";
 import { PostRow } from "../posts/PostRow";
 import { QueuedPostRow } from "./QueuedPostRow";
@@ -24,7 +24,7 @@ export function GroupFeed({ group }: { group: JoinedGroup }) {
   const navigation = useNavigation();
   const { query, items, showMorePinnedPosts } = useFeed(group.id);
   const { data: overview } = useGetAdminOverviewQuery(undefined, { skip: group.type !== "hq" });
-  const needsSetup = overview?.storeCount === 0 || !!overview?.unstaffedStore;
+  const needsSetup = overview && isSetupIncomplete(overview);
   const hasLoadError = !items && !!query.error;
   const writeAction = {
     label: "Write a post",
